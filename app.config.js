@@ -1,0 +1,46 @@
+const { iosBundleId, androidPackage } = require('./identifiers.json');
+const { version } = require('./package.json');
+
+const LAUNCH_COLORS = { light: '#f0f7ff', dark: '#1a1a2e' };
+
+/** @type {import('expo/config').ExpoConfig} */
+module.exports = {
+  name: 'Mental Math',
+  slug: 'mental-math-training',
+  version,
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  ios: {
+    bundleIdentifier: iosBundleId,
+    buildNumber: '1',
+    supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
+  },
+  android: {
+    package: androidPackage,
+    versionCode: 1,
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon.png',
+      backgroundColor: LAUNCH_COLORS.dark,
+    },
+    blockedPermissions: [
+      'android.permission.RECORD_AUDIO',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
+  },
+  web: { name: 'Mental Math Training', favicon: './assets/favicon.png' },
+  plugins: [
+    [
+      'expo-audio',
+      { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
+    ],
+    // Built with Xcode 27, SDK 57 crashes at launch without a scene manifest.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+    ['./plugins/withLaunchColors', LAUNCH_COLORS],
+  ],
+};
