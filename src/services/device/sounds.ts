@@ -1,0 +1,24 @@
+import { createAudioPlayer, setAudioModeAsync, type AudioPlayer } from 'expo-audio';
+
+type Tone = 'right' | 'wrong';
+
+let players: Record<Tone, AudioPlayer> | undefined;
+
+export function loadTones(): Record<Tone, AudioPlayer> {
+  if (!players) {
+    // The learner's music plays on, and the silent switch is obeyed.
+    void setAudioModeAsync({ interruptionMode: 'mixWithOthers', playsInSilentMode: false });
+    const options = { keepAudioSessionActive: true };
+    players = {
+      right: createAudioPlayer(require('../../../assets/sounds/right.wav'), options),
+      wrong: createAudioPlayer(require('../../../assets/sounds/wrong.wav'), options),
+    };
+  }
+  return players;
+}
+
+export async function playTone(tone: Tone) {
+  const player = loadTones()[tone];
+  await player.seekTo(0);
+  player.play();
+}

@@ -1,0 +1,106 @@
+import { dayOf, timestampOf, type Moment } from '@/services/calendar/days';
+import { judgeWorkout } from '@/services/levels/levelRule';
+import type { Attempt, Records, Session } from '@/services/records/records';
+import { attemptDay, attemptsIn, findSession, withRow } from '@/services/records/rows';
+import type { Decision } from '@/services/round/roundMachine';
+import { withSprintScore } from '@/services/round/sprintBest';
+import { withDayChanged } from '@/services/statistics/dayFigures';
+import { streakAfterWorkout } from '@/services/streak/streak';
+import { withTrickScore } from '@/services/tricks/trickProgress';
+import { creditedDay, resumableWorkout } from '@/services/workout/workoutDay';
+import { trimHistory } from './trimming';
+
+export const withSession = (records: Records, session: Session): Records => ({
+  ...records,
+  Session: withRow(records.Session, 'id', session),
+});
+
+function sessionOf(records: Records, id: string): Session {
+  const session = findSession(records, id);
+  if (!session) throw new Error(`No session ${id}`);
+  return session;
+}
+
+const tallied = <Row extends { rightCount: number; totalCount: number }>(
+  row: Row,
+  { correct, skipped }: Attempt
+): Row => ({
+  ...row,
+  rightCount: row.rightCount + Number(correct),
+  totalCount: row.totalCount + Number(!skipped),
+});
+
+function withDayCounts(records: Records, attempts: readonly Attempt[], now: Moment): Records {
+  const DayStat = attempts
+    .filter((attempt) => !attempt.skipped)
+    .reduce(
+      (stats, attempt) =>
+        withDayChanged(stats, attemptDay(attempt, now), (row) => tallied(row, attempt)),
+      records.DayStat
+    );
+  return { ...records, DayStat };
+}
+
+/** A workout's answers count at once; those of other rounds only when the round is finished. */
+export function withAnswer(
+  records: Records,
+  ids: Pick<Attempt, 'id' | 'sessionId'>,
+  { task, outcome, typed, ms }: Decision,
+  now: Moment
+): Records {
+  const attempt: Attempt = {
+    ...ids,
+    ...task,
+    ...(typed !== null && { typed }),
+    correct: outcome === 'right',
+    skipped: outcome === 'skipped',
+    ms,
+    createdAt: timestampOf(now),
+    day: dayOf(now),
+  };
+  const session = tallied(sessionOf(records, ids.sessionId), attempt);
+  const next = withSession({ ...records, Attempt: [...records.Attempt, attempt] }, session);
+  return session.kind === 'daily' ? withDayCounts(next, [attempt], now) : next;
+}
+
+function withWorkoutCredited(records: Records, workout: Session, now: Moment): Records {
+  const day = creditedDay(records, workout, now);
+  const OperationLevel = judgeWorkout(attemptsIn(records, workout.id)).reduce(
+    (rows, { op, to }) => withRow(rows, 'op', { op, level: to, updatedAt: timestampOf(now) }),
+    records.OperationLevel
+  );
+  return {
+    ...withSession(records, { ...sessionOf(records, workout.id), day }),
+    OperationLevel,
+    DayStat: withDayChanged(records.DayStat, day, (row) => ({ ...row, dailyDone: true })),
+    Streak: streakAfterWorkout(records.Streak, day),
+  };
+}
+
+export function withRoundFinished(records: Records, sessionId: string, now: Moment): Records {
+  const session = sessionOf(records, sessionId);
+  const endedAt = timestampOf(now);
+  let next = withSession(records, { ...session, status: 'finished', endedAt });
+  if (session.kind === 'daily') next = withWorkoutCredited(next, session, now);
+  else next = withDayCounts(next, attemptsIn(next, sessionId), now);
+  if (session.kind === 'sprint') next = withSprintScore(next, session, endedAt);
+  if (session.trickId) next = withTrickScore(next, session.trickId, session.rightCount);
+  return trimHistory(next, now);
+}
+
+/**
+ * Abandons every round that cannot go on: all but today's workout. An abandoned workout keeps its
+ * answers, and other rounds lose theirs. For when no round is on screen.
+ */
+export function withLeftRoundsClosed(records: Records, now: Moment): Records {
+  const resumable = resumableWorkout(records, now);
+  const left = records.Session.filter((s) => s.status === 'active' && s !== resumable);
+  if (left.length === 0) return records;
+  const discarded = new Set(left.filter((s) => s.kind !== 'daily').map((s) => s.id));
+  const closed = left.reduce<Records>(
+    (next, session) =>
+      withSession(next, { ...session, status: 'abandoned', endedAt: timestampOf(now) }),
+    { ...records, Attempt: records.Attempt.filter((a) => !discarded.has(a.sessionId)) }
+  );
+  return trimHistory(closed, now);
+}

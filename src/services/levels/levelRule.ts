@@ -1,0 +1,46 @@
+import type { Attempt, OperationLevel } from '@/services/records/records';
+import { medianMs } from '@/services/statistics/times';
+import { LEVELS, OPERATIONS, type Level, type Levels, type Operation } from '@/services/tasks/task';
+import { targetMsOf } from './levelTable';
+
+export const TASKS_PER_OPERATION = 5;
+export const WORKOUT_LENGTH = TASKS_PER_OPERATION * OPERATIONS.length;
+export const TOP_LEVEL = LEVELS.length;
+const FALLS_AT_OR_BELOW = 2;
+
+export interface Verdict {
+  op: Operation;
+  from: Level;
+  to: Level;
+  /** What the five answers showed, before the level is clamped. */
+  finding: 'quick' | 'slow' | 'mixed' | 'hard';
+  right: number;
+  medianMs: number;
+}
+
+export function currentLevels(rows: readonly OperationLevel[]): Levels {
+  const levels: Levels = { add: 1, sub: 1, mul: 1, div: 1 };
+  for (const { op, level } of rows) levels[op] = level;
+  return levels;
+}
+
+function findingOf(right: number, median: number, level: Level): Verdict['finding'] {
+  if (right <= FALLS_AT_OR_BELOW) return 'hard';
+  if (right < TASKS_PER_OPERATION) return 'mixed';
+  return median <= targetMsOf(level) ? 'quick' : 'slow';
+}
+
+/** The level rule, for each operation of a finished workout. */
+export function judgeWorkout(attempts: readonly Attempt[]): Verdict[] {
+  return OPERATIONS.flatMap((op) => {
+    const own = attempts.filter((attempt) => attempt.op === op);
+    const from = own.at(-1)?.level;
+    const median = medianMs(own);
+    if (from === undefined || median === null) return [];
+    const right = own.filter((attempt) => attempt.correct).length;
+    const finding = findingOf(right, median, from);
+    const wanted = from + { quick: 1, slow: 0, mixed: 0, hard: -1 }[finding];
+    const to = LEVELS.find((level) => level === wanted) ?? from;
+    return [{ op, from, to, finding, right, medianMs: median }];
+  });
+}

@@ -1,0 +1,115 @@
+import type { Day } from '@/services/calendar/days';
+import type { Level, Operation, Task, TrickId } from '@/services/tasks/task';
+
+export const ROUND_KINDS = ['daily', 'practice', 'sprint', 'trick', 'review'] as const;
+export const SESSION_STATUSES = ['active', 'finished', 'abandoned'] as const;
+export const ACCESS_STATUSES = ['none', 'trial', 'active', 'expired'] as const;
+
+export type RoundKind = (typeof ROUND_KINDS)[number];
+export type AccessStatus = (typeof ACCESS_STATUSES)[number];
+export type OperationChoice = Operation | 'mix';
+
+export interface OperationLevel {
+  op: Operation;
+  level: Level;
+  updatedAt: string;
+}
+
+export interface Session {
+  id: string;
+  kind: RoundKind;
+  op: OperationChoice;
+  level?: Level | null;
+  trickId?: TrickId | null;
+  startedAt: string;
+  endedAt?: string | null;
+  status: (typeof SESSION_STATUSES)[number];
+  rightCount: number;
+  totalCount: number;
+  /** The local date it began on; for a finished workout, the date it counted for. */
+  day?: Day;
+}
+
+export interface Attempt extends Task {
+  id: string;
+  sessionId: string;
+  typed?: number | null;
+  correct: boolean;
+  skipped: boolean;
+  ms: number;
+  createdAt: string;
+  /** The local date it was given on, which a later change of time zone must not move. */
+  day?: Day;
+}
+
+export interface DayStat {
+  date: Day;
+  rightCount: number;
+  totalCount: number;
+  dailyDone: boolean;
+}
+
+export interface SprintBest {
+  key: string;
+  score: number;
+  achievedAt: string;
+}
+
+export interface TrickProgress {
+  trickId: TrickId;
+  lessonSeen: boolean;
+  bestRight: number;
+  mastered: boolean;
+}
+
+export interface Streak {
+  current: number;
+  longest: number;
+  lastDay?: Day | null;
+}
+
+export interface Entitlement {
+  status: AccessStatus;
+  expiresAt?: string | null;
+  checkedAt: string;
+}
+
+export interface Settings {
+  sound: boolean;
+  haptics: boolean;
+}
+
+/** Everything that is stored, by record type. Lists run oldest first. */
+export interface Records {
+  OperationLevel: readonly OperationLevel[];
+  Session: readonly Session[];
+  Attempt: readonly Attempt[];
+  DayStat: readonly DayStat[];
+  SprintBest: readonly SprintBest[];
+  TrickProgress: readonly TrickProgress[];
+  Streak: Streak;
+  Entitlement: Entitlement;
+  Settings: Settings;
+}
+
+export type RecordType = keyof Records;
+
+export const EMPTY_RECORDS: Records = {
+  OperationLevel: [],
+  Session: [],
+  Attempt: [],
+  DayStat: [],
+  SprintBest: [],
+  TrickProgress: [],
+  Streak: { current: 0, longest: 0 },
+  Entitlement: { status: 'none', checkedAt: '1970-01-01T00:00:00.000Z' },
+  Settings: { sound: true, haptics: true },
+};
+
+export const RECORD_TYPES = Object.keys(EMPTY_RECORDS) as RecordType[];
+
+export const withoutProgress = ({ Entitlement, Settings }: Records): Records => ({
+  ...EMPTY_RECORDS,
+  Entitlement,
+  Settings,
+});

@@ -1,0 +1,27 @@
+import { dayOfTimestamp, type Day, type Moment } from '@/services/calendar/days';
+import type { Attempt, Records, Session } from './records';
+
+/** Replaces the row that has the same `field`, or appends. */
+export function withRow<Row>(rows: readonly Row[], field: keyof Row, row: Row): Row[] {
+  const index = rows.findLastIndex((other) => other[field] === row[field]);
+  return index < 0 ? [...rows, row] : rows.map((other, at) => (at === index ? row : other));
+}
+
+export const findSession = (records: Records, id: string) =>
+  records.Session.findLast((session) => session.id === id);
+
+export const attemptsIn = (records: Records, sessionId: string) =>
+  records.Attempt.filter((attempt) => attempt.sessionId === sessionId);
+
+export const isMiss = (attempt: Attempt) => !attempt.correct && !attempt.skipped;
+
+export const attemptDay = (attempt: Attempt, now: Moment): Day =>
+  attempt.day ?? dayOfTimestamp(attempt.createdAt, now);
+
+export const sessionDay = (session: Session, now: Moment): Day =>
+  session.day ?? dayOfTimestamp(session.endedAt ?? session.startedAt, now);
+
+export const hasTrained = ({ DayStat, Attempt, Streak }: Records) =>
+  Streak.longest > 0 ||
+  DayStat.some((day) => day.totalCount > 0) ||
+  Attempt.some((a) => !a.skipped);

@@ -1,0 +1,20 @@
+import type { RecordType } from '@/services/records/records';
+
+export const FORMAT_VERSION = 1;
+
+export const storageKey = (name: RecordType | 'Damaged') => `mental-math/${name}`;
+
+/** The field that names a row, for the record types that are lists. */
+export const ROW_KEYS: Partial<Record<RecordType, string>> = {
+  OperationLevel: 'op',
+  Session: 'id',
+  Attempt: 'id',
+  DayStat: 'date',
+  SprintBest: 'key',
+  TrickProgress: 'trickId',
+};
+
+export type Fields = Record<string, unknown>;
+
+export const hasFields = (value: unknown): value is Fields =>
+  typeof value === 'object' && value !== null && !Array.isArray(value);

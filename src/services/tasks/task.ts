@@ -1,0 +1,67 @@
+export const OPERATIONS = ['add', 'sub', 'mul', 'div'] as const;
+export type Operation = (typeof OPERATIONS)[number];
+
+export const LEVELS = [1, 2, 3, 4, 5, 6] as const;
+export type Level = (typeof LEVELS)[number];
+export type Levels = Record<Operation, Level>;
+
+export const TRICK_IDS = [
+  'add-rounding',
+  'subtract-from-100',
+  'times-9',
+  'times-11',
+  'times-5',
+  'times-25',
+  'square-ending-5',
+  'percent',
+] as const;
+export type TrickId = (typeof TRICK_IDS)[number];
+
+/** `a` and `b` are the two numbers as shown: 56 ÷ 7 is a = 56, b = 7. */
+export interface Problem {
+  op: Operation;
+  a: number;
+  b: number;
+  answer: number;
+  trickId?: TrickId;
+}
+
+export interface Task extends Problem {
+  level: Level;
+}
+
+export function calculate(op: Operation, a: number, b: number): number {
+  switch (op) {
+    case 'add':
+      return a + b;
+    case 'sub':
+      return a - b;
+    case 'mul':
+      return a * b;
+    case 'div':
+      return a / b;
+  }
+}
+
+export const problemOf = (op: Operation, a: number, b: number): Problem => ({
+  op,
+  a,
+  b,
+  answer: calculate(op, a, b),
+});
+
+/** The task alone, from anything that holds one. */
+export const taskOf = ({ op, level, a, b, answer, trickId }: Task): Task => ({
+  op,
+  level,
+  a,
+  b,
+  answer,
+  ...(trickId && { trickId }),
+});
+
+/** Equal for the same fact: 7 × 8 and 8 × 7 are one. */
+export function factKey({ op, a, b }: Problem): string {
+  const commutes = op === 'add' || op === 'mul';
+  return commutes && a > b ? `${b}${op}${a}` : `${a}${op}${b}`;
+}

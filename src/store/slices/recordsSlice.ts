@@ -1,0 +1,82 @@
+import { currentMoment } from '@/services/device/clock';
+import { withLeftRoundsClosed } from '@/services/history/bookkeeping';
+import { EMPTY_RECORDS, withoutProgress } from '@/services/records/records';
+import { createAutosave, type Autosave } from '@/services/storage/autosave';
+import { NewerFormatError } from '@/services/storage/decode';
+import { claimStorage } from '@/services/storage/ownership';
+import { readRecords, type StoredRecords } from '@/services/storage/readRecords';
+import { createRecordWriter, type RecordWriter } from '@/services/storage/recordWriter';
+import { withLessonSeen } from '@/services/tricks/trickProgress';
+import type { RecordsSlice, Slice } from '../storeShape';
+
+const DAMAGE_NOTICE = {
+  title: 'Some saved data was damaged',
+  message:
+    'Everything that could be read was kept. A copy of the damaged part stays on this device.',
+};
+
+export const recordsSlice: Slice<RecordsSlice> = (set, get) => {
+  let writer: RecordWriter | undefined;
+  let autosave: Autosave | undefined;
+
+  function adopt(stored: StoredRecords) {
+    const { write } = (writer = createRecordWriter(stored));
+    autosave?.stop();
+    autosave = createAutosave(
+      () => write(get().records),
+      (saveFailed) => saveFailed !== get().saveFailed && set({ saveFailed })
+    );
+    const today = currentMoment();
+    set({
+      storage: 'ready',
+      today,
+      records: withLeftRoundsClosed(stored.records, today),
+      notice: stored.damaged.size ? DAMAGE_NOTICE : null,
+    });
+    autosave.soon();
+    get().connectStore();
+  }
+
+  function yieldToOtherTab() {
+    autosave?.stop();
+    set({ storage: 'inOtherTab', round: null, saveFailed: false });
+  }
+
+  return {
+    storage: 'loading',
+    records: EMPTY_RECORDS,
+    saveFailed: false,
+
+    async openStorage(options) {
+      try {
+        await claimStorage({ force: options?.takeOver ?? false, onTaken: yieldToOtherTab });
+        adopt(await readRecords());
+      } catch (error) {
+        set({ storage: error instanceof NewerFormatError ? 'newer' : 'unreadable' });
+      }
+    },
+
+    changeRecords(change) {
+      const records = change(get().records, currentMoment());
+      if (records === get().records) return;
+      set({ records });
+      autosave?.soon();
+    },
+
+    changeSettings: (settings) =>
+      get().changeRecords((records) => ({
+        ...records,
+        Settings: { ...records.Settings, ...settings },
+      })),
+
+    markLessonSeen: (trickId) => get().changeRecords((records) => withLessonSeen(records, trickId)),
+
+    resetProgress() {
+      writer?.forgetDamage();
+      set({ round: null });
+      get().changeRecords(withoutProgress);
+    },
+
+    saveNow: () => autosave?.now(),
+  };
+};

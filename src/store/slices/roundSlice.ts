@@ -1,0 +1,97 @@
+import { randomUUID } from 'expo-crypto';
+import { grantsAccess } from '@/services/billing/billingService';
+import { currentMoment, monotonicMs } from '@/services/device/clock';
+import { giveKeyFeedback, prepareFeedback } from '@/services/device/feedback';
+import {
+  withAnswer,
+  withLeftRoundsClosed,
+  withRoundFinished,
+  withSession,
+} from '@/services/history/bookkeeping';
+import { hasTrained } from '@/services/records/rows';
+import { awayLimitMs, SPRINT_AWAY_LIMIT_MS } from '@/services/round/awayLimit';
+import { endingOf, isLive, msUntilTick, openRound, stepRound } from '@/services/round/roundMachine';
+import type { Round, RoundEvent, Transition } from '@/services/round/roundMachine';
+import { planRound } from '@/services/round/roundPlan';
+import type { RoundSlice, Slice } from '../storeShape';
+
+const lapseNotice = ({ kind }: Round) =>
+  kind === 'sprint'
+    ? {
+        title: 'Sprint abandoned',
+        message: `You were away for more than ${SPRINT_AWAY_LIMIT_MS / 1000} seconds, so it does not count.`,
+      }
+    : {
+        title: 'A new day has begun',
+        message: 'The unfinished workout was closed. Its answers stay in your progress.',
+      };
+
+export const roundSlice: Slice<RoundSlice> = (set, get) => {
+  let tickTimer: ReturnType<typeof setTimeout> | undefined;
+
+  function scheduleTick(round: Round) {
+    clearTimeout(tickTimer);
+    const wait = msUntilTick(round, monotonicMs());
+    if (wait === Infinity) return;
+    tickTimer = setTimeout(() => send({ type: 'tick', at: monotonicMs() }), Math.ceil(wait));
+  }
+
+  // The last answer and the finish are one change, so no kill can come between them.
+  function record({ round, decision, finished }: Transition) {
+    const { sessionId } = round;
+    get().changeRecords((records, now) => {
+      let next = records;
+      if (decision) next = withAnswer(next, { id: randomUUID(), sessionId }, decision, now);
+      if (finished) next = withRoundFinished(next, sessionId, now);
+      return endingOf(round) ? withLeftRoundsClosed(next, now) : next;
+    });
+  }
+
+  function send(event: RoundEvent) {
+    const before = get().round;
+    if (!before || endingOf(before)) return;
+    const transition = stepRound(before, event);
+    const { round, decision, finished } = transition;
+    const ending = endingOf(round);
+    if (decision || finished || ending) record(transition);
+    if (round !== before) set({ round });
+    scheduleTick(round);
+    if (event.type === 'key' && round !== before && !ending) {
+      giveKeyFeedback(get().records.Settings, decision?.outcome);
+    }
+    if (ending) get().followDate();
+    if (ending === 'lapsed') set({ notice: lapseNotice(round) });
+  }
+
+  return {
+    round: null,
+    isFirstRound: false,
+
+    beginRound(request) {
+      if (isLive(get().round)) return 'busy';
+      if (!grantsAccess(get().records.Entitlement)) return 'locked';
+      const now = currentMoment();
+      const records = withLeftRoundsClosed(get().records, now);
+      const sources = { now, random: Math.random, newId: randomUUID };
+      const { session, tasks, answeredBefore } = planRound(records, request, sources);
+      const about = { sessionId: session.id, kind: session.kind, decided: answeredBefore };
+      set({ round: openRound(about, tasks), isFirstRound: !hasTrained(records) });
+      get().changeRecords(() => withSession(records, session));
+      prepareFeedback(records.Settings);
+      return 'begun';
+    },
+
+    taskDrawn: () => send({ type: 'drawn', at: monotonicMs() }),
+    pressKey: (key, at) => send({ type: 'key', key, at }),
+    quitRound: () => send({ type: 'quit', at: monotonicMs() }),
+    suspendRound: () => send({ type: 'left', at: monotonicMs(), epochMs: currentMoment().epochMs }),
+
+    resumeRound() {
+      const { round, records } = get();
+      if (!round) return;
+      const now = currentMoment();
+      const limit = awayLimitMs(round.kind, records, now);
+      send({ type: 'returned', at: monotonicMs(), epochMs: now.epochMs, awayLimitMs: limit });
+    },
+  };
+};
