@@ -1,0 +1,52 @@
+import { useFonts } from 'expo-font';
+import { StatusBar } from 'expo-status-bar';
+import { Platform, useColorScheme, View } from 'react-native';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { ErrorBoundary } from '@/components/app/ErrorBoundary';
+import { StorageProblem } from '@/components/app/StorageProblem';
+import { Dialog } from '@/components/shared/Dialog';
+import { useAppLifecycle } from '@/hooks/useAppLifecycle';
+import { Navigator } from '@/navigation/Navigator';
+import { trainer, useTrainer } from '@/store/trainerStore';
+import { FONT_FILES, PaletteContext, PALETTES } from '@/theme';
+
+// The app is in English and its sums read from the left, so a right-to-left phone must not mirror it.
+const LEFT_TO_RIGHT = Platform.OS === 'web' ? null : ({ direction: 'ltr' } as const);
+
+function Notice() {
+  const notice = useTrainer((state) => state.notice);
+  return notice && <Dialog {...notice} dismissLabel="OK" onDismiss={trainer().dismissNotice} />;
+}
+
+function Screens() {
+  const storage = useTrainer((state) => state.storage);
+  const { openStorage, quitRound } = trainer();
+  if (storage === 'loading') return null;
+  if (storage !== 'ready') {
+    return <StorageProblem problem={storage} onRetry={() => openStorage({ takeOver: true })} />;
+  }
+  return (
+    <ErrorBoundary onRecover={quitRound}>
+      <Navigator />
+      <Notice />
+    </ErrorBoundary>
+  );
+}
+
+export function App() {
+  const isDark = useColorScheme() === 'dark';
+  const colors = isDark ? PALETTES.dark : PALETTES.light;
+  const [hasFonts, fontFailure] = useFonts(FONT_FILES);
+  useAppLifecycle();
+
+  return (
+    <PaletteContext value={colors}>
+      <StatusBar style={isDark ? 'light' : 'dark'} />
+      <View style={[{ flex: 1, backgroundColor: colors.page }, LEFT_TO_RIGHT]}>
+        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+          {(hasFonts || fontFailure) && <Screens />}
+        </SafeAreaProvider>
+      </View>
+    </PaletteContext>
+  );
+}

@@ -1,0 +1,27 @@
+import Animated, { useReducedMotion, type CSSAnimationProperties } from 'react-native-reanimated';
+import { PAUSE_MS } from '@/services/round/roundMachine';
+import { RADIUS, SPACE, themedStyles } from '@/theme';
+
+const FADE = {
+  animationName: { from: { opacity: 1 }, to: { opacity: 0.25 } },
+  animationDuration: PAUSE_MS.wrong,
+  animationTimingFunction: 'ease-in',
+  animationFillMode: 'forwards',
+} satisfies CSSAnimationProperties;
+
+export function WrongFlash() {
+  const styles = useStyles();
+  return <Animated.View style={[styles.flash, !useReducedMotion() && FADE]} />;
+}
+
+const useStyles = themedStyles((colors) => ({
+  flash: {
+    position: 'absolute',
+    top: 0,
+    bottom: SPACE.xs,
+    left: SPACE.sm,
+    right: SPACE.sm,
+    borderRadius: RADIUS.dialog,
+    backgroundColor: colors.wrongWash,
+  },
+}));

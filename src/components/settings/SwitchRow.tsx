@@ -1,0 +1,41 @@
+import { Pressable, StyleSheet, Switch, View } from 'react-native';
+import { Text } from '@/components/shared/Text';
+import { SIZE, usePalette } from '@/theme';
+
+interface Props {
+  label: string;
+  on: boolean;
+  onChange(on: boolean): void;
+}
+
+export function SwitchRow({ label, on, onChange }: Props) {
+  const colors = usePalette();
+  // The browser's switch has a separate colour for its thumb when on.
+  const thumb = { thumbColor: colors.onFill, activeThumbColor: colors.onFill };
+  return (
+    <View style={styles.row}>
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onPress={() => onChange(!on)}
+        style={styles.label}
+      >
+        <Text preset="strong">{label}</Text>
+      </Pressable>
+      <Switch
+        aria-label={label}
+        value={on}
+        onValueChange={onChange}
+        trackColor={{ false: colors.quietText, true: colors.mark }}
+        style={styles.switch}
+        {...thumb}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  label: { flex: 1, minHeight: SIZE.touch, justifyContent: 'center' },
+  switch: { alignSelf: 'center' },
+});

@@ -1,0 +1,50 @@
+import { SIZE, SPACE, themedStyles } from '@/theme';
+import { Icon, type IconName } from './Icon';
+import { Tappable } from './Tappable';
+import { Text } from './Text';
+
+const TONES = { primary: 'onFill', secondary: 'accent', danger: 'wrong', quiet: 'accent' } as const;
+
+interface Props {
+  label: string;
+  onPress(): void;
+  look?: keyof typeof TONES;
+  /** Takes its share of a row's spare width. */
+  wide?: boolean;
+  disabled?: boolean;
+}
+
+export function Button({ look = 'primary', wide, ...props }: Props) {
+  const styles = useStyles();
+  return (
+    <Tappable
+      {...props}
+      style={[styles.base, styles[look === 'danger' ? 'secondary' : look], wide && styles.wide]}
+      pressedStyle={look === 'primary' ? styles.primaryPressed : undefined}
+    >
+      <Text preset={look === 'quiet' ? 'label' : 'strong'} tone={TONES[look]} centered>
+        {props.label}
+      </Text>
+    </Tappable>
+  );
+}
+
+export function IconButton({
+  icon,
+  ...props
+}: Pick<Props, 'label' | 'onPress'> & { icon: IconName }) {
+  return (
+    <Tappable {...props}>
+      <Icon name={icon} tone="quietText" />
+    </Tappable>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  base: { minHeight: SIZE.button, paddingHorizontal: SPACE.md, paddingVertical: SPACE.xs },
+  primary: { backgroundColor: colors.fill },
+  primaryPressed: { backgroundColor: colors.fillPressed },
+  secondary: { backgroundColor: colors.card, borderWidth: 1, borderColor: colors.hairline },
+  quiet: { minHeight: SIZE.touch },
+  wide: { flexGrow: 1, maxWidth: '100%' },
+}));

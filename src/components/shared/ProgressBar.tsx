@@ -1,0 +1,34 @@
+import { memo } from 'react';
+import { View } from 'react-native';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
+import { RADIUS, themedStyles } from '@/theme';
+
+/** For the eye only: the count that it shows always stands beside it. */
+export const ProgressBar = memo(function ProgressBar({ fraction }: { fraction: number }) {
+  const styles = useStyles();
+  const reducedMotion = useReducedMotion();
+  return (
+    <View style={styles.track}>
+      <Animated.View
+        style={[
+          styles.fill,
+          {
+            transform: [{ translateX: `${(fraction - 1) * 100}%` }],
+            transitionProperty: 'transform',
+            transitionDuration: reducedMotion ? 0 : 200,
+          },
+        ]}
+      />
+    </View>
+  );
+});
+
+const useStyles = themedStyles((colors) => ({
+  track: {
+    height: 6,
+    borderRadius: RADIUS.pill,
+    backgroundColor: colors.hairline,
+    overflow: 'hidden',
+  },
+  fill: { height: 6, borderRadius: RADIUS.pill, backgroundColor: colors.accent },
+}));

@@ -1,0 +1,41 @@
+import { useRef, type RefObject } from 'react';
+import type { GestureResponderEvent, View, ViewProps } from 'react-native';
+import { monotonicMs } from '@/services/device/clock';
+import type { TouchSink } from './touchSink';
+
+/**
+ * Phones have one responder at a time, and Android sends a second finger to the first finger's
+ * view. So these props go on one view around the whole screen, and touches are placed by position.
+ */
+export function useTouchSource(pad: RefObject<View | null>, sink: TouchSink): ViewProps {
+  const downSince = useRef(new Map<number, number>());
+
+  function lift({ nativeEvent }: GestureResponderEvent) {
+    for (const touch of nativeEvent.changedTouches) sink.up(Number(touch.identifier));
+  }
+
+  return {
+    onTouchStart({ nativeEvent }) {
+      const at = monotonicMs();
+      for (const { identifier, timestamp, pageX, pageY } of nativeEvent.changedTouches) {
+        const finger = Number(identifier);
+        // Fingers that land together are all reported once for each view that they hit.
+        if (downSince.current.get(finger) === timestamp) continue;
+        downSince.current.set(finger, timestamp);
+        pad.current?.measure((_left, _top, width, height, x, y) =>
+          sink.down(finger, { x: pageX, y: pageY }, { x, y, width, height }, at)
+        );
+      }
+    },
+    onTouchEnd: lift,
+    onTouchCancel: lift,
+  };
+}
+
+/** A screen reader activates a key without touching it. */
+export const activationProps = (activate: () => void): ViewProps => ({
+  accessible: true,
+  accessibilityActions: [{ name: 'activate' }],
+  onAccessibilityAction: activate,
+  onAccessibilityTap: activate,
+});

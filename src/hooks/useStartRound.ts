@@ -1,0 +1,28 @@
+import { CommonActions, useNavigation } from '@react-navigation/native';
+import { useCallback } from 'react';
+import type { RoundRequest } from '@/services/round/roundPlan';
+import { trainer } from '@/store/trainerStore';
+
+/** The screens that a round replaces, so that leaving it does not lead back to them. */
+const PASSED_THROUGH = ['Paywall', 'Summary'];
+
+/** The gate in front of every round: it opens the round, or the paywall first. */
+export function useStartRound() {
+  const navigation = useNavigation();
+  return useCallback(
+    (request: RoundRequest) => {
+      const result = trainer().beginRound(request);
+      if (result === 'locked') navigation.navigate('Paywall', { wanted: request });
+      if (result !== 'begun') return;
+      navigation.dispatch((state) => {
+        const behind = state.routes.filter((route) => !PASSED_THROUGH.includes(route.name));
+        return CommonActions.reset({
+          ...state,
+          index: behind.length,
+          routes: [...behind, { name: 'Round' }],
+        });
+      });
+    },
+    [navigation]
+  );
+}

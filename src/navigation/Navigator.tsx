@@ -1,0 +1,58 @@
+import { DefaultTheme, NavigationContainer, type LinkingOptions } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useMemo } from 'react';
+import { Platform } from 'react-native';
+import { Home } from '@/screens/Home';
+import { Legal } from '@/screens/Legal';
+import { Lesson } from '@/screens/Lesson';
+import { Paywall } from '@/screens/Paywall';
+import { Practice } from '@/screens/Practice';
+import { Progress } from '@/screens/Progress';
+import { Round } from '@/screens/Round';
+import { Settings } from '@/screens/Settings';
+import { Summary } from '@/screens/Summary';
+import { Tricks } from '@/screens/Tricks';
+import { usePalette } from '@/theme';
+import type { Routes } from './routes';
+
+const Stack = createNativeStackNavigator<Routes>();
+
+// Gives the browser's Back its history. Every screen has one address, which always opens Home.
+const BROWSER_HISTORY: LinkingOptions<Routes> = {
+  prefixes: [],
+  getPathFromState: () => '/',
+  getStateFromPath: () => undefined,
+};
+
+export function Navigator() {
+  const { page } = usePalette();
+  const theme = useMemo(
+    () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: page } }),
+    [page]
+  );
+  // With inline requires, `getComponent` leaves a screen's code unrun until it opens.
+  return (
+    <NavigationContainer
+      theme={theme}
+      linking={Platform.OS === 'web' ? BROWSER_HISTORY : undefined}
+      documentTitle={{ enabled: false }}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Home" component={Home} />
+        <Stack.Screen
+          name="Round"
+          getComponent={() => Round}
+          options={{ gestureEnabled: false, animation: 'none' }}
+        />
+        <Stack.Screen name="Summary" getComponent={() => Summary} />
+        <Stack.Screen name="Progress" getComponent={() => Progress} />
+        <Stack.Screen name="Practice" getComponent={() => Practice} />
+        <Stack.Screen name="Tricks" getComponent={() => Tricks} />
+        <Stack.Screen name="Lesson" getComponent={() => Lesson} />
+        <Stack.Screen name="Settings" getComponent={() => Settings} />
+        <Stack.Screen name="Paywall" getComponent={() => Paywall} />
+        <Stack.Screen name="Legal" getComponent={() => Legal} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

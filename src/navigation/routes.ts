@@ -1,0 +1,27 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { LegalTopic } from '@/services/billing/legalTexts';
+import type { RoundRequest } from '@/services/round/roundPlan';
+import type { TrickId } from '@/services/tasks/task';
+
+export type Routes = {
+  Home: undefined;
+  Round: undefined;
+  Summary: { sessionId: string };
+  Progress: undefined;
+  Practice: undefined;
+  Tricks: undefined;
+  Lesson: { trickId: TrickId };
+  Settings: undefined;
+  /** `wanted` starts as soon as there is access. */
+  Paywall: { wanted?: RoundRequest };
+  Legal: { topic: LegalTopic };
+};
+
+export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
+
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- merges into the library's type
+    interface RootParamList extends Routes {}
+  }
+}
