@@ -1,0 +1,77 @@
+import fc from 'fast-check';
+import { fortnightEnding } from '@/services/statistics/dayFigures';
+import { comparisonWords } from '@/services/statistics/figureWords';
+import { operationFigures } from '@/services/statistics/operationFigures';
+import { meanMs } from '@/services/statistics/times';
+
+const stat = (date, rightCount) => ({
+  date,
+  rightCount,
+  totalCount: rightCount + 1,
+  dailyDone: false,
+});
+
+test('accuracy and speed cover the last 100 answers, without skips, capped at 60 s', () => {
+  const attempt = fc.record({
+    op: fc.constantFrom('add', 'mul'),
+    result: fc.constantFrom('right', 'right', 'wrong', 'skipped'),
+    ms: fc.integer({ min: 0, max: 130_000 }),
+  });
+  fc.assert(
+    fc.property(fc.array(attempt, { maxLength: 600, size: 'max' }), (log) => {
+      const window = [];
+      for (const entry of [...log].reverse()) {
+        if (entry.op === 'mul' && entry.result !== 'skipped' && window.length < 100)
+          window.push(entry);
+      }
+      const times = window.flatMap((e) =>
+        e.result === 'right' ? [e.ms > 60_000 ? 60_000 : e.ms] : []
+      );
+      times.sort((x, y) => x - y);
+      const half = times.length >> 1;
+      const median = times.length % 2 ? times[half] : (times[half - 1] + times[half]) / 2;
+      const attempts = log.map((e) => ({
+        ...e,
+        correct: e.result === 'right',
+        skipped: e.result === 'skipped',
+      }));
+      expect(operationFigures(attempts, 'mul')).toEqual({
+        answered: window.length,
+        accuracy: window.length ? Math.round((100 * times.length) / window.length) : null,
+        medianMs: times.length ? median : null,
+      });
+    })
+  );
+});
+
+test('the mean time caps each task at 60 s', () => {
+  expect(meanMs([{ ms: 2000 }, { ms: 500_000 }])).toBe(31_000);
+});
+
+test.each([
+  ['the new year', '2027-01-03', '2026-12-21', '2026-12-28'],
+  ['the spring clock change', '2027-04-02', '2027-03-20', '2027-03-28'],
+  ['the autumn clock change', '2027-11-05', '2027-10-23', '2027-10-31'],
+])('the chart has 14 days across %s', (_, today, first, inside) => {
+  const { days, rightCount } = fortnightEnding(
+    [stat(first, 5), stat(inside, 7), stat(today, 9), stat('2030-01-01', 1)],
+    today
+  );
+  expect(new Set(days.map((day) => day.date)).size).toBe(14);
+  expect([days[0], days[13]]).toEqual([stat(first, 5), stat(today, 9)]);
+  expect(days.filter((day) => day.rightCount).map((day) => day.date)).toEqual([
+    first,
+    inside,
+    today,
+  ]);
+  expect(rightCount).toBe(21);
+});
+
+test('the two weeks are compared with those before, once there are any', () => {
+  const words = (...stats) =>
+    comparisonWords(fortnightEnding([...stats, stat('2027-01-03', 10)], '2027-01-03'));
+  expect(words(stat('2026-12-06', 4))).toBeNull();
+  expect(words(stat('2026-12-07', 4))).toBe('Up from 4 the two weeks before');
+  expect(words(stat('2026-12-20', 14))).toBe('Down from 14 the two weeks before');
+  expect(words(stat('2026-12-20', 10))).toBe('The same as the two weeks before');
+});

@@ -1,0 +1,82 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { AppState, BackHandler, View } from 'react-native';
+import { App } from '../../../App';
+import { solve, wrongFor } from './arithmetic';
+import { kill, pass } from './storeDriver';
+
+/** Where the pad lies on the screen: cells of 100 × 80. */
+const PAD = { x: 24, y: 480, width: 300, height: 320 };
+const CELLS = ['1', '2', '3', '4', '5', '6', '7', '8', '9', 'skip', '0', 'backspace'];
+
+let appStateListeners = [];
+
+export const wait = (ms: number) => act(() => pass(ms));
+export const textOf = (testID: string) =>
+  [screen.getByTestId(testID).props.children].flat().join('');
+export const shows = (text: string | RegExp) => screen.queryAllByText(text).length > 0;
+
+/** Starts the whole app as a phone runs it, on what the fake device holds. */
+export async function launch() {
+  kill();
+  appStateListeners = [];
+  jest
+    .mocked(View.prototype.measure)
+    .mockImplementation((tell) => tell(0, 0, PAD.width, PAD.height, PAD.x, PAD.y));
+  jest.spyOn(AppState, 'addEventListener').mockImplementation((_, listener) => {
+    appStateListeners.push(listener);
+    return { remove() {} };
+  });
+  render(<App />);
+  await wait(1);
+}
+
+export async function setAppState(state: string) {
+  act(() => appStateListeners.forEach((listener) => listener(state)));
+  await wait(1);
+}
+
+/** Call before `launch`. Returns a function that presses Android's back. */
+export function watchBackButton() {
+  const handlers = new Set<() => boolean>();
+  jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_, handler) => {
+    handlers.add(handler);
+    return { remove: () => handlers.delete(handler) };
+  });
+  return () => act(async () => void [...handlers].reverse().some((handler) => handler()));
+}
+
+export const pressElement = (element) =>
+  fireEvent.press(element, { nativeEvent: { pageX: 0, pageY: 0 } });
+
+export async function press(...names: (string | RegExp)[]) {
+  for (const name of names) {
+    pressElement(screen.getByRole('button', { name }));
+    await wait(1);
+  }
+}
+
+let touchesMade = 0;
+
+export function fingerOn(key: string, identifier = 0) {
+  const cell = CELLS.indexOf(key);
+  const [pageX, pageY] = [PAD.x + 100 * (cell % 3) + 50, PAD.y + 80 * Math.floor(cell / 3) + 40];
+  return { identifier, pageX, pageY, timestamp: ++touchesMade };
+}
+
+/** Sends touches to a view, which need not be the one under them. */
+export const touch = (type: 'touchStart' | 'touchEnd', testID: string, ...changedTouches) =>
+  fireEvent(screen.getByTestId(testID), type, { nativeEvent: { changedTouches } });
+
+export function tap(...keys: string[]) {
+  const target = screen.getByTestId('key-5');
+  for (const finger of keys.map((key) => fingerOn(key))) {
+    for (const type of ['touchStart', 'touchEnd'])
+      fireEvent(target, type, { nativeEvent: { changedTouches: [finger] } });
+  }
+}
+
+export async function answerOnPad(right = true) {
+  const answer = solve(textOf('task-text'));
+  tap(...String(right ? answer : wrongFor(answer)));
+  await wait(right ? 150 : 600);
+}
