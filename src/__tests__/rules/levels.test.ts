@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { judgeWorkout } from '@/services/levels/levelRule';
 import { targetMsOf } from '@/services/levels/levelTable';
 import { verdictWords } from '@/services/levels/levelWords';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { DAY_MS, daysBetween } from '@/services/calendar/days';
 import { EMPTY_RECORDS } from '@/services/records/records';
 import { factKey, OPERATIONS } from '@/services/tasks/task';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { fortnightEnding } from '@/services/statistics/dayFigures';
 import { comparisonWords } from '@/services/statistics/figureWords';
 import { operationFigures } from '@/services/statistics/operationFigures';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { levelPool, targetMsOf } from '@/services/levels/levelTable';
 import { EMPTY_RECORDS } from '@/services/records/records';
 import { planRound } from '@/services/round/roundPlan';

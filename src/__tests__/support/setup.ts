@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { setUpTests } from 'react-native-reanimated';
 import { device as mockDevice, disk as mockDisk } from './fakeDevice';
 
