@@ -15,7 +15,7 @@ const zones = LAYERS.flatMap((layer, depth) =>
 );
 
 module.exports = defineConfig([
-  { ignores: ['dist', 'build', 'ios', 'android', '.expo', 'test-results'] },
+  { ignores: ['**/dist', 'build', 'ios', 'android', '**/.expo', 'test-results'] },
   expo,
   {
     settings: { 'import/resolver': { typescript: true } },
