@@ -1,14 +1,18 @@
 import { StackActions, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useCallback, useEffect, useState } from 'react';
-import { endingOf, hasTasksLeft, type Round } from '@/services/round/roundMachine';
+import { endingOf, hasTasksLeft } from '@/services/round/roundMachine';
+import { useTrainer } from '@/store/trainerStore';
 
 /** Asks before any way back out of a round, and leaves the screen once the round has ended. */
-export function useRoundExit(round: Round | null) {
+export function useRoundExit() {
   const navigation = useNavigation();
   const [asking, setAsking] = useState(false);
   const askToQuit = useCallback(() => setAsking(true), []);
-  const ending = round ? endingOf(round) : 'quit';
-  const sessionId = round?.sessionId;
+  const ending = useTrainer(({ round }) => (round ? endingOf(round) : 'quit'));
+  const sessionId = useTrainer(({ round }) => round?.sessionId);
+  const isAskingToQuit = useTrainer(
+    ({ round }) => asking && !ending && round !== null && hasTasksLeft(round)
+  );
 
   usePreventRemove(!ending, askToQuit);
 
@@ -17,9 +21,5 @@ export function useRoundExit(round: Round | null) {
     else if (ending) navigation.goBack();
   }, [ending, navigation, sessionId]);
 
-  return {
-    isAskingToQuit: asking && !ending && round !== null && hasTasksLeft(round),
-    askToQuit,
-    keepGoing: () => setAsking(false),
-  };
+  return { isAskingToQuit, askToQuit, keepGoing: () => setAsking(false) };
 }

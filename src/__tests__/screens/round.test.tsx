@@ -18,7 +18,11 @@ async function openWorkout({ level = 6, random = 0.5 } = {}) {
 }
 
 const fillOf = (key) =>
-  StyleSheet.flatten(screen.getByTestId(`key-${key}`).props.style).backgroundColor;
+  screen
+    .getByTestId(`key-${key}`)
+    .findAll(({ type }) => type === 'View')
+    .map(({ props }) => StyleSheet.flatten(props.style).backgroundColor)
+    .join();
 
 describe('the pad on a phone', () => {
   test('acts on touch-down, shows the press and ticks', async () => {

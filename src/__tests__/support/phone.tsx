@@ -11,8 +11,8 @@ const CELLS = ['1', '2', '3', '4', '5', '6', '7', '8', '9', 'skip', '0', 'backsp
 let appStateListeners = [];
 
 export const wait = (ms: number) => act(() => pass(ms));
-export const textOf = (testID: string) =>
-  [screen.getByTestId(testID).props.children].flat().join('');
+const textIn = (node) => (typeof node === 'string' ? node : node.children.map(textIn).join(''));
+export const textOf = (testID: string) => textIn(screen.getByTestId(testID));
 export const shows = (text: string | RegExp) => screen.queryAllByText(text).length > 0;
 
 /** Starts the whole app as a phone runs it, on what the fake device holds. */

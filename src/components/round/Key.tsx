@@ -2,10 +2,12 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import { Icon } from '@/components/shared/Icon';
 import { Text } from '@/components/shared/Text';
+import type { Fingers } from '@/hooks/padInput/usePadTouches';
 import { activationProps } from '@/hooks/padInput/useTouchSource';
 import { monotonicMs } from '@/services/device/clock';
 import type { PadKey } from '@/services/round/roundMachine';
 import { RADIUS, themedStyles } from '@/theme';
+import { KeyHighlight } from './KeyEcho';
 
 export const KEY_GAP = 8;
 
@@ -13,26 +15,26 @@ const LABELS: Partial<Record<PadKey, string>> = { backspace: 'Backspace', skip: 
 
 interface Props {
   name: PadKey;
-  held: boolean;
+  fingers: Fingers;
   onKey(key: PadKey, at: number): void;
 }
 
-export const Key = memo(function Key({ name, held, onKey }: Props) {
+export const Key = memo(function Key({ name, fingers, onKey }: Props) {
   const styles = useStyles();
   const label = LABELS[name] ?? name;
-  const tone = held ? 'onFill' : 'text';
   return (
     <View
       role="button"
       aria-label={label}
       testID={`key-${name}`}
-      style={[styles.key, name in LABELS && styles.command, held && styles.held]}
+      style={[styles.key, name in LABELS && styles.command]}
       {...activationProps(() => onKey(name, monotonicMs()))}
     >
+      <KeyHighlight name={name} fingers={fingers} />
       {name === 'backspace' ? (
-        <Icon name="backspace" size={32} tone={tone} />
+        <Icon name="backspace" size={32} />
       ) : (
-        <Text preset="strong" fixedSize={name === 'skip' ? 20 : 32} tone={tone}>
+        <Text preset="strong" fixedSize={name === 'skip' ? 20 : 32}>
           {label}
         </Text>
       )}
@@ -53,5 +55,4 @@ const useStyles = themedStyles((colors) => ({
     cursor: 'pointer',
   },
   command: { backgroundColor: colors.page },
-  held: { backgroundColor: colors.fill, borderColor: colors.fill },
 }));

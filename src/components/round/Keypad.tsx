@@ -21,7 +21,7 @@ interface Props {
 
 export function Keypad({ canSkip, onKey, children }: Props) {
   const pad = useRef<View>(null);
-  const { touchProps, isHeld } = usePadTouches(pad, onKey);
+  const { touchProps, fingers } = usePadTouches(pad, onKey);
   const { width, height } = useWindowDimensions();
   const keyHeight = Math.max(KEY_HEIGHT.least, Math.min(KEY_HEIGHT.most, Math.round(height / 10)));
   const sideBySide = height < LEAST_STACKED_HEIGHT && width > height;
@@ -35,7 +35,7 @@ export function Keypad({ canSkip, onKey, children }: Props) {
             {row.map((name) => (
               <View key={name} style={styles.cell}>
                 {(name !== 'skip' || canSkip) && (
-                  <Key name={name} held={isHeld(name)} onKey={onKey} />
+                  <Key name={name} fingers={fingers} onKey={onKey} />
                 )}
               </View>
             ))}

@@ -1,25 +1,31 @@
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
 import { IconButton } from '@/components/shared/Button';
 import { Group } from '@/components/shared/Card';
 import { ProgressBar } from '@/components/shared/ProgressBar';
 import { Text } from '@/components/shared/Text';
+import { useRound } from '@/hooks/useRound';
+import { SPRINT_MS, type Round } from '@/services/round/roundMachine';
 import { SPACE } from '@/theme';
 
-interface Props {
+interface Counts {
   /** Tasks done, or seconds left. */
   count: number;
   outOf: number;
   /** Given in sprints only. */
-  score: number | null;
-  onBack(): void;
+  score?: number;
 }
 
-export const RoundHeader = memo(function RoundHeader({ count, outOf, score, onBack }: Props) {
-  const isSprint = score !== null;
+const countsOf = (round: Round): Counts =>
+  round.kind === 'sprint'
+    ? { count: round.secondsLeft, outOf: SPRINT_MS / 1000, score: round.score }
+    : { count: round.decided, outOf: round.length };
+
+function Meter() {
+  const { count, outOf, score } = useRound(useShallow(countsOf));
+  const isSprint = score !== undefined;
   return (
-    <View style={styles.header}>
-      <IconButton icon="back" label="Back" onPress={onBack} />
+    <>
       <View style={styles.bar}>
         <ProgressBar fraction={count / outOf} />
       </View>
@@ -38,9 +44,16 @@ export const RoundHeader = memo(function RoundHeader({ count, outOf, score, onBa
           </Text>
         )}
       </Group>
-    </View>
+    </>
   );
-});
+}
+
+export const RoundHeader = ({ onBack }: { onBack(): void }) => (
+  <View style={styles.header}>
+    <IconButton icon="back" label="Back" onPress={onBack} />
+    <Meter />
+  </View>
+);
 
 const styles = StyleSheet.create({
   header: {

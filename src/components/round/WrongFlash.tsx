@@ -1,4 +1,5 @@
 import Animated, { useReducedMotion, type CSSAnimationProperties } from 'react-native-reanimated';
+import { useRound } from '@/hooks/useRound';
 import { PAUSE_MS } from '@/services/round/roundMachine';
 import { RADIUS, SPACE, themedStyles } from '@/theme';
 
@@ -11,7 +12,9 @@ const FADE = {
 
 export function WrongFlash() {
   const styles = useStyles();
-  return <Animated.View style={[styles.flash, !useReducedMotion() && FADE]} />;
+  const reducedMotion = useReducedMotion();
+  const isWrong = useRound((round) => round.phase === 'wrong');
+  return isWrong && <Animated.View style={[styles.flash, !reducedMotion && FADE]} />;
 }
 
 const useStyles = themedStyles((colors) => ({

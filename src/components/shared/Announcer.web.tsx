@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { useEffect, useState } from 'react';
 
 const UNSEEN = {
   position: 'absolute',
@@ -9,11 +9,15 @@ const UNSEEN = {
 } as const;
 
 export function Announcer({ words }: { words: string }) {
-  const region = useRef<HTMLDivElement>(null);
   // Filled after it is in the page, since a live region is silent about its first content.
+  const [isInPage, setIsInPage] = useState(false);
   useEffect(() => {
-    const timer = setTimeout(() => region.current?.replaceChildren(words), 50);
+    const timer = setTimeout(setIsInPage, 50, true);
     return () => clearTimeout(timer);
-  }, [words]);
-  return <div ref={region} aria-live="polite" aria-atomic style={UNSEEN} />;
+  }, []);
+  return (
+    <div aria-live="polite" aria-atomic style={UNSEEN}>
+      {isInPage && words}
+    </div>
+  );
 }

@@ -15,7 +15,8 @@ export const ProgressBar = memo(function ProgressBar({ fraction }: { fraction: n
           {
             transform: [{ translateX: `${(fraction - 1) * 100}%` }],
             transitionProperty: 'transform',
-            transitionDuration: reducedMotion ? 0 : 200,
+            // Within the pause after an answer, so that no frames are under way at the next key.
+            transitionDuration: reducedMotion ? 0 : 100,
           },
         ]}
       />

@@ -1,5 +1,5 @@
 import { useLayoutEffect } from 'react';
-import { monotonicMs } from '@/services/device/clock';
+
 import type { Digit, PadKey } from '@/services/round/roundMachine';
 import type { KeyboardHandlers } from './useKeyboard';
 
@@ -23,11 +23,10 @@ export function useKeyboard({ enabled, onKey, onEscape }: KeyboardHandlers) {
     const listening = new AbortController();
 
     function keyDown(event: KeyboardEvent) {
-      const at = monotonicMs();
       const key = padKeyFor(event);
       if (!key || event.ctrlKey || event.metaKey || event.altKey) return;
       event.preventDefault();
-      if (!event.repeat || key === 'backspace') onKey(key, at);
+      if (!event.repeat || key === 'backspace') onKey(key, event.timeStamp);
     }
 
     const options = { signal: listening.signal, capture: true };

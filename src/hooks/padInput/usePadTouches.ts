@@ -1,27 +1,34 @@
-import { useState, type RefObject } from 'react';
+import { useMemo, useState, type RefObject } from 'react';
 import type { View } from 'react-native';
+import { createStore, type StoreApi } from 'zustand';
 import { repeatsButtonTap } from '@/services/pad/doubleTap';
 import { keyAt } from '@/services/pad/padGrid';
 import type { PadKey } from '@/services/round/roundMachine';
+import type { TouchSink } from './touchSink';
 import { useTouchSource } from './useTouchSource';
+
+/** The key under each finger. A store, so that a touch redraws its own key and not the pad. */
+export type Fingers = StoreApi<Record<number, PadKey>>;
+
+export const holds = (keys: Record<number, PadKey>, key: PadKey) =>
+  Object.values(keys).includes(key);
 
 export function usePadTouches(
   pad: RefObject<View | null>,
   onKey: (key: PadKey, at: number) => void
 ) {
-  const [held, setHeld] = useState<readonly { finger: number; key: PadKey }[]>([]);
-  const release = (finger: number) =>
-    setHeld((all) => all.filter((hold) => hold.finger !== finger));
-
-  const touchProps = useTouchSource(pad, {
-    down(finger, point, frame, at) {
-      const key = keyAt(point, frame);
-      if (!key || repeatsButtonTap(point, at)) return;
-      onKey(key, at);
-      setHeld((all) => [...all, { finger, key }]);
-    },
-    up: release,
-  });
-
-  return { touchProps, isHeld: (key: PadKey) => held.some((hold) => hold.key === key) };
+  const [fingers] = useState<Fingers>(() => createStore(() => ({})));
+  const sink = useMemo<TouchSink>(
+    () => ({
+      down(finger, point, frame, at) {
+        const key = keyAt(point, frame);
+        if (!key || repeatsButtonTap(point, at)) return;
+        onKey(key, at);
+        fingers.setState({ [finger]: key });
+      },
+      up: (finger) => fingers.setState(({ [finger]: _lifted, ...others }) => others, true),
+    }),
+    [fingers, onKey]
+  );
+  return { touchProps: useTouchSource(pad, sink), fingers };
 }

@@ -6,23 +6,29 @@ import {
 } from 'expo-haptics';
 import type { Settings } from '@/services/records/records';
 import type { Outcome } from '@/services/round/roundMachine';
+import { afterPaint } from './afterPaint';
 import { loadTones, playTone } from './sounds';
 
+// Read here, so that the haptics library loads with the round and not with its first key.
+const KEY_TICK = ImpactFeedbackStyle.Light;
+
 export function prepareFeedback({ sound }: Settings) {
-  if (sound) loadTones();
+  if (sound) afterPaint(loadTones);
 }
+
+// A device that cannot buzz or play must not disturb the round.
+const ignoreFailure = (effect: Promise<void>) => effect.catch(() => {});
 
 /** The one place that reads the sound and haptics settings. */
 export function giveKeyFeedback({ sound, haptics }: Settings, outcome: Outcome | undefined) {
-  const effects: Promise<void>[] = [];
   if (haptics) {
-    effects.push(
+    ignoreFailure(
       outcome === 'wrong'
         ? notificationAsync(NotificationFeedbackType.Error)
-        : impactAsync(ImpactFeedbackStyle.Light)
+        : impactAsync(KEY_TICK)
     );
   }
-  if (sound && (outcome === 'right' || outcome === 'wrong')) effects.push(playTone(outcome));
-  // A device that cannot buzz or play must not disturb the round.
-  void Promise.allSettled(effects);
+  if (sound && (outcome === 'right' || outcome === 'wrong')) {
+    afterPaint(() => ignoreFailure(playTone(outcome)));
+  }
 }

@@ -3,6 +3,7 @@ import type { Task } from '@/services/tasks/task';
 
 export const PAUSE_MS = { right: 150, skipped: 150, wrong: 600 } as const;
 export const SPRINT_MS = 60_000;
+const STALL_MS = 3000;
 
 export type Digit = '0' | '1' | '2' | '3' | '4' | '5' | '6' | '7' | '8' | '9';
 export type PadKey = Digit | 'backspace' | 'skip';
@@ -10,10 +11,11 @@ export type Outcome = keyof typeof PAUSE_MS;
 /** Completed, given up, or left in the background for too long. */
 export type Ending = 'over' | 'quit' | 'lapsed';
 
-/** `phaseSince` and `startedAt` are monotonic times, less the time spent in the background. */
+/** `phaseSince`, `typedAt` and `startedAt` are monotonic times, less the time spent in the background. */
 export interface Round {
   sessionId: string;
   kind: RoundKind;
+  isFirstEver: boolean;
   task: Task;
   upcoming: readonly Task[];
   /** Tasks decided so far, counting those before a resume. */
@@ -24,6 +26,9 @@ export interface Round {
   /** What a sprint's timer shows. */
   secondsLeft: number;
   typed: string;
+  typedAt: number;
+  /** The answer is too short to be judged, and no key has come for a while. */
+  isStalled: boolean;
   /** An outcome is the pause in which it is shown. */
   phase: 'asking' | Outcome | Ending;
   phaseSince: number;
@@ -55,7 +60,7 @@ export interface Transition {
 }
 
 export function openRound(
-  about: Pick<Round, 'sessionId' | 'kind' | 'decided'>,
+  about: Pick<Round, 'sessionId' | 'kind' | 'isFirstEver' | 'decided'>,
   [task, ...upcoming]: readonly Task[]
 ): Round {
   if (!task) throw new Error('A round needs a task');
@@ -67,6 +72,8 @@ export function openRound(
     score: 0,
     secondsLeft: SPRINT_MS / 1000,
     typed: '',
+    typedAt: 0,
+    isStalled: false,
     phase: 'asking',
     phaseSince: 0,
     startedAt: null,
@@ -80,7 +87,7 @@ const roundTime = (round: Round, at: number) => (round.away?.at ?? at) - round.b
 export const endingOf = ({ phase }: Round): Ending | null =>
   phase === 'over' || phase === 'quit' || phase === 'lapsed' ? phase : null;
 
-export const outcomeShown = ({ phase }: Round): Outcome | null =>
+const outcomeShown = ({ phase }: Round): Outcome | null =>
   phase === 'right' || phase === 'wrong' || phase === 'skipped' ? phase : null;
 
 export const isLive = (round: Round | null) => round !== null && !endingOf(round);
@@ -98,11 +105,20 @@ function pauseMsLeft(round: Round, at: number): number {
   return outcome ? round.phaseSince + PAUSE_MS[outcome] - roundTime(round, at) : Infinity;
 }
 
+const msUntilStall = (round: Round, at: number) =>
+  round.phase === 'asking' && round.typed && !round.isStalled
+    ? round.typedAt + STALL_MS - roundTime(round, at)
+    : Infinity;
+
 /** How long until a tick would change the round; Infinity if only input can. */
 export function msUntilTick(round: Round, at: number): number {
   if (endingOf(round) || round.away) return Infinity;
   const untilNextSecond = sprintMsLeft(round, at) - (round.secondsLeft - 1) * 1000;
-  return Math.min(pauseMsLeft(round, at), round.kind === 'sprint' ? untilNextSecond : Infinity);
+  return Math.min(
+    pauseMsLeft(round, at),
+    msUntilStall(round, at),
+    round.kind === 'sprint' ? untilNextSecond : Infinity
+  );
 }
 
 function decide(round: Round, outcome: Outcome, time: number): Transition {
@@ -122,12 +138,15 @@ function decide(round: Round, outcome: Outcome, time: number): Transition {
 
 function press(round: Round, key: PadKey, time: number): Transition {
   if (round.phase !== 'asking' || round.startedAt === null) return { round };
-  if (key === 'skip') return round.kind === 'sprint' ? decide(round, 'skipped', time) : { round };
-  if (key === 'backspace') return { round: { ...round, typed: round.typed.slice(0, -1) } };
+  const holding = (typed: string) => ({ ...round, typed, typedAt: time, isStalled: false });
+  if (key === 'skip') {
+    return round.kind === 'sprint' ? decide(holding(round.typed), 'skipped', time) : { round };
+  }
+  if (key === 'backspace') return { round: holding(round.typed.slice(0, -1)) };
   const typed = round.typed + key;
   const answer = String(round.task.answer);
-  if (typed.length < answer.length) return { round: { ...round, typed } };
-  return decide({ ...round, typed }, typed === answer ? 'right' : 'wrong', time);
+  if (typed.length < answer.length) return { round: holding(typed) };
+  return decide(holding(typed), typed === answer ? 'right' : 'wrong', time);
 }
 
 function moveOn(round: Round, time: number): Round {
@@ -136,6 +155,12 @@ function moveOn(round: Round, time: number): Round {
     ? { ...round, task, upcoming, typed: '', phase: 'asking', phaseSince: time }
     : { ...round, phase: 'over' };
 }
+
+const tick = (round: Round, at: number): Round => ({
+  ...(pauseMsLeft(round, at) <= 0 ? moveOn(round, roundTime(round, at)) : round),
+  secondsLeft: Math.ceil(sprintMsLeft(round, at) / 1000),
+  isStalled: round.isStalled || msUntilStall(round, at) <= 0,
+});
 
 function comeBack(round: Round, event: Extract<RoundEvent, { type: 'returned' }>): Round {
   if (!round.away) return round;
@@ -155,10 +180,8 @@ export function stepRound(round: Round, event: RoundEvent): Transition {
   switch (event.type) {
     case 'key':
       return press(round, event.key, time);
-    case 'tick': {
-      const next = pauseMsLeft(round, event.at) <= 0 ? moveOn(round, time) : round;
-      return { round: { ...next, secondsLeft: Math.ceil(sprintMsLeft(round, event.at) / 1000) } };
-    }
+    case 'tick':
+      return { round: tick(round, event.at) };
     case 'drawn':
       return round.phase === 'asking' && round.typed === ''
         ? { round: { ...round, phaseSince: time, startedAt: round.startedAt ?? time } }

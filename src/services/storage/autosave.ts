@@ -1,3 +1,5 @@
+import { afterPaint } from '@/services/device/afterPaint';
+
 const RETRY_MS = 3000;
 
 export interface Autosave {
@@ -12,20 +14,15 @@ export function createAutosave(
   save: () => Promise<void>,
   report: (failed: boolean) => void
 ): Autosave {
-  let timer: ReturnType<typeof setTimeout> | undefined;
+  let retry: ReturnType<typeof setTimeout> | undefined;
   let wanted = false;
   let running = false;
   let stopped = false;
 
-  function runAfter(ms: number) {
-    wanted = true;
-    clearTimeout(timer);
-    timer = setTimeout(run, ms);
-  }
-
   async function run() {
     if (running) return;
     running = true;
+    clearTimeout(retry);
     try {
       while (wanted && !stopped) {
         wanted = false;
@@ -34,17 +31,21 @@ export function createAutosave(
       }
     } catch {
       report(true);
-      runAfter(RETRY_MS);
+      wanted = true;
+      retry = setTimeout(run, RETRY_MS);
     }
     running = false;
   }
 
   return {
-    soon: () => runAfter(0),
+    soon() {
+      wanted = true;
+      // The timer lets an answer's verdict be painted too: a long history takes a frame to write.
+      afterPaint(() => setTimeout(run, 0));
+    },
     now: () => void run(),
     stop() {
       stopped = true;
-      clearTimeout(timer);
     },
   };
 }

@@ -65,7 +65,6 @@ export const roundSlice: Slice<RoundSlice> = (set, get) => {
 
   return {
     round: null,
-    isFirstRound: false,
 
     beginRound(request) {
       if (isLive(get().round)) return 'busy';
@@ -74,8 +73,13 @@ export const roundSlice: Slice<RoundSlice> = (set, get) => {
       const records = withLeftRoundsClosed(get().records, now);
       const sources = { now, random: Math.random, newId: randomUUID };
       const { session, tasks, answeredBefore } = planRound(records, request, sources);
-      const about = { sessionId: session.id, kind: session.kind, decided: answeredBefore };
-      set({ round: openRound(about, tasks), isFirstRound: !hasTrained(records) });
+      const about = {
+        sessionId: session.id,
+        kind: session.kind,
+        isFirstEver: !hasTrained(records),
+        decided: answeredBefore,
+      };
+      set({ round: openRound(about, tasks) });
       get().changeRecords(() => withSession(records, session));
       prepareFeedback(records.Settings);
       return 'begun';
