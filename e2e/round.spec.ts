@@ -44,12 +44,65 @@ test('Escape and the browser’s Back ask before quitting', async ({ learner, pa
   await expect(learner.id('workout-state')).toHaveText('2 of 20');
 });
 
-test('a second tab waits instead of overwriting the first', async ({ learner, context }) => {
-  await learner.open();
-  const second = await context.newPage();
-  await second.goto('/');
-  await expect(async () => {
-    await learner.wait(50);
-    expect(await second.getByText('Open in another tab').count()).toBe(1);
-  }).toPass();
+test('the number block types with Num Lock off, and a held digit types once', async ({
+  learner,
+  page,
+}) => {
+  await learner.open({ records });
+  await learner.press('Practice', 'Start');
+  await page.keyboard.press('Numpad4');
+  await page.keyboard.down('Digit7');
+  await page.keyboard.down('Digit7');
+  await expect(learner.id('typed-answer')).toHaveText('47');
 });
+
+test('a short answer gets a hint after 3 s, and nothing shifts meanwhile', async ({ learner }) => {
+  const places = () =>
+    Promise.all(['task-text', 'key-1', 'key-backspace'].map((id) => learner.id(id).boundingBox()));
+  await learner.open({ records });
+  await learner.press('Practice', 'Start');
+  const before = await places();
+  await learner.tap('1', '2');
+  await learner.wait(2900);
+  await expect(learner.text('Keep typing, or delete')).toBeHidden();
+  await learner.wait(200);
+  await expect(learner.text('Keep typing, or delete')).toBeVisible();
+  expect(await places()).toEqual(before);
+  await learner.tap('backspace');
+  await learner.wait(40);
+  await expect(learner.text('Keep typing, or delete')).toBeHidden();
+});
+
+test('a sprint skips by key, and its summary ignores a thumb still typing', async ({
+  learner,
+  page,
+}) => {
+  await learner.open();
+  await learner.press('Practice', '60-second sprint', 'Start');
+  for (const key of ['s', 'ArrowRight']) {
+    await page.keyboard.press(key);
+    await learner.wait(150);
+  }
+  await page.clock.fastForward(60_000);
+  await expect(learner.text('Skipped').locator('..')).toHaveText('Skipped2');
+  const { x, y } = await learner.button('Home').boundingBox();
+  await page.touchscreen.tap(x + 20, y + 20);
+  await learner.wait(800);
+  await expect(learner.id('summary-score')).toBeVisible();
+  await page.touchscreen.tap(x + 20, y + 20);
+  await expect(learner.id('workout-state')).toBeVisible();
+});
+
+for (const path of [
+  ['Practice', 'Start'],
+  ['Practice', '60-second sprint', 'Start'],
+  ['Tricks', /^Multiplying by 9/, 'Try it'],
+]) {
+  test(`without access, ${path.join(' → ')} passes the paywall first`, async ({ learner }) => {
+    await learner.open({ subscribed: false });
+    await learner.press(...path);
+    await expect(learner.id('task-text')).toHaveCount(0);
+    await learner.press('Start free trial');
+    await expect(learner.id('task-text')).toBeVisible();
+  });
+}

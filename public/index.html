@@ -23,6 +23,14 @@
       button {
         text-align: start;
       }
+      h1 {
+        outline: none;
+      }
+      @media (prefers-reduced-motion: reduce) {
+        * {
+          transition: none !important;
+        }
+      }
     </style>
   </head>
   <body>

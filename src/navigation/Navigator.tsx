@@ -2,6 +2,7 @@ import { DefaultTheme, NavigationContainer, type LinkingOptions } from '@react-n
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
 import { Platform } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { Home } from '@/screens/Home';
 import { Legal } from '@/screens/Legal';
 import { Lesson } from '@/screens/Lesson';
@@ -14,6 +15,7 @@ import { Summary } from '@/screens/Summary';
 import { Tricks } from '@/screens/Tricks';
 import { usePalette } from '@/theme';
 import type { Routes } from './routes';
+import { ScreenFocus } from './ScreenFocus';
 
 const Stack = createNativeStackNavigator<Routes>();
 
@@ -26,6 +28,7 @@ const BROWSER_HISTORY: LinkingOptions<Routes> = {
 
 export function Navigator() {
   const { page } = usePalette();
+  const reducedMotion = useReducedMotion();
   const theme = useMemo(
     () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: page } }),
     [page]
@@ -37,7 +40,10 @@ export function Navigator() {
       linking={Platform.OS === 'web' ? BROWSER_HISTORY : undefined}
       documentTitle={{ enabled: false }}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false, animation: reducedMotion ? 'none' : 'default' }}
+        screenLayout={({ children }) => <ScreenFocus>{children}</ScreenFocus>}
+      >
         <Stack.Screen name="Home" component={Home} />
         <Stack.Screen
           name="Round"
