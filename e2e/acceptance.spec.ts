@@ -97,8 +97,9 @@ test('check 10: once expired, training shows the paywall and Progress opens', as
   await expect(learner.id('current-streak')).toHaveText('2');
 });
 
-test('check 11: a workout is done and saved offline', async ({ learner, context }) => {
-  await learner.open({ records: { Settings: { sound: false, haptics: true } } });
+test('check 11: a workout is done and saved offline', async ({ learner, page, context }) => {
+  await learner.open();
+  await page.waitForLoadState('networkidle');
   await context.setOffline(true);
   await learner.doWorkout();
   expect(await learner.stored('DayStat')).toMatchObject([{ rightCount: 20, dailyDone: true }]);

@@ -1,3 +1,4 @@
+import { solve } from '../src/__tests__/support/arithmetic';
 import { expect, Learner, test } from './learner';
 
 const STREAK = { current: 4, longest: 4, lastDay: '2027-01-05' };
@@ -90,4 +91,12 @@ test.describe('a second tab', () => {
     await first.page.close();
     await expect(second.id('workout-state')).toHaveText('3 of 20');
   });
+});
+
+test('an answer is kept though the tab closes in the same frame', async ({ learner, page }) => {
+  await learner.open();
+  await learner.press('Daily workout');
+  await page.keyboard.type(String(solve(await learner.task())));
+  await learner.reopen();
+  await expect(learner.id('workout-state')).toHaveText('1 of 20');
 });

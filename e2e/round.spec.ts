@@ -106,3 +106,34 @@ for (const path of [
     await expect(learner.id('task-text')).toBeVisible();
   });
 }
+
+test('Go again repeats a round’s choices with new tasks', async ({ learner }) => {
+  await learner.open();
+  await learner.press('Practice', 'Division', 'Level 4', 'Start');
+  const first = await learner.answerMany(20);
+  await learner.press('Go again');
+  expect(await learner.answerMany(20)).not.toEqual(first);
+  await expect(learner.text('Division practice, level 4')).toBeVisible();
+  await learner.press('Home', 'Tricks', /^Squares/, 'Try it');
+  await learner.answerMany(10);
+  await learner.press('Go again');
+  await expect(learner.id('task-text')).toHaveText(/5²$/);
+});
+
+test('a key shows its press, and its verdict follows within two frames', async ({
+  learner,
+  page,
+}) => {
+  const highlight = learner.id('key-0').locator('div').first();
+  await learner.open();
+  await learner.fixRandom(0);
+  await learner.press('Practice', 'Start');
+  await learner.id('key-0').hover();
+  await page.mouse.down();
+  await expect(learner.id('typed-answer')).toHaveText('0');
+  await expect(highlight).not.toHaveCSS('background-color', 'rgba(0, 0, 0, 0)');
+  await page.mouse.up();
+  await expect(highlight).toHaveCSS('background-color', 'rgba(0, 0, 0, 0)');
+  await learner.wait(33);
+  await expect(learner.text('Correct:')).toHaveText('Correct: 2');
+});

@@ -29,6 +29,10 @@ const layoutFaults = (learner: Learner) =>
       return left > y.left && left < y.right && top > y.top && top < y.bottom;
     };
     for (const one of lines) {
+      const key = [...layer.querySelectorAll('[data-testid^=key-]')].find(
+        (each) => !each.contains(one.within) && middleIn(one.box, each.getBoundingClientRect())
+      );
+      if (key) faults.push(`under the pad: ${one.word}`);
       const under = lines.find(
         (other) => other.within !== one.within && middleIn(one.box, other.box)
       );
@@ -84,7 +88,7 @@ for (const [operation, task] of Object.entries({
     await learner.useWindow({ width: 320, height: 568 }, 2);
     await learner.open();
     await learner.fixRandom(1 - 1e-9);
-    await learner.press('Practice', operation, 'Level 6', 'Start');
+    await learner.press('Practice', operation, 'Level 6', '60-second sprint', 'Start');
     await expect(learner.id('task-text')).toHaveText(task);
     const { x, height } = await learner.id('task-text').boundingBox();
     expect(x).toBeGreaterThanOrEqual(16);

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { Button } from '@/components/shared/Button';
 import { Page } from '@/components/shared/Page';
-import { Heading } from '@/components/shared/Text';
+import { Heading, Text } from '@/components/shared/Text';
 import { MissCard } from '@/components/summary/MissCard';
 import { Scoreboard } from '@/components/summary/Scoreboard';
 import { VerdictList } from '@/components/summary/VerdictList';
@@ -10,6 +10,7 @@ import { useRecords } from '@/hooks/useRecords';
 import { useStartRound } from '@/hooks/useStartRound';
 import type { ScreenProps } from '@/navigation/routes';
 import { dayOf } from '@/services/calendar/days';
+import { requestLike } from '@/services/round/roundPlan';
 import { summarizeRound } from '@/services/round/roundSummary';
 import { roundTitle } from '@/services/round/roundWords';
 import { shownStreak } from '@/services/streak/streak';
@@ -31,6 +32,7 @@ export function Summary({ navigation, route: { params } }: ScreenProps<'Summary'
   if (!summary) return null;
 
   const { session, verdicts, misses, sprint } = summary;
+  const again = requestLike(session);
   return (
     <Page
       title={roundTitle(session)}
@@ -54,11 +56,17 @@ export function Summary({ navigation, route: { params } }: ScreenProps<'Summary'
       }
     >
       <Scoreboard summary={summary} streak={shownStreak(records.Streak, dayOf(now))} />
+      {again && <Button label="Go again" look="secondary" onPress={() => startRound(again)} />}
       {verdicts.length > 0 && <VerdictList verdicts={verdicts} />}
       {misses.length > 0 && <Heading>Wrong answers</Heading>}
       {misses.map((miss, index) => (
         <MissCard key={miss.id} miss={miss} startsOpen={index === 0} />
       ))}
+      {session.kind === 'daily' && misses.length > 0 && (
+        <Text preset="small" tone="quietText" centered>
+          Misses can come back in the next days’ workouts, one per operation.
+        </Text>
+      )}
     </Page>
   );
 }

@@ -1,4 +1,6 @@
+import { readFileSync } from 'node:fs';
 import { PALETTES } from '@/theme';
+import appConfig from '../../../app.config';
 
 function luminance(hex: string) {
   const [r, g, b] = hex.match(/\w\w/g).map((byte) => {
@@ -27,4 +29,10 @@ describe.each(Object.entries(PALETTES))('the %s palette', (_, colors) => {
     );
     expect(faint).toEqual([]);
   });
+});
+
+test('what shows before the app starts has the page colours', () => {
+  const [light, dark] = [PALETTES.light.page, PALETTES.dark.page];
+  expect(appConfig.plugins).toContainEqual(['./plugins/withLaunchColors', { light, dark }]);
+  expect(readFileSync('public/index.html', 'utf8')).toContain(`light-dark(${light}, ${dark})`);
 });

@@ -119,3 +119,11 @@ test('a sprint key after second 60 does not count, even if the timer is late', (
     finished: true,
   });
 });
+
+test('a short answer stalls after 3 s without a key, background time aside', () => {
+  const stalledAfter = (...events) => run('daily', SUMS, [[500, '1'], ...events]).round.isStalled;
+  expect(stalledAfter([3499, 'tick'])).toBe(false);
+  expect(stalledAfter([3500, 'tick'])).toBe(true);
+  expect(stalledAfter([3500, 'tick'], [3600, 'backspace'], [9000, 'tick'])).toBe(false);
+  expect(stalledAfter([600, 'left'], [9000, 'returned'], [9100, 'tick'])).toBe(false);
+});

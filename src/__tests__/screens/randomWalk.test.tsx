@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { ROUND_KINDS } from '@/services/records/records';
 import { isLive } from '@/services/round/roundMachine';
 import { LEVELS } from '@/services/tasks/task';
 import { trainer } from '@/store/trainerStore';
@@ -8,6 +9,9 @@ import { figures } from '../support/figures';
 import * as phone from '../support/phone';
 import { pick, seededRandom } from '../support/seeded';
 import { newPhone } from '../support/storeDriver';
+
+// React records a stack for every element, which at Jest's depth is most of the walk's time.
+Error.stackTraceLimit = 3;
 
 const ZONES = ['Europe/Berlin', 'America/Los_Angeles', 'Asia/Tokyo', 'Asia/Kathmandu'];
 const total = (rows, field) => rows.reduce((sum, row) => sum + row[field], 0);
@@ -136,8 +140,6 @@ test('a random walk of 5,000 steps never crashes or breaks an invariant', async 
     for (const { kind, status } of trainer().records.Session)
       if (status === 'finished') kindsFinished.add(kind);
   }
-  expect([...kindsFinished]).toEqual(
-    expect.arrayContaining(['daily', 'practice', 'review', 'trick'])
-  );
+  expect(kindsFinished).toEqual(new Set(ROUND_KINDS));
   expect(errors).not.toHaveBeenCalled();
 });

@@ -107,7 +107,7 @@ test('the task, the answer and the keys ignore text scaling, and other text foll
     screen.getByText('7'),
   ];
   expect(fixed.map((text) => text.props.allowFontScaling)).toEqual([false, false, false]);
-  expect(screen.getByText(/accepted as you type/).props).toMatchObject({
+  expect(screen.getByText('Accepted as you type').props).toMatchObject({
     allowFontScaling: true,
     maxFontSizeMultiplier: 2,
   });

@@ -73,9 +73,11 @@ export function WorkoutCard({
 
 const useStyles = themedStyles((colors) => ({
   card: { gap: SPACE.md - SPACE.xs },
-  levels: { flexDirection: 'row', gap: SPACE.sm },
+  levels: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
   level: {
-    flex: 1,
+    flexGrow: 1,
+    minWidth: '22%',
+    paddingHorizontal: SPACE.xs,
     alignItems: 'center',
     paddingTop: SPACE.xs,
     paddingBottom: SPACE.sm,

@@ -35,11 +35,11 @@ function Meter() {
           isSprint ? `${count} seconds left, ${score} right` : `${count} of ${outOf} answered`
         }
       >
-        <Text preset="strong" fixedSize={isSprint ? 20 : 16} testID="round-progress">
+        <Text preset={isSprint ? 'heading' : 'strong'} testID="round-progress">
           {isSprint ? `${count} s` : `${count}/${outOf}`}
         </Text>
         {isSprint && (
-          <Text tone="quietText" fixedSize={12}>
+          <Text preset="caption" tone="quietText">
             {score} right
           </Text>
         )}
@@ -63,6 +63,6 @@ const styles = StyleSheet.create({
     paddingLeft: SPACE.xs,
   },
   bar: { flex: 1 },
-  // A fixed cell, because Lexend's digits differ in width.
-  counts: { width: 60, marginRight: SPACE.md, alignItems: 'flex-end' },
+  // Wider than its text, because Lexend's digits differ in width.
+  counts: { minWidth: 60, paddingLeft: SPACE.xs, marginRight: SPACE.md, alignItems: 'flex-end' },
 });

@@ -9,7 +9,7 @@ import type { Outcome } from '@/services/round/roundMachine';
 import { afterPaint } from './afterPaint';
 import { loadTones, playTone } from './sounds';
 
-// Read here, so that the haptics library loads with the round and not with its first key.
+// Read here, so that the haptics library is loaded before the first key.
 const KEY_TICK = ImpactFeedbackStyle.Light;
 
 export function prepareFeedback({ sound }: Settings) {

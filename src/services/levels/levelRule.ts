@@ -6,7 +6,7 @@ import { targetMsOf } from './levelTable';
 export const TASKS_PER_OPERATION = 5;
 export const WORKOUT_LENGTH = TASKS_PER_OPERATION * OPERATIONS.length;
 export const TOP_LEVEL = LEVELS.length;
-const FALLS_AT_OR_BELOW = 2;
+export const FALLS_AT_OR_BELOW = 2;
 
 export interface Verdict {
   op: Operation;

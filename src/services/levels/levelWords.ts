@@ -1,7 +1,7 @@
 import { inSeconds } from '@/services/statistics/times';
 import type { Level } from '@/services/tasks/task';
 import { OPERATION_WORDS } from '@/services/tasks/taskWords';
-import { TASKS_PER_OPERATION, TOP_LEVEL, type Verdict } from './levelRule';
+import { FALLS_AT_OR_BELOW, TASKS_PER_OPERATION, TOP_LEVEL, type Verdict } from './levelRule';
 import { targetMsOf } from './levelTable';
 
 const ALL = `${TASKS_PER_OPERATION} of ${TASKS_PER_OPERATION}`;
@@ -34,5 +34,5 @@ export function verdictWords(verdict: Verdict) {
 
 export const nextLevelWords = (level: Level) =>
   level === TOP_LEVEL
-    ? 'Top level. Keep it with 3 or more of 5 right in each workout.'
+    ? `Top level. Keep it with ${FALLS_AT_OR_BELOW + 1} or more of ${TASKS_PER_OPERATION} right in each workout.`
     : `Level ${level + 1} takes ${ALL} in a workout, within ${target(level)} each at the median.`;

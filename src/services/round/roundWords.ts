@@ -22,5 +22,5 @@ const WELCOMED_TASKS = 3;
 
 export function hintFor({ isStalled, isFirstEver, decided }: Round): string | null {
   if (isStalled) return 'Keep typing, or delete';
-  return isFirstEver && decided < WELCOMED_TASKS ? 'Answers are accepted as you type' : null;
+  return isFirstEver && decided < WELCOMED_TASKS ? 'Accepted as you type' : null;
 }

@@ -23,7 +23,7 @@ export const billingSlice: Slice<BillingSlice> = (set, get) => {
   const hasAccess = () => grantsAccess(get().records.Entitlement);
 
   /** Caches an answer however late it comes, unless a later question has been answered. */
-  async function cache(answer: Promise<Access>) {
+  async function cache(answer: Access | Promise<Access>) {
     const turn = ++asked;
     const { status, expiresAt } = await answer;
     if (turn < newestAnswered) return;
@@ -47,7 +47,7 @@ export const billingSlice: Slice<BillingSlice> = (set, get) => {
   async function confirmPurchase(offer: Offer) {
     const answered = await withinLimit(get().checkAccess()).catch(() => false);
     // The store took the purchase, so a failed check must not lock the buyer out.
-    if (!answered) await cache(Promise.resolve({ status: offer.trial ? 'trial' : 'active' }));
+    if (!answered) await cache({ status: offer.trial ? 'trial' : 'active' });
     return hasAccess()
       ? null
       : 'The store reports no running subscription. Try again, or tap Restore.';
@@ -110,8 +110,8 @@ export const billingSlice: Slice<BillingSlice> = (set, get) => {
 
     restorePurchases: () =>
       atTheStore(async () => {
-        // Asked afresh, since checks made during the store's sign-in know nothing of the restore.
-        await withinLimit(billing.restore().then(() => cache(billing.getEntitlement())));
+        // Queued when it is answered, since checks made during the store's sign-in know nothing of it.
+        await withinLimit(billing.restore().then(cache));
         return hasAccess() ? 'Your subscription is restored.' : 'No subscription found to restore.';
       }),
 

@@ -1,4 +1,5 @@
 import { currentMoment } from '@/services/device/clock';
+import { prepareFeedback } from '@/services/device/feedback';
 import { withLeftRoundsClosed } from '@/services/history/bookkeeping';
 import { EMPTY_RECORDS, withoutProgress } from '@/services/records/records';
 import { createAutosave, type Autosave } from '@/services/storage/autosave';
@@ -35,6 +36,8 @@ export const recordsSlice: Slice<RecordsSlice> = (set, get) => {
     });
     autosave.soon();
     get().connectStore();
+    // Now, since a browser may be offline by the time a round needs its sounds.
+    prepareFeedback(stored.records.Settings);
   }
 
   function yieldToOtherTab() {
