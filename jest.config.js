@@ -6,5 +6,5 @@ module.exports = {
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
   setupFilesAfterEnv: ['<rootDir>/src/__tests__/support/setup.ts'],
   maxWorkers: 2,
-  testTimeout: 1_200_000,
+  testTimeout: 600_000,
 };

@@ -4,7 +4,7 @@ import { seededRandom } from '../src/__tests__/support/seeded';
 import { levelsAt, NOW, type Learner } from './learner';
 
 /** A month of workouts, with practice on some days. */
-export function aMonthOfTraining() {
+function aMonthOfTraining() {
   let records = history({ days: 30, answersPerDay: 20, now: at(NOW), seed: 5 });
   for (const [day, rounds] of Object.entries({
     '2026-12-26': 1,

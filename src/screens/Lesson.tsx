@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { Button } from '@/components/shared/Button';
-import { Card, Group } from '@/components/shared/Card';
+import { Card } from '@/components/shared/Card';
+import { Group } from '@/components/shared/Group';
 import { Page } from '@/components/shared/Page';
 import { StepLine } from '@/components/shared/StepLine';
 import { MathText, Text } from '@/components/shared/Text';

@@ -2,7 +2,7 @@ import { Keypad } from '@/components/round/Keypad';
 import { RoundHeader } from '@/components/round/RoundHeader';
 import { TaskPanel } from '@/components/round/TaskPanel';
 import { Dialog } from '@/components/shared/Dialog';
-import { PageFrame } from '@/components/shared/Page';
+import { PageFrame } from '@/components/shared/PageFrame';
 import { useKeyboard } from '@/hooks/padInput/useKeyboard';
 import { useRoundExit } from '@/hooks/useRoundExit';
 import { trainer, useTrainer } from '@/store/trainerStore';

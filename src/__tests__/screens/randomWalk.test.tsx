@@ -14,6 +14,8 @@ import { newPhone } from '../support/storeDriver';
 Error.stackTraceLimit = 3;
 
 const ZONES = ['Europe/Berlin', 'America/Los_Angeles', 'Asia/Tokyo', 'Asia/Kathmandu'];
+/** Pressed more often, since evenly random taps hardly ever get there. */
+const WAY_TO_A_SPRINT = ['Practice', '60-second sprint', 'Start'];
 const total = (rows, field) => rows.reduce((sum, row) => sum + row[field], 0);
 
 /** The views in sight, in one pass: the library's queries are too slow for 5,000 steps. */
@@ -77,7 +79,10 @@ test('a random walk of 5,000 steps never crashes or breaks an invariant', async 
     const buttons = (dialog ? viewsInSight(dialog) : views).filter(
       ({ props }) => props.role === 'button' && props.onClick
     );
-    act(() => pick(buttons, random).props.onClick({ nativeEvent: {} }));
+    const favoured = buttons.filter((button) => WAY_TO_A_SPRINT.includes(labelOf(button)));
+    act(() =>
+      pick([...buttons, ...favoured, ...favoured], random).props.onClick({ nativeEvent: {} })
+    );
   }
   const moveClock = (ms) => jest.setSystemTime(Date.now() + ms);
 

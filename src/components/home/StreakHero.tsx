@@ -1,5 +1,5 @@
 import { useWindowDimensions, View } from 'react-native';
-import { Group } from '@/components/shared/Card';
+import { Group } from '@/components/shared/Group';
 import { Icon } from '@/components/shared/Icon';
 import { Text } from '@/components/shared/Text';
 import { weekdayInitial } from '@/services/calendar/dayNames';

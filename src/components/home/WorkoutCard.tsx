@@ -1,7 +1,9 @@
 import { View } from 'react-native';
 import { Button } from '@/components/shared/Button';
-import { Card, Group, Spread } from '@/components/shared/Card';
+import { Card } from '@/components/shared/Card';
+import { Group } from '@/components/shared/Group';
 import { Icon } from '@/components/shared/Icon';
+import { Spread } from '@/components/shared/Spread';
 import { Tappable } from '@/components/shared/Tappable';
 import { Heading, Text } from '@/components/shared/Text';
 import { WORKOUT_LENGTH } from '@/services/levels/levelRule';

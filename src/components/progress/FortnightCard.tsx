@@ -6,7 +6,8 @@ import {
   View,
   type GestureResponderEvent,
 } from 'react-native';
-import { Card, Group } from '@/components/shared/Card';
+import { Card } from '@/components/shared/Card';
+import { Group } from '@/components/shared/Group';
 import { Icon } from '@/components/shared/Icon';
 import { Heading, Text } from '@/components/shared/Text';
 import { dayInWords } from '@/services/calendar/dayNames';

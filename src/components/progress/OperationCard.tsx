@@ -1,5 +1,6 @@
 import { View } from 'react-native';
-import { Card, Spread } from '@/components/shared/Card';
+import { Card } from '@/components/shared/Card';
+import { Spread } from '@/components/shared/Spread';
 import { MathText, Text } from '@/components/shared/Text';
 import { TOP_LEVEL } from '@/services/levels/levelRule';
 import { levelMeaning } from '@/services/levels/levelTable';

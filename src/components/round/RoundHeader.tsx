@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import { IconButton } from '@/components/shared/Button';
-import { Group } from '@/components/shared/Card';
+import { Group } from '@/components/shared/Group';
 import { ProgressBar } from '@/components/shared/ProgressBar';
 import { Text } from '@/components/shared/Text';
 import { useRound } from '@/hooks/useRound';

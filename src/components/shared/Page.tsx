@@ -1,35 +1,10 @@
 import type { ReactNode } from 'react';
 import { Platform, ScrollView, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SIZE, SPACE, themedStyles } from '@/theme';
 import { IconButton } from './Button';
+import { PageFrame, type FrameProps } from './PageFrame';
 import { SaveWarning } from './SaveWarning';
 import { Heading } from './Text';
-
-interface FrameProps {
-  children: ReactNode;
-  /** Swallows taps. */
-  inert?: boolean;
-  testID?: string;
-}
-
-/** The page colour behind everything, and the safe area around it. */
-export function PageFrame({ children, inert, testID }: FrameProps) {
-  const styles = useStyles();
-  const { top, bottom, left, right } = useSafeAreaInsets();
-  const safeArea = {
-    paddingTop: top,
-    paddingBottom: bottom,
-    paddingLeft: left,
-    paddingRight: right,
-  };
-  return (
-    <View role="main" testID={testID} style={[styles.frame, safeArea]}>
-      {children}
-      {inert && <View style={styles.shield} />}
-    </View>
-  );
-}
 
 interface Props extends FrameProps {
   title: string;
@@ -70,8 +45,6 @@ export function Page({ title, onBack, action, footer, children, ...frame }: Prop
 }
 
 const useStyles = themedStyles((colors) => ({
-  frame: { flex: 1, backgroundColor: colors.page },
-  shield: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0 },
   column: { width: '100%', maxWidth: SIZE.column, alignSelf: 'center' },
   header: {
     flexDirection: 'row',

@@ -1,6 +1,6 @@
 import { writtenStep, type Step } from '@/services/coaching/steps';
 import { spokenMath } from '@/services/tasks/taskWords';
-import { Group } from './Card';
+import { Group } from './Group';
 import { MathText } from './Text';
 
 export function StepLine({ step, preset }: { step: Step; preset: 'strong' | 'title' }) {

@@ -1,7 +1,7 @@
 import { Platform, StyleSheet, Text as NativeText, type TextProps } from 'react-native';
 import { MAX_TEXT_SCALE, TEXT_PRESETS, themedStyles } from '@/theme';
 
-export type Tone = 'text' | 'quietText' | 'accent' | 'onFill' | 'right' | 'wrong';
+type Tone = 'text' | 'quietText' | 'accent' | 'onFill' | 'right' | 'wrong';
 
 interface Props extends TextProps {
   preset?: keyof typeof TEXT_PRESETS;

@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { Card, Spread } from '@/components/shared/Card';
+import { Card } from '@/components/shared/Card';
 import { Icon } from '@/components/shared/Icon';
+import { Spread } from '@/components/shared/Spread';
 import { StepLine } from '@/components/shared/StepLine';
 import { Tappable } from '@/components/shared/Tappable';
 import { MathText, Text } from '@/components/shared/Text';

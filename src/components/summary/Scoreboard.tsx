@@ -1,10 +1,19 @@
-import { Card, Group, ValueRow } from '@/components/shared/Card';
+import { Card } from '@/components/shared/Card';
+import { Group } from '@/components/shared/Group';
+import { Spread } from '@/components/shared/Spread';
 import { Text } from '@/components/shared/Text';
 import type { RoundSummary } from '@/services/round/roundSummary';
 import { counted } from '@/services/statistics/figureWords';
 import { inSeconds } from '@/services/statistics/times';
 import { MASTERED_AT } from '@/services/tricks/trickProgress';
 import { TRICK_ROUND_LENGTH } from '@/services/tricks/trickTasks';
+
+const ValueRow = ({ label, value }: { label: string; value: string }) => (
+  <Spread accessible>
+    <Text tone="quietText">{label}</Text>
+    <Text preset="strong">{value}</Text>
+  </Spread>
+);
 
 function achievement({ session, sprint, trick }: RoundSummary): string | null {
   if (sprint?.isNewBest) return `New best: ${sprint.best}`;

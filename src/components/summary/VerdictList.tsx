@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import { Card, Group } from '@/components/shared/Card';
+import { Card } from '@/components/shared/Card';
+import { Group } from '@/components/shared/Group';
 import { Icon } from '@/components/shared/Icon';
 import { Heading, Text } from '@/components/shared/Text';
 import type { Verdict } from '@/services/levels/levelRule';

@@ -12,7 +12,7 @@ import { resumableWorkout } from '@/services/workout/workoutDay';
 import { workoutTasks } from '@/services/workout/workoutTasks';
 import { PAUSE_MS, SPRINT_MS } from './roundMachine';
 
-export const PRACTICE_LENGTH = 20;
+const PRACTICE_LENGTH = 20;
 /** As many tasks as the pauses alone leave room for, so a sprint never runs out. */
 const SPRINT_LENGTH = SPRINT_MS / PAUSE_MS.right + OPERATIONS.length;
 

@@ -13,8 +13,8 @@ export interface Span {
   step?: number;
 }
 
-export const spanSize = ({ min, max, step = 1 }: Span) => (max - min) / step + 1;
-export const spanValue = ({ min, step = 1 }: Span, index: number) => min + index * step;
+const spanSize = ({ min, max, step = 1 }: Span) => (max - min) / step + 1;
+const spanValue = ({ min, step = 1 }: Span, index: number) => min + index * step;
 
 /** All pairs from two spans. */
 export function pairPool(xs: Span, ys: Span, make: (x: number, y: number) => Problem): Pool {

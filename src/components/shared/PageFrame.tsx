@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { themedStyles } from '@/theme';
+
+export interface FrameProps {
+  children: ReactNode;
+  /** Swallows taps. */
+  inert?: boolean;
+  testID?: string;
+}
+
+/** The page colour behind everything, and the safe area around it. */
+export function PageFrame({ children, inert, testID }: FrameProps) {
+  const styles = useStyles();
+  const { top, bottom, left, right } = useSafeAreaInsets();
+  const safeArea = {
+    paddingTop: top,
+    paddingBottom: bottom,
+    paddingLeft: left,
+    paddingRight: right,
+  };
+  return (
+    <View role="main" testID={testID} style={[styles.frame, safeArea]}>
+      {children}
+      {inert && <View style={StyleSheet.absoluteFill} />}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({ frame: { flex: 1, backgroundColor: colors.page } }));
