@@ -1,5 +1,4 @@
 import { useLayoutEffect } from 'react';
-
 import type { Digit, PadKey } from '@/services/round/roundMachine';
 import type { KeyboardHandlers } from './useKeyboard';
 

@@ -11,7 +11,7 @@ export type Outcome = keyof typeof PAUSE_MS;
 /** Completed, given up, or left in the background for too long. */
 export type Ending = 'over' | 'quit' | 'lapsed';
 
-/** `phaseSince`, `typedAt` and `startedAt` are monotonic times, less the time spent in the background. */
+/** `phaseSince`, `typedAt` and `startedAt` are monotonic times, less time in the background. */
 export interface Round {
   sessionId: string;
   kind: RoundKind;

@@ -23,7 +23,7 @@ export type RoundRequest =
   | { kind: 'trick'; trickId: TrickId }
   | { kind: 'review'; sessionId: string };
 
-/** Another round like a finished one. Home offers the workout, and a review has nothing to repeat. */
+/** Another round like a finished one. Home offers the workout; a review has nothing to repeat. */
 export function requestLike({ kind, op, level, trickId }: Session): RoundRequest | undefined {
   if (kind === 'practice' || kind === 'sprint') return { kind, op, level: level ?? undefined };
   return kind === 'trick' && trickId ? { kind, trickId } : undefined;
