@@ -1,15 +1,12 @@
 import { useEffect, useState } from 'react';
 
-/** Whether `ms` have passed since `subject` last changed. Without a subject, they never do. */
-export function useElapsed(ms: number, subject: string | null): boolean {
-  const [elapsedFor, setElapsedFor] = useState<string | null>(null);
+/** Whether `ms` have passed since the first render. With null, they never do. */
+export function useElapsed(ms: number | null): boolean {
+  const [hasElapsed, setHasElapsed] = useState(false);
   useEffect(() => {
-    if (subject === null) return;
-    const timer = setTimeout(() => setElapsedFor(subject), ms);
-    return () => {
-      clearTimeout(timer);
-      setElapsedFor(null);
-    };
-  }, [ms, subject]);
-  return subject !== null && elapsedFor === subject;
+    if (ms === null) return;
+    const timer = setTimeout(setHasElapsed, ms, true);
+    return () => clearTimeout(timer);
+  }, [ms]);
+  return hasElapsed;
 }

@@ -23,7 +23,7 @@ export function Summary({ navigation, route: { params } }: ScreenProps<'Summary'
   const { records, now } = useRecords();
   const startRound = useStartRound();
   const summary = summarizeRound(records, sessionId);
-  const hasSettled = useElapsed(SETTLE_MS, summary?.sprint ? sessionId : null);
+  const hasSettled = useElapsed(summary?.sprint ? SETTLE_MS : null);
 
   // The browser's Forward can lead to the summary of a round that has since been reset.
   useEffect(() => {

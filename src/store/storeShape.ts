@@ -32,7 +32,6 @@ export interface LifecycleSlice {
 export interface RoundSlice {
   /** The round on screen, or the last one. */
   round: Round | null;
-
   beginRound(request: RoundRequest): 'begun' | 'locked' | 'busy';
   taskDrawn(): void;
   pressKey(key: PadKey, at: number): void;

@@ -2,7 +2,6 @@ import { View } from 'react-native';
 import { Icon } from '@/components/shared/Icon';
 import { Text } from '@/components/shared/Text';
 import { useRound } from '@/hooks/useRound';
-
 import { RADIUS, SPACE, themedStyles } from '@/theme';
 import { TypedDigits } from './KeyEcho';
 

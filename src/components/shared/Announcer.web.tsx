@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useElapsed } from '@/hooks/useElapsed';
 
 const UNSEEN = {
   position: 'absolute',
@@ -10,11 +10,7 @@ const UNSEEN = {
 
 export function Announcer({ words }: { words: string }) {
   // Filled after it is in the page, since a live region is silent about its first content.
-  const [isInPage, setIsInPage] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(setIsInPage, 50, true);
-    return () => clearTimeout(timer);
-  }, []);
+  const isInPage = useElapsed(50);
   return (
     <div aria-live="polite" aria-atomic style={UNSEEN}>
       {isInPage && words}
