@@ -100,3 +100,24 @@ test('an answer is kept though the tab closes in the same frame', async ({ learn
   await learner.reopen();
   await expect(learner.id('workout-state')).toHaveText('1 of 20');
 });
+
+test('switching sound on loads the tones, so an offline round misses none', async ({
+  learner,
+  page,
+  context,
+}) => {
+  const failed = [];
+  page.on('requestfailed', (request) => failed.push(request.url()));
+  await learner.open({ records: { Settings: { sound: false, haptics: true } } });
+  await learner.press('Settings');
+  const tones = ['right', 'wrong'].map((tone) =>
+    page.waitForEvent('requestfinished', (request) => request.url().includes(`sounds/${tone}`))
+  );
+  await page.getByRole('switch', { name: 'Sound' }).click();
+  await learner.settle();
+  await Promise.all(tones);
+  await context.setOffline(true);
+  await learner.press('Back');
+  await learner.doWorkout((_, index) => ({ right: index > 0 }));
+  expect(failed).toEqual([]);
+});

@@ -12,6 +12,7 @@ import { loadTones, playTone } from './sounds';
 // Read here, so that the haptics library is loaded before the first key.
 const KEY_TICK = ImpactFeedbackStyle.Light;
 
+/** Called as soon as sound is on, since a browser may be offline by the time a round needs it. */
 export function prepareFeedback({ sound }: Settings) {
   if (sound) afterPaint(loadTones);
 }

@@ -36,7 +36,6 @@ export const recordsSlice: Slice<RecordsSlice> = (set, get) => {
     });
     autosave.soon();
     get().connectStore();
-    // Now, since a browser may be offline by the time a round needs its sounds.
     prepareFeedback(stored.records.Settings);
   }
 
@@ -66,11 +65,11 @@ export const recordsSlice: Slice<RecordsSlice> = (set, get) => {
       autosave?.soon();
     },
 
-    changeSettings: (settings) =>
-      get().changeRecords((records) => ({
-        ...records,
-        Settings: { ...records.Settings, ...settings },
-      })),
+    changeSettings(change) {
+      const Settings = { ...get().records.Settings, ...change };
+      get().changeRecords((records) => ({ ...records, Settings }));
+      prepareFeedback(Settings);
+    },
 
     markLessonSeen: (trickId) => get().changeRecords((records) => withLessonSeen(records, trickId)),
 

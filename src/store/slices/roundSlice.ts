@@ -1,7 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { grantsAccess } from '@/services/billing/billingService';
 import { currentMoment, monotonicMs } from '@/services/device/clock';
-import { giveKeyFeedback, prepareFeedback } from '@/services/device/feedback';
+import { giveKeyFeedback } from '@/services/device/feedback';
 import {
   withAnswer,
   withLeftRoundsClosed,
@@ -81,7 +81,6 @@ export const roundSlice: Slice<RoundSlice> = (set, get) => {
       };
       set({ round: openRound(about, tasks) });
       get().changeRecords(() => withSession(records, session));
-      prepareFeedback(records.Settings);
       return 'begun';
     },
 
