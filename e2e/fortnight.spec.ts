@@ -59,9 +59,7 @@ test('a new learner’s fortnight adds up, with one day off', async ({ learner, 
   await learner.press('Progress');
   await expect(learner.id('current-streak')).toHaveText('8');
   await expect(learner.id('longest-streak')).toHaveText('8');
-  const shown = await page
-    .getByTestId(/^day-bar-/)
-    .evaluateAll((all) => all.map((bar) => bar.ariaLabel.split(': ')[1]));
+  const shown = (await learner.dayBars()).map((sentence) => sentence.split(': ')[1]);
   expect(shown).toEqual(bars);
   for (const [at, card] of (await page.getByTestId(/^op-card-/).all()).entries()) {
     await expect(card).toContainText(`Level ${Object.values(levels)[at]} of 6`);

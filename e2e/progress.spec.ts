@@ -18,13 +18,6 @@ async function openChart(learner: Learner) {
   await learner.press('Progress');
 }
 
-const barOf = (learner: Learner, date: string) => learner.id(`day-bar-${date}`);
-
-async function centreOfBar(learner: Learner, date: string) {
-  const { x, y, width, height } = await barOf(learner, date).boundingBox();
-  return { x: x + width / 2, y: y + height / 2 };
-}
-
 async function expectShown(learner: Learner, date: string, result: string) {
   await expect(learner.text(date)).toBeVisible();
   await expect(learner.text(result)).toBeVisible();
@@ -32,9 +25,7 @@ async function expectShown(learner: Learner, date: string, result: string) {
 
 test('on 3 January the chart runs from 21 December, each bar a sentence', async ({ learner }) => {
   await openChart(learner);
-  const bars = await learner.page
-    .getByTestId(/^day-bar-/)
-    .evaluateAll((all) => all.map((bar) => bar.ariaLabel));
+  const bars = await learner.dayBars();
   expect(bars).toHaveLength(14);
   expect([bars[0], bars[1], bars[3], bars[13]]).toEqual([
     'Monday 21 December: 18 right of 20, workout done',
@@ -55,7 +46,7 @@ test('touching a day, or dragging over it, shows its result', async ({
   await expectShown(learner, 'Sunday 3 January', '20 right of 20, workout done');
   const input = await context.newCDPSession(page);
   async function touch(type, date) {
-    const touchPoints = [await centreOfBar(learner, date)];
+    const touchPoints = [await learner.centreOf(`day-bar-${date}`)];
     await input.send('Input.dispatchTouchEvent', { type, touchPoints });
   }
   await touch('touchStart', '2026-12-21');
@@ -68,7 +59,7 @@ test('touching a day, or dragging over it, shows its result', async ({
 
 test('the keyboard steps through the days', async ({ learner, page }) => {
   await openChart(learner);
-  await barOf(learner, '2026-12-23').focus();
+  await learner.id('day-bar-2026-12-23').focus();
   await page.keyboard.press('Tab');
   await expectShown(learner, 'Thursday 24 December', '400 right of 431, no workout');
 });

@@ -6,8 +6,8 @@ test('overlapping thumbs lose no digit', async ({ learner, page, context }) => {
   await learner.open({ records });
   await learner.press('Daily workout');
   const input = await context.newCDPSession(page);
-  const first = { id: 1, ...(await learner.centreOf('1')) };
-  const second = { id: 2, ...(await learner.centreOf('9')) };
+  const first = { id: 1, ...(await learner.centreOf('key-1')) };
+  const second = { id: 2, ...(await learner.centreOf('key-9')) };
   for (let pair = 0; pair < 30; pair++) {
     await input.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [first] });
     await input.send('Input.dispatchTouchEvent', {
@@ -69,7 +69,7 @@ test('a short answer gets a hint after 3 s, and nothing shifts meanwhile', async
   await expect(learner.text('Keep typing, or delete')).toBeVisible();
   expect(await places()).toEqual(before);
   await learner.tap('backspace');
-  await learner.wait(40);
+  await learner.settle();
   await expect(learner.text('Keep typing, or delete')).toBeHidden();
 });
 

@@ -43,7 +43,7 @@ export async function tour(learner: Learner, look: (name: string) => Promise<voi
   await look('quit');
   await learner.press('Keep going');
   await learner.tap('backspace', ...String(wrongFor(solve(await learner.task()))));
-  await learner.wait(40);
+  await learner.settle();
   await look('round-wrong');
   await learner.wait(600);
   await learner.answerMany(13, (task, index) => ({
