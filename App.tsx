@@ -3,8 +3,8 @@ import { StatusBar } from 'expo-status-bar';
 import { Platform, useColorScheme, View } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { ErrorBoundary } from '@/components/app/ErrorBoundary';
+import { NoticeDialog } from '@/components/app/NoticeDialog';
 import { StorageProblem } from '@/components/app/StorageProblem';
-import { Dialog } from '@/components/shared/Dialog';
 import { useAppLifecycle } from '@/hooks/useAppLifecycle';
 import { Navigator } from '@/navigation/Navigator';
 import { trainer, useTrainer } from '@/store/trainerStore';
@@ -12,11 +12,6 @@ import { FONT_FILES, PaletteContext, PALETTES } from '@/theme';
 
 // The app is in English and its sums read from the left, so a right-to-left phone must not mirror it.
 const LEFT_TO_RIGHT = Platform.OS === 'web' ? null : ({ direction: 'ltr' } as const);
-
-function Notice() {
-  const notice = useTrainer((state) => state.notice);
-  return notice && <Dialog {...notice} dismissLabel="OK" onDismiss={trainer().dismissNotice} />;
-}
 
 function Screens() {
   const storage = useTrainer((state) => state.storage);
@@ -28,7 +23,7 @@ function Screens() {
   return (
     <ErrorBoundary onRecover={quitRound}>
       <Navigator />
-      <Notice />
+      <NoticeDialog />
     </ErrorBoundary>
   );
 }

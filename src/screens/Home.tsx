@@ -12,7 +12,7 @@ import { bannerWords } from '@/services/billing/accessWords';
 import { dayOf } from '@/services/calendar/days';
 import { currentLevels } from '@/services/levels/levelRule';
 import { statsEnding } from '@/services/statistics/dayFigures';
-import { shownStreak } from '@/services/streak/streak';
+import { shownStreak } from '@/services/workout/streak';
 import { workoutToday } from '@/services/workout/workoutDay';
 
 export function Home({ navigation }: ScreenProps<'Home'>) {

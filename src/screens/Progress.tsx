@@ -12,7 +12,7 @@ import { currentLevels } from '@/services/levels/levelRule';
 import { hasTrained } from '@/services/records/rows';
 import { fortnightEnding } from '@/services/statistics/dayFigures';
 import { FIGURES_WINDOW, operationFigures } from '@/services/statistics/operationFigures';
-import { shownStreak } from '@/services/streak/streak';
+import { shownStreak } from '@/services/workout/streak';
 import { OPERATIONS } from '@/services/tasks/task';
 import { isDayDone } from '@/services/workout/workoutDay';
 

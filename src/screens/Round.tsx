@@ -1,7 +1,7 @@
 import { Keypad } from '@/components/round/Keypad';
+import { QuitDialog } from '@/components/round/QuitDialog';
 import { RoundHeader } from '@/components/round/RoundHeader';
 import { TaskPanel } from '@/components/round/TaskPanel';
-import { Dialog } from '@/components/shared/Dialog';
 import { PageFrame } from '@/components/shared/PageFrame';
 import { useKeyboard } from '@/hooks/padInput/useKeyboard';
 import { useRoundExit } from '@/hooks/useRoundExit';
@@ -20,19 +20,7 @@ export function Round() {
         <RoundHeader onBack={askToQuit} />
         <TaskPanel onTaskDrawn={taskDrawn} />
       </Keypad>
-      {isAskingToQuit && (
-        <Dialog
-          title="Quit round?"
-          message={
-            kind === 'daily'
-              ? 'Your answers are kept, and you can finish the workout later today.'
-              : 'This round will not count.'
-          }
-          dismissLabel="Keep going"
-          onDismiss={keepGoing}
-          confirm={{ label: 'Quit', onPress: quitRound }}
-        />
-      )}
+      {isAskingToQuit && <QuitDialog kind={kind} onKeepGoing={keepGoing} onQuit={quitRound} />}
     </PageFrame>
   );
 }

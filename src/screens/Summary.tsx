@@ -13,7 +13,7 @@ import { dayOf } from '@/services/calendar/days';
 import { requestLike } from '@/services/round/roundPlan';
 import { summarizeRound } from '@/services/round/roundSummary';
 import { roundTitle } from '@/services/round/roundWords';
-import { shownStreak } from '@/services/streak/streak';
+import { shownStreak } from '@/services/workout/streak';
 
 /** A thumb may still be typing when a sprint runs out. */
 const SETTLE_MS = 800;

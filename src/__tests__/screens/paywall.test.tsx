@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { Linking, Platform } from 'react-native';
-import { device, disk } from '../support/fakeDevice';
+import { device } from '../support/fakeDevice';
+import { disk } from '../support/fakeDisk';
 import { fakeNativeStore, NEVER } from '../support/fakeNativeStore';
 import { launch, press, pressElement, setAppState, shows, wait } from '../support/phone';
 import { newPhone, setClock } from '../support/storeDriver';

@@ -3,7 +3,8 @@ import { ROUND_KINDS } from '@/services/records/records';
 import { isLive } from '@/services/round/roundMachine';
 import { LEVELS } from '@/services/tasks/task';
 import { trainer } from '@/store/trainerStore';
-import { device, disk } from '../support/fakeDevice';
+import { device } from '../support/fakeDevice';
+import { disk } from '../support/fakeDisk';
 import { fakeNativeStore, NEVER } from '../support/fakeNativeStore';
 import { figures } from '../support/figures';
 import * as phone from '../support/phone';
@@ -36,7 +37,7 @@ function brokenInvariants(previous, views) {
   const holds = {
     'a screen is shown':
       storage === 'ready' && !views.some((view) => labelOf(view) === 'Back to Home'),
-    'nothing stored is damaged': !notice?.title.includes('damaged'),
+    'nothing stored is damaged': notice?.about !== 'damage',
     'a live round is on screen':
       isLive(round) === views.some((view) => view.props.testID === 'task-text'),
     'one workout is under way at most': active.filter((s) => s.kind === 'daily').length <= 1,

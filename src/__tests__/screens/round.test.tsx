@@ -1,7 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, I18nManager, StyleSheet } from 'react-native';
 import { trainer } from '@/store/trainerStore';
-import { device, disk } from '../support/fakeDevice';
+import { device } from '../support/fakeDevice';
+import { disk } from '../support/fakeDisk';
 import * as phone from '../support/phone';
 import { newPhone } from '../support/storeDriver';
 

@@ -1,7 +1,7 @@
 import { withLeftRoundsClosed } from '@/services/history/bookkeeping';
 import { currentMoment } from '@/services/device/clock';
 import { trainer, useTrainer } from '@/store/trainerStore';
-import { disk } from '../support/fakeDevice';
+import { disk } from '../support/fakeDisk';
 import { figures } from '../support/figures';
 import { at, history } from '../support/histories';
 import { answerMany, begin, doWorkout, install, pass, reopen, type } from '../support/storeDriver';

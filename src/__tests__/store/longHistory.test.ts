@@ -1,6 +1,6 @@
 import { OPERATIONS } from '@/services/tasks/task';
 import { trainer } from '@/store/trainerStore';
-import { disk } from '../support/fakeDevice';
+import { disk } from '../support/fakeDisk';
 import { figures } from '../support/figures';
 import { pick, seededRandom } from '../support/seeded';
 import { answer, begin, install, pass, reopen, setClock, type } from '../support/storeDriver';

@@ -1,6 +1,7 @@
 import { summarizeRound } from '@/services/round/roundSummary';
 import { trainer } from '@/store/trainerStore';
-import { device, disk } from '../support/fakeDevice';
+import { device } from '../support/fakeDevice';
+import { disk } from '../support/fakeDisk';
 import { figures } from '../support/figures';
 import {
   answer,

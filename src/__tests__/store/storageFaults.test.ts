@@ -1,7 +1,7 @@
 import { EMPTY_RECORDS, RECORD_TYPES } from '@/services/records/records';
 import { trainer } from '@/store/trainerStore';
 import version1 from '../fixtures/format-1.json';
-import { disk } from '../support/fakeDevice';
+import { disk } from '../support/fakeDisk';
 import { figures } from '../support/figures';
 import { answerMany, begin, doWorkout, newPhone, pass, reopen } from '../support/storeDriver';
 
@@ -61,7 +61,7 @@ describe.each(RECORD_TYPES)('the value of %s', (type) => {
     await reopen();
     expect(trainer()).toMatchObject({
       storage: 'ready',
-      notice: { title: 'Some saved data was damaged' },
+      notice: { about: 'damage' },
     });
     expect(JSON.parse(disk.values.get(key('Damaged')))).toEqual({ type, text });
     expect(storedData(others)).toEqual(before);

@@ -1,5 +1,5 @@
 import { trainer } from '@/store/trainerStore';
-import { disk } from '../support/fakeDevice';
+import { disk } from '../support/fakeDisk';
 import { figures } from '../support/figures';
 import {
   answerMany,

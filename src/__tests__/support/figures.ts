@@ -4,7 +4,7 @@ import { currentLevels } from '@/services/levels/levelRule';
 import { hasTrained } from '@/services/records/rows';
 import { fortnightEnding } from '@/services/statistics/dayFigures';
 import { operationFigures } from '@/services/statistics/operationFigures';
-import { shownStreak } from '@/services/streak/streak';
+import { shownStreak } from '@/services/workout/streak';
 import { OPERATIONS } from '@/services/tasks/task';
 import { workoutToday } from '@/services/workout/workoutDay';
 import { trainer } from '@/store/trainerStore';

@@ -1,6 +1,7 @@
 import * as fc from 'fast-check';
 import { setUpTests } from 'react-native-reanimated';
-import { device as mockDevice, disk as mockDisk } from './fakeDevice';
+import { device as mockDevice } from './fakeDevice';
+import { disk as mockDisk } from './fakeDisk';
 
 setUpTests();
 fc.configureGlobal({ seed: 20270106, numRuns: 100 });

@@ -3,7 +3,8 @@ import type { PadKey } from '@/services/round/roundMachine';
 import type { RoundRequest } from '@/services/round/roundPlan';
 import { trainer, trainerState, useTrainer } from '@/store/trainerStore';
 import { wrongFor } from './arithmetic';
-import { device, disk } from './fakeDevice';
+import { device } from './fakeDevice';
+import { disk } from './fakeDisk';
 import { asStored, SUBSCRIBED } from './histories';
 import { seededRandom } from './seeded';
 

@@ -1,7 +1,8 @@
 import { Platform, StyleSheet, Text as NativeText, type TextProps } from 'react-native';
+import type { Operation } from '@/services/tasks/task';
 import { MAX_TEXT_SCALE, TEXT_PRESETS, themedStyles } from '@/theme';
 
-type Tone = 'text' | 'quietText' | 'accent' | 'onFill' | 'right' | 'wrong';
+type Tone = 'text' | 'quietText' | 'accent' | 'onFill' | 'right' | 'wrong' | Operation;
 
 interface Props extends TextProps {
   preset?: keyof typeof TEXT_PRESETS;
@@ -62,4 +63,8 @@ const useTones = themedStyles((colors) => ({
   onFill: { color: colors.onFill },
   right: { color: colors.right },
   wrong: { color: colors.wrong },
+  add: { color: colors.add },
+  sub: { color: colors.sub },
+  mul: { color: colors.mul },
+  div: { color: colors.div },
 }));

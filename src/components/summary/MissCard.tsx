@@ -3,34 +3,13 @@ import { View } from 'react-native';
 import { Card } from '@/components/shared/Card';
 import { Icon } from '@/components/shared/Icon';
 import { Spread } from '@/components/shared/Spread';
-import { StepLine } from '@/components/shared/StepLine';
 import { Tappable } from '@/components/shared/Tappable';
 import { MathText, Text } from '@/components/shared/Text';
-import { explain } from '@/services/coaching/explain';
-import { nameSlip } from '@/services/coaching/slips';
+import { WorkedSteps } from '@/components/working/WorkedSteps';
 import type { Attempt } from '@/services/records/records';
 import { NO_FIGURE } from '@/services/statistics/times';
 import { spokenTask, writtenTask } from '@/services/tasks/taskWords';
 import { SPACE, themedStyles } from '@/theme';
-
-function WorkedSteps({ miss }: { miss: Attempt }) {
-  const styles = useStyles();
-  const { method, steps } = explain(miss);
-  const slip = typeof miss.typed === 'number' ? nameSlip(miss, miss.typed) : undefined;
-  return (
-    <View style={styles.working}>
-      {slip && <Text preset="small">{slip.words}</Text>}
-      <Text preset="small" tone="accent">
-        {method}
-      </Text>
-      <View testID="worked-steps">
-        {steps.map((step, index) => (
-          <StepLine key={index} step={step} preset="strong" />
-        ))}
-      </View>
-    </View>
-  );
-}
 
 export function MissCard({ miss, startsOpen }: { miss: Attempt; startsOpen: boolean }) {
   const styles = useStyles();
@@ -58,7 +37,11 @@ export function MissCard({ miss, startsOpen }: { miss: Attempt; startsOpen: bool
         </Spread>
         <Icon name={open ? 'collapse' : 'expand'} size={20} tone="quietText" />
       </Tappable>
-      {open && <WorkedSteps miss={miss} />}
+      {open && (
+        <View style={styles.working}>
+          <WorkedSteps problem={miss} typed={miss.typed} />
+        </View>
+      )}
     </Card>
   );
 }

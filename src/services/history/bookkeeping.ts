@@ -5,10 +5,11 @@ import { attemptDay, attemptsIn, findSession, withRow } from '@/services/records
 import type { Decision } from '@/services/round/roundMachine';
 import { withSprintScore } from '@/services/round/sprintBest';
 import { withDayChanged } from '@/services/statistics/dayFigures';
-import { streakAfterWorkout } from '@/services/streak/streak';
+import { streakAfterWorkout } from '@/services/workout/streak';
 import { withTrickScore } from '@/services/tricks/trickProgress';
 import { creditedDay, resumableWorkout } from '@/services/workout/workoutDay';
 import { trimHistory } from './trimming';
+import { withWorkoutLogged } from './workoutLog';
 
 export const withSession = (records: Records, session: Session): Records => ({
   ...records,
@@ -65,7 +66,8 @@ export function withAnswer(
 
 function withWorkoutCredited(records: Records, workout: Session, now: Moment): Records {
   const day = creditedDay(records, workout, now);
-  const OperationLevel = judgeWorkout(attemptsIn(records, workout.id)).reduce(
+  const attempts = attemptsIn(records, workout.id);
+  const OperationLevel = judgeWorkout(attempts).reduce(
     (rows, { op, to }) => withRow(rows, 'op', { op, level: to, updatedAt: timestampOf(now) }),
     records.OperationLevel
   );
@@ -73,6 +75,7 @@ function withWorkoutCredited(records: Records, workout: Session, now: Moment): R
     ...withSession(records, { ...sessionOf(records, workout.id), day }),
     OperationLevel,
     DayStat: withDayChanged(records.DayStat, day, (row) => ({ ...row, dailyDone: true })),
+    WorkoutLog: withWorkoutLogged(records.WorkoutLog, day, attempts),
     Streak: streakAfterWorkout(records.Streak, day),
   };
 }

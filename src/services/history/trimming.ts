@@ -1,7 +1,7 @@
 import { dayOf, daysEnding, shiftDay, type Moment } from '@/services/calendar/days';
 import type { Records } from '@/services/records/records';
 import { newestAnswered } from '@/services/statistics/operationFigures';
-import { MAX_DAYS_AHEAD } from '@/services/streak/streak';
+import { MAX_DAYS_AHEAD } from '@/services/workout/streak';
 import { OPERATIONS } from '@/services/tasks/task';
 import { openMisses } from '@/services/workout/returningMisses';
 import { finishedWorkoutOn } from '@/services/workout/workoutDay';

@@ -1,4 +1,5 @@
 import type { Day } from '@/services/calendar/days';
+import type { SkillId } from '@/services/skills/skillIds';
 import type { Level, Operation, Task, TrickId } from '@/services/tasks/task';
 
 export const ROUND_KINDS = ['daily', 'practice', 'sprint', 'trick', 'review'] as const;
@@ -21,6 +22,8 @@ export interface Session {
   op: OperationChoice;
   level?: Level | null;
   trickId?: TrickId | null;
+  /** The skill that a practice round trains, or the weak one that a workout aims at. */
+  skill?: SkillId | null;
   startedAt: string;
   endedAt?: string | null;
   status: (typeof SESSION_STATUSES)[number];
@@ -47,6 +50,12 @@ export interface DayStat {
   rightCount: number;
   totalCount: number;
   dailyDone: boolean;
+}
+
+/** The workouts that counted for one date, packed as `history/workoutLog.ts` describes. */
+export interface WorkoutLog {
+  date: Day;
+  workouts: string;
 }
 
 export interface SprintBest {
@@ -85,6 +94,7 @@ export interface Records {
   Session: readonly Session[];
   Attempt: readonly Attempt[];
   DayStat: readonly DayStat[];
+  WorkoutLog: readonly WorkoutLog[];
   SprintBest: readonly SprintBest[];
   TrickProgress: readonly TrickProgress[];
   Streak: Streak;
@@ -99,6 +109,7 @@ export const EMPTY_RECORDS: Records = {
   Session: [],
   Attempt: [],
   DayStat: [],
+  WorkoutLog: [],
   SprintBest: [],
   TrickProgress: [],
   Streak: { current: 0, longest: 0 },

@@ -1,15 +1,14 @@
-import { dayOf, timestampOf, type Moment } from '@/services/calendar/days';
 import { currentLevels } from '@/services/levels/levelRule';
 import { levelPool } from '@/services/levels/levelTable';
-import { interleaved, shuffled, type Random } from '@/services/random/random';
+import { interleaved, shuffled } from '@/services/tasks/random';
 import type { OperationChoice, Records, Session } from '@/services/records/records';
 import { attemptsIn, isMiss } from '@/services/records/rows';
 import { drawProblems, type Pool } from '@/services/tasks/pool';
 import { factKey, OPERATIONS, taskOf } from '@/services/tasks/task';
 import type { Level, Task, TrickId } from '@/services/tasks/task';
 import { TRICK_ROUND_LENGTH, trickOperation, trickPool } from '@/services/tricks/trickTasks';
-import { resumableWorkout } from '@/services/workout/workoutDay';
-import { workoutTasks } from '@/services/workout/workoutTasks';
+import { planWorkout } from '@/services/workout/workoutPlan';
+import { newSession, type PlanSources, type RoundPlan } from './newSession';
 import { PAUSE_MS, SPRINT_MS } from './roundMachine';
 
 const PRACTICE_LENGTH = 20;
@@ -29,52 +28,24 @@ export function requestLike({ kind, op, level, trickId }: Session): RoundRequest
   return kind === 'trick' && trickId ? { kind, trickId } : undefined;
 }
 
-export interface RoundPlan {
-  session: Session;
-  /** The tasks still to be asked. */
-  tasks: Task[];
-  answeredBefore: number;
-}
-
-export interface PlanSources {
-  now: Moment;
-  random: Random;
-  newId(): string;
-}
-
 export function planRound(
   records: Records,
   request: RoundRequest,
   sources: PlanSources
 ): RoundPlan {
-  const { now, random, newId } = sources;
+  const { random } = sources;
   const levels = currentLevels(records.OperationLevel);
   const draw = (pool: Pool, count: number, level: Level): Task[] =>
     drawProblems(pool, count, random).map((problem) => ({ ...problem, level }));
   const newPlan = (tasks: Task[], about: Pick<Session, 'op' | 'level' | 'trickId'>): RoundPlan => ({
     tasks,
     answeredBefore: 0,
-    session: {
-      id: newId(),
-      kind: request.kind,
-      ...about,
-      startedAt: timestampOf(now),
-      status: 'active',
-      rightCount: 0,
-      totalCount: 0,
-      day: dayOf(now),
-    },
+    session: newSession({ kind: request.kind, ...about }, sources),
   });
 
   switch (request.kind) {
-    case 'daily': {
-      const session = resumableWorkout(records, now);
-      const answered = session ? attemptsIn(records, session.id) : [];
-      const tasks = workoutTasks(records, answered, now, random);
-      return session
-        ? { session, tasks, answeredBefore: answered.length }
-        : newPlan(tasks, { op: 'mix' });
-    }
+    case 'daily':
+      return planWorkout(records, sources);
     case 'practice':
     case 'sprint': {
       const ops = request.op === 'mix' ? OPERATIONS : [request.op];

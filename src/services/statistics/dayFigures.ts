@@ -1,29 +1,18 @@
 import { daysEnding, shiftDay, type Day } from '@/services/calendar/days';
+import { rowOn, withDatedRow } from '@/services/records/datedRows';
 import type { DayStat } from '@/services/records/records';
 
 const CHART_DAYS = 14;
 
 const emptyDay = (date: Day): DayStat => ({ date, rightCount: 0, totalCount: 0, dailyDone: false });
 
-/** Searches from the newest row, so that years of older ones cost nothing. */
-const lastIndexUpTo = (stats: readonly DayStat[], day: Day) =>
-  stats.findLastIndex((row) => row.date <= day);
+export const statOn = (stats: readonly DayStat[], day: Day) => rowOn(stats, day) ?? emptyDay(day);
 
-export function statOn(stats: readonly DayStat[], day: Day): DayStat {
-  const row = stats[lastIndexUpTo(stats, day)];
-  return row?.date === day ? row : emptyDay(day);
-}
-
-/** Changes one day's row, or inserts it in date order. */
-export function withDayChanged(
+export const withDayChanged = (
   stats: readonly DayStat[],
   day: Day,
   change: (row: DayStat) => DayStat
-): DayStat[] {
-  const index = lastIndexUpTo(stats, day);
-  const before = stats[index]?.date === day ? index : index + 1;
-  return stats.slice(0, before).concat(change(statOn(stats, day)), stats.slice(index + 1));
-}
+) => withDatedRow(stats, change(statOn(stats, day)));
 
 export const statsEnding = (stats: readonly DayStat[], last: Day, count: number) =>
   daysEnding(last, count).map((day) => statOn(stats, day));

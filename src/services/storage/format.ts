@@ -10,6 +10,7 @@ export const ROW_KEYS: Partial<Record<RecordType, string>> = {
   Session: 'id',
   Attempt: 'id',
   DayStat: 'date',
+  WorkoutLog: 'date',
   SprintBest: 'key',
   TrickProgress: 'trickId',
 };

@@ -1,7 +1,7 @@
 import { judgeWorkout } from '@/services/levels/levelRule';
 import type { Records, RecordType } from '@/services/records/records';
 import { attemptsIn, withRow } from '@/services/records/rows';
-import { streakFromDays } from '@/services/streak/streak';
+import { streakFromDays } from '@/services/workout/streak';
 
 /** The levels that the newest finished workout led to, under any rows that are intact. */
 function rebuiltLevels(records: Records): Records['OperationLevel'] {

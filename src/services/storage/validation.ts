@@ -1,5 +1,7 @@
+import { isPackedWorkouts } from '@/services/history/workoutLog';
 import { ACCESS_STATUSES, ROUND_KINDS, SESSION_STATUSES } from '@/services/records/records';
 import type { Records, RecordType } from '@/services/records/records';
+import { SKILL_IDS } from '@/services/skills/skillIds';
 import { LEVELS, OPERATIONS, TRICK_IDS } from '@/services/tasks/task';
 import { hasFields } from './format';
 
@@ -36,6 +38,7 @@ const CHECKS: { [Type in RecordType]: Record<keyof RowOf<Records[Type]>, Check> 
     op: oneOf([...OPERATIONS, 'mix']),
     level: optional(level),
     trickId: optional(trickId),
+    skill: optional(oneOf(SKILL_IDS)),
     startedAt: timestamp,
     endedAt: optional(timestamp),
     status: oneOf(SESSION_STATUSES),
@@ -60,6 +63,7 @@ const CHECKS: { [Type in RecordType]: Record<keyof RowOf<Records[Type]>, Check> 
     day: optional(day),
   },
   DayStat: { date: day, rightCount: count, totalCount: count, dailyDone: flag },
+  WorkoutLog: { date: day, workouts: isPackedWorkouts },
   SprintBest: { key: text, score: count, achievedAt: timestamp },
   TrickProgress: { trickId, lessonSeen: flag, bestRight: count, mastered: flag },
   Streak: { current: count, longest: count, lastDay: optional(day) },

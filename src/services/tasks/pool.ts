@@ -1,4 +1,4 @@
-import type { Random } from '@/services/random/random';
+import type { Random } from './random';
 import { factKey, type Problem } from './task';
 
 /** Every problem of one kind, addressed by number so that none is built until it is drawn. */

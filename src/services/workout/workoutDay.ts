@@ -10,7 +10,7 @@ import { WORKOUT_LENGTH } from '@/services/levels/levelRule';
 import type { Records, Session } from '@/services/records/records';
 import { attemptDay, attemptsIn, sessionDay } from '@/services/records/rows';
 import { statOn } from '@/services/statistics/dayFigures';
-import { streakCovers } from '@/services/streak/streak';
+import { streakCovers } from './streak';
 
 export const MIDNIGHT_GRACE_MS = 15 * MINUTE_MS;
 

@@ -1,19 +1,20 @@
 import { dayOf, type Moment } from '@/services/calendar/days';
 import { currentLevels, TASKS_PER_OPERATION } from '@/services/levels/levelRule';
 import { levelPool, liesInLevel } from '@/services/levels/levelTable';
-import { interleaved, shuffled, type Random } from '@/services/random/random';
+import { interleaved, shuffled, type Random } from '@/services/tasks/random';
 import type { Attempt, Records } from '@/services/records/records';
+import type { SkillId } from '@/services/skills/skillIds';
 import { drawProblem } from '@/services/tasks/pool';
 import { factKey, OPERATIONS, taskOf, type Operation, type Task } from '@/services/tasks/task';
 import { isDue, openMisses } from './returningMisses';
 
 /** The tasks that complete a workout in which `answered` are already done. */
-export function workoutTasks(
+export function drawWorkout(
   records: Records,
   answered: readonly Attempt[],
   now: Moment,
   random: Random
-): Task[] {
+): { tasks: Task[]; skill?: SkillId } {
   const today = dayOf(now);
   const levels = currentLevels(records.OperationLevel);
   // As they stood when the workout began, so that resuming brings no second return.
@@ -48,5 +49,5 @@ export function workoutTasks(
     return shuffled(tasks, random);
   }
 
-  return interleaved(OPERATIONS.map(tasksFor), random);
+  return { tasks: interleaved(OPERATIONS.map(tasksFor), random) };
 }

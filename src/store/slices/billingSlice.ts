@@ -3,7 +3,20 @@ import { grantsAccess } from '@/services/billing/billingService';
 import type { Access, BillingService, Offer } from '@/services/billing/billingService';
 import { connectBilling } from '@/services/billing/connectBilling';
 import { timestampOf } from '@/services/calendar/days';
-import type { BillingSlice, Slice } from '../storeShape';
+import type { Slice } from '../storeShape';
+
+export interface BillingSlice {
+  isDemoStore: boolean;
+  offer: Offer | null;
+  isAtStore: boolean;
+  storeMessage: string | null;
+  connectStore(): void;
+  checkAccess(): Promise<boolean>;
+  loadOffer(): Promise<void>;
+  buySubscription(): Promise<void>;
+  restorePurchases(): Promise<void>;
+  manageSubscription(): Promise<void>;
+}
 
 const REACH_LIMIT_MS = 10_000;
 

@@ -1,20 +1,30 @@
+import type { Moment } from '@/services/calendar/days';
 import { currentMoment } from '@/services/device/clock';
 import { prepareFeedback } from '@/services/device/feedback';
 import { withLeftRoundsClosed } from '@/services/history/bookkeeping';
 import { EMPTY_RECORDS, withoutProgress } from '@/services/records/records';
+import type { Records, Settings } from '@/services/records/records';
 import { createAutosave, type Autosave } from '@/services/storage/autosave';
 import { NewerFormatError } from '@/services/storage/decode';
 import { claimStorage } from '@/services/storage/ownership';
 import { readRecords, type StoredRecords } from '@/services/storage/readRecords';
 import { createRecordWriter, type RecordWriter } from '@/services/storage/recordWriter';
+import type { TrickId } from '@/services/tasks/task';
 import { withLessonSeen } from '@/services/tricks/trickProgress';
-import type { RecordsSlice, Slice } from '../storeShape';
+import type { Slice } from '../storeShape';
 
-const DAMAGE_NOTICE = {
-  title: 'Some saved data was damaged',
-  message:
-    'Everything that could be read was kept. A copy of the damaged part stays on this device.',
-};
+export interface RecordsSlice {
+  storage: 'loading' | 'ready' | 'unreadable' | 'newer' | 'inOtherTab';
+  records: Records;
+  saveFailed: boolean;
+  openStorage(options?: { takeOver: boolean }): Promise<void>;
+  /** The one way to change records, so that every change is saved. */
+  changeRecords(change: (records: Records, now: Moment) => Records): void;
+  changeSettings(settings: Partial<Settings>): void;
+  markLessonSeen(trickId: TrickId): void;
+  resetProgress(): void;
+  saveNow(): void;
+}
 
 export const recordsSlice: Slice<RecordsSlice> = (set, get) => {
   let writer: RecordWriter | undefined;
@@ -32,7 +42,7 @@ export const recordsSlice: Slice<RecordsSlice> = (set, get) => {
       storage: 'ready',
       today,
       records: withLeftRoundsClosed(stored.records, today),
-      notice: stored.damaged.size ? DAMAGE_NOTICE : null,
+      notice: stored.damaged.size ? { about: 'damage' } : null,
     });
     autosave.soon();
     get().connectStore();

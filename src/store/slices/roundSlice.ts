@@ -9,22 +9,22 @@ import {
   withSession,
 } from '@/services/history/bookkeeping';
 import { hasTrained } from '@/services/records/rows';
-import { awayLimitMs, SPRINT_AWAY_LIMIT_MS } from '@/services/round/awayLimit';
+import { awayLimitMs } from '@/services/round/awayLimit';
 import { endingOf, isLive, msUntilTick, openRound, stepRound } from '@/services/round/roundMachine';
-import type { Round, RoundEvent, Transition } from '@/services/round/roundMachine';
-import { planRound } from '@/services/round/roundPlan';
-import type { RoundSlice, Slice } from '../storeShape';
+import type { PadKey, Round, RoundEvent, Transition } from '@/services/round/roundMachine';
+import { planRound, type RoundRequest } from '@/services/round/roundPlan';
+import type { Slice } from '../storeShape';
 
-const lapseNotice = ({ kind }: Round) =>
-  kind === 'sprint'
-    ? {
-        title: 'Sprint abandoned',
-        message: `You were away for more than ${SPRINT_AWAY_LIMIT_MS / 1000} seconds, so it does not count.`,
-      }
-    : {
-        title: 'A new day has begun',
-        message: 'The unfinished workout was closed. Its answers stay in your progress.',
-      };
+export interface RoundSlice {
+  /** The round on screen, or the last one. */
+  round: Round | null;
+  beginRound(request: RoundRequest): 'begun' | 'locked' | 'busy';
+  taskDrawn(): void;
+  pressKey(key: PadKey, at: number): void;
+  quitRound(): void;
+  suspendRound(): void;
+  resumeRound(): void;
+}
 
 export const roundSlice: Slice<RoundSlice> = (set, get) => {
   let tickTimer: ReturnType<typeof setTimeout> | undefined;
@@ -60,7 +60,9 @@ export const roundSlice: Slice<RoundSlice> = (set, get) => {
       giveKeyFeedback(get().records.Settings, decision?.outcome);
     }
     if (ending) get().followDate();
-    if (ending === 'lapsed') set({ notice: lapseNotice(round) });
+    if (ending === 'lapsed') {
+      set({ notice: { about: round.kind === 'sprint' ? 'sprintLapsed' : 'workoutClosed' } });
+    }
   }
 
   return {

@@ -1,0 +1,22 @@
+import type { Day } from '@/services/calendar/days';
+
+/** A row of a list that has one for each date, in date order. */
+interface Dated {
+  date: Day;
+}
+
+/** Searches from the newest row, so that years of older ones cost nothing. */
+const lastIndexUpTo = (rows: readonly Dated[], day: Day) =>
+  rows.findLastIndex((row) => row.date <= day);
+
+export function rowOn<Row extends Dated>(rows: readonly Row[], day: Day): Row | undefined {
+  const row = rows[lastIndexUpTo(rows, day)];
+  return row?.date === day ? row : undefined;
+}
+
+/** Replaces the row of that date, or inserts it in date order. */
+export function withDatedRow<Row extends Dated>(rows: readonly Row[], row: Row): Row[] {
+  const index = lastIndexUpTo(rows, row.date);
+  const before = rows[index]?.date === row.date ? index : index + 1;
+  return rows.slice(0, before).concat(row, rows.slice(index + 1));
+}
