@@ -4,6 +4,7 @@ import { Text } from '@/components/shared/Text';
 import { explain } from '@/services/coaching/explain';
 import { nameSlip } from '@/services/coaching/slips';
 import type { Problem } from '@/services/tasks/task';
+import { SPACE } from '@/theme';
 
 interface Props {
   problem: Problem;
@@ -15,7 +16,7 @@ export function WorkedSteps({ problem, typed }: Props) {
   const { method, steps } = explain(problem);
   const slip = typeof typed === 'number' ? nameSlip(problem, typed) : undefined;
   return (
-    <>
+    <View style={{ gap: SPACE.xs }}>
       {slip && <Text preset="small">{slip.words}</Text>}
       <Text preset="small" tone="accent">
         {method}
@@ -25,6 +26,6 @@ export function WorkedSteps({ problem, typed }: Props) {
           <StepLine key={index} step={step} preset="strong" />
         ))}
       </View>
-    </>
+    </View>
   );
 }

@@ -1,5 +1,5 @@
 import { calculate, OPERATIONS, type Operation, type Problem } from '@/services/tasks/task';
-import { OPERATION_WORDS } from '@/services/tasks/taskWords';
+import { OPERATION_WORDS, typedDigits } from '@/services/tasks/taskWords';
 
 export interface Slip {
   kind: 'carry' | 'borrow' | 'neighbour' | 'swap' | 'operation';
@@ -88,4 +88,16 @@ export function nameSlip(problem: Problem, typed: number): Slip | undefined {
   return (isShownPlainly ? DETECTORS : [swappedDigits])
     .map((detect) => detect(problem, typed))
     .find((slip) => slip !== undefined);
+}
+
+/** One digit is off by a key beside it, and no known slip gives exactly that. */
+export function isKeySlip(problem: Problem, typed: number): boolean {
+  const [keys, wanted] = [typedDigits(problem, typed), String(problem.answer)];
+  const wrong = [...wanted].flatMap((digit, at) => (digit === keys[at] ? [] : [at]));
+  const beside = ['8', '24', '135', '26', '157', '2468', '359', '48', '5790', '68'];
+  return (
+    wrong.length === 1 &&
+    wrong.every((at) => beside[Number(wanted[at])]?.includes(keys.charAt(at))) &&
+    !nameSlip(problem, typed)
+  );
 }

@@ -22,3 +22,7 @@ export const spokenMath = (written: string) =>
     .replaceAll('=', 'equals');
 
 export const spokenTask = (problem: Problem) => spokenMath(writtenTask(problem));
+
+/** The keys pressed. An answer is judged at the right one's length, so a shorter one began with 0. */
+export const typedDigits = ({ answer }: Problem, typed: number) =>
+  String(typed).padStart(String(answer).length, '0');
