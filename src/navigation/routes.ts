@@ -1,14 +1,19 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { LegalTopic } from '@/services/billing/legalTexts';
 import type { RoundRequest } from '@/services/round/roundPlan';
-import type { TrickId } from '@/services/tasks/task';
+import type { SkillId } from '@/services/skills/skillIds';
+import type { Level, Operation, TrickId } from '@/services/tasks/task';
 
 export type Routes = {
   Home: undefined;
   Round: undefined;
   Summary: { sessionId: string };
   Progress: undefined;
-  Practice: undefined;
+  Operation: { op: Operation };
+  Streaks: undefined;
+  Skill: { skill: SkillId };
+  /** `preset` replaces the choices that Practice remembers. */
+  Practice: { preset: { op: Operation; level: Level } } | undefined;
   Tricks: undefined;
   Lesson: { trickId: TrickId };
   Settings: undefined;
