@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 import { levelPool, targetMsOf } from '@/services/levels/levelTable';
 import { EMPTY_RECORDS } from '@/services/records/records';
 import { planRound } from '@/services/round/roundPlan';
-import { drawProblem, drawProblems } from '@/services/tasks/pool';
+import { drawProblem } from '@/services/tasks/pool';
 import { factKey, LEVELS, OPERATIONS, TRICK_IDS } from '@/services/tasks/task';
 import { spokenTask, writtenTask } from '@/services/tasks/taskWords';
 import { trickProblem } from '@/services/tricks/trickTasks';
@@ -26,7 +26,7 @@ describe.each(OPERATIONS.flatMap((op) => LEVELS.map((level) => [op, level] as co
     test('tasks are in range, exact, never negative and never repeated in a row', () => {
       fc.assert(
         fc.property(fc.integer(), (seed) => {
-          const tasks = drawProblems(levelPool(op, level), 60, seededRandom(seed));
+          const tasks = plan({ kind: 'practice', op, level }, seed);
           const faulty = tasks.filter(
             (t) => !isInSpecRange(t, level) || solve(writtenTask(t)) !== t.answer
           );

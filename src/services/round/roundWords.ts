@@ -1,11 +1,13 @@
 import type { Session } from '@/services/records/records';
+import { SKILLS } from '@/services/skills/skills';
 import { OPERATION_WORDS, spokenTask } from '@/services/tasks/taskWords';
 import { lessonFor } from '@/services/tricks/lessons';
 import type { Round } from './roundMachine';
 
-export function roundTitle({ kind, op, level, trickId }: Session): string {
+export function roundTitle({ kind, op, level, trickId, skill }: Session): string {
   if (kind === 'daily') return 'Daily workout';
-  if (kind === 'review') return 'Missed tasks';
+  if (kind === 'review') return 'Second try';
+  if (skill) return SKILLS[skill].name;
   if (trickId) return lessonFor(trickId).title;
   const subject = op === 'mix' ? 'Mixed' : OPERATION_WORDS[op].name;
   return `${subject} ${kind}${level ? `, level ${level}` : ''}`;

@@ -1,23 +1,29 @@
 import { levelPool } from '@/services/levels/levelTable';
-import type { Level, Operation } from '@/services/tasks/task';
+import type { Level, Operation, Problem } from '@/services/tasks/task';
 import { effortOf } from './effort';
 
 const SAMPLE_SIZE = 200;
 /** Steps of this share of a pool spread evenly over it, and fall in with no pattern of digits. */
 const GOLDEN_STEP = (Math.sqrt(5) - 1) / 2;
 
-const typical = new Map<string, number>();
+/** Works a fact about a level out once. */
+export function oncePerLevel<T>(compute: (op: Operation, level: Level) => T) {
+  const known: Record<string, T> = {};
+  return (op: Operation, level: Level): T => (known[op + level] ??= compute(op, level));
+}
+
+/** An even sample of a level's tasks, each with its effort. */
+export const levelSample = oncePerLevel((op, level): { problem: Problem; effort: number }[] => {
+  const pool = levelPool(op, level);
+  return Array.from({ length: SAMPLE_SIZE }, (_, count) => {
+    const problem = pool.at(Math.floor(((count * GOLDEN_STEP) % 1) * pool.size));
+    return { problem, effort: effortOf(problem) };
+  });
+});
 
 /** The effort of a level's typical task: the geometric mean over an even sample. */
-export function typicalEffort(op: Operation, level: Level): number {
-  const known = typical.get(op + level);
-  if (known) return known;
-  const pool = levelPool(op, level);
-  let logs = 0;
-  for (let count = 0; count < SAMPLE_SIZE; count++) {
-    logs += Math.log(effortOf(pool.at(Math.floor(((count * GOLDEN_STEP) % 1) * pool.size))));
-  }
-  const effort = Math.exp(logs / SAMPLE_SIZE);
-  typical.set(op + level, effort);
-  return effort;
-}
+export const typicalEffort = oncePerLevel((op, level) =>
+  Math.exp(
+    levelSample(op, level).reduce((sum, { effort }) => sum + Math.log(effort), 0) / SAMPLE_SIZE
+  )
+);

@@ -25,32 +25,42 @@ export function pairPool(xs: Span, ys: Span, make: (x: number, y: number) => Pro
   };
 }
 
-/** Walks on from a random place, so that it ends however few problems are acceptable. */
+/**
+ * Any accepted problem, each as likely as the next. The pool is shuffled only as far as it is read,
+ * so that the search ends however few are accepted, or after `tries`.
+ */
 export function drawProblem(
   pool: Pool,
   random: Random,
-  accepts: (fact: string) => boolean
+  accepts: (problem: Problem) => boolean,
+  tries = pool.size
 ): Problem | undefined {
-  const start = Math.floor(random() * pool.size);
-  for (let offset = 0; offset < pool.size; offset++) {
-    const problem = pool.at((start + offset) % pool.size);
-    if (accepts(factKey(problem))) return problem;
+  const swapped = new Map<number, number>();
+  for (let tried = 0; tried < Math.min(tries, pool.size); tried++) {
+    const place = tried + Math.floor(random() * (pool.size - tried));
+    const problem = pool.at(swapped.get(place) ?? place);
+    if (accepts(problem)) return problem;
+    swapped.set(place, swapped.get(tried) ?? tried);
   }
   return undefined;
 }
 
-/** No fact repeats until the pool is used up, and then never twice in a row. */
-export function drawProblems(pool: Pool, count: number, random: Random): Problem[] {
+/** No fact repeats until the accepted ones are used up. */
+export function drawProblems(
+  pool: Pool,
+  count: number,
+  random: Random,
+  accepts: (problem: Problem) => boolean = () => true
+): Problem[] {
   const drawn: Problem[] = [];
-  let used = new Set<string>();
+  const used = new Set<string>();
   while (drawn.length < count) {
-    const problem = drawProblem(pool, random, (fact) => !used.has(fact));
+    const problem = drawProblem(pool, random, (one) => accepts(one) && !used.has(factKey(one)));
     if (problem) {
       drawn.push(problem);
       used.add(factKey(problem));
-    } else {
-      used = new Set(drawn.slice(-1).map(factKey));
-    }
+    } else if (used.size > 0) used.clear();
+    else throw new Error('The pool has no such task');
   }
   return drawn;
 }

@@ -65,3 +65,14 @@ export function factKey({ op, a, b }: Problem): string {
   const commutes = op === 'add' || op === 'mul';
   return commutes && a > b ? `${b}${op}${a}` : `${a}${op}${b}`;
 }
+
+/** The two numbers of the sum or product behind a task: 56 ÷ 7 rests on 8 and 7. */
+export const partsOf = ({ op, a, b, answer }: Problem): [number, number] =>
+  op === 'sub' || op === 'div' ? [answer, b] : [a, b];
+
+/** Equal for tasks that give each other away: 7 × 8, 8 × 7 and 56 ÷ 7. */
+export function familyKey(problem: Problem): string {
+  const [x, y] = partsOf(problem);
+  const sign = problem.op === 'add' || problem.op === 'sub' ? '+' : '×';
+  return x < y ? `${x}${sign}${y}` : `${y}${sign}${x}`;
+}

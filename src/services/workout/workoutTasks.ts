@@ -1,14 +1,20 @@
 import { dayOf, type Moment } from '@/services/calendar/days';
-import { currentLevels, TASKS_PER_OPERATION } from '@/services/levels/levelRule';
-import { levelPool, liesInLevel } from '@/services/levels/levelTable';
-import { interleaved, shuffled, type Random } from '@/services/tasks/random';
+import { currentLevels } from '@/services/levels/levelRule';
+import { liesInLevel } from '@/services/levels/levelTable';
 import type { Attempt, Records } from '@/services/records/records';
+import { diagnose } from '@/services/skills/diagnosis';
 import type { SkillId } from '@/services/skills/skillIds';
-import { drawProblem } from '@/services/tasks/pool';
-import { factKey, OPERATIONS, taskOf, type Operation, type Task } from '@/services/tasks/task';
+import { SKILLS, usesSkill } from '@/services/skills/skills';
+import { shuffled, type Random } from '@/services/tasks/random';
+import { spaced } from '@/services/tasks/spacing';
+import { factKey, OPERATIONS, type Problem, type Task } from '@/services/tasks/task';
 import { isDue, openMisses } from './returningMisses';
+import { workoutDraft } from './workoutDraft';
 
-/** The tasks that complete a workout in which `answered` are already done. */
+/** Of each of the skill's operations. */
+const AIMED_TASKS = 2;
+
+/** The tasks that complete a workout in which `answered` are already done, and its weak skill. */
 export function drawWorkout(
   records: Records,
   answered: readonly Attempt[],
@@ -18,36 +24,41 @@ export function drawWorkout(
   const today = dayOf(now);
   const levels = currentLevels(records.OperationLevel);
   // As they stood when the workout began, so that resuming brings no second return.
-  const earlier = records.Attempt.filter((attempt) => !answered.includes(attempt));
-  const misses = openMisses({ ...records, Attempt: earlier }, now);
+  const before = answered.length
+    ? { ...records, Attempt: records.Attempt.filter((attempt) => !answered.includes(attempt)) }
+    : records;
+  const misses = openMisses(before, now);
+  const isFresh = (problem: Problem) => !misses.has(factKey(problem));
+  const { weak, inDoubt } = diagnose(before);
 
-  function tasksFor(op: Operation): Task[] {
-    const level = levels[op];
-    const pool = levelPool(op, level);
-    const done = answered.filter((attempt) => attempt.op === op);
-    const used = new Set(done.map(factKey));
-    const isNew = (fact: string) => !used.has(fact);
+  const draft = workoutDraft(levels, random);
+  answered.forEach(draft.add);
 
-    let returning = done.some((attempt) => misses.has(factKey(attempt)))
-      ? undefined
-      : [...misses.values()].find(
-          (miss) => miss.latest.op === op && isDue(miss, today) && liesInLevel(miss.latest, level)
-        )?.latest;
-
-    const tasks: Task[] = [];
-    for (let count = done.length; count < TASKS_PER_OPERATION; count++) {
-      const problem =
-        returning ??
-        drawProblem(pool, random, (fact) => isNew(fact) && !misses.has(fact)) ??
-        // Only when nearly every fact of a small level is an open miss.
-        drawProblem(pool, random, isNew);
-      if (!problem) throw new Error(`Level ${level} has too few tasks`);
-      returning = undefined;
-      used.add(factKey(problem));
-      tasks.push(taskOf({ ...problem, level }));
-    }
-    return shuffled(tasks, random);
+  for (const miss of misses.values()) {
+    const { latest } = miss;
+    const isWanted = isDue(miss, today) && liesInLevel(latest, levels[latest.op]);
+    const isFirst = draft.tasks.every((task) => task.op !== latest.op || isFresh(task));
+    if (isWanted && isFirst && draft.admits(latest)) draft.add(latest);
   }
 
-  return { tasks: interleaved(OPERATIONS.map(tasksFor), random) };
+  for (const skill of weak ? [weak.skill, ...inDoubt] : inDoubt) {
+    const isAimed = (problem: Problem) => usesSkill(problem, skill);
+    for (const op of SKILLS[skill].ops) {
+      const present = draft.tasks.filter((task) => task.op === op && isAimed(task)).length;
+      for (let count = present; count < AIMED_TASKS; count++) {
+        draft.draw(op, (problem) => isAimed(problem) && isFresh(problem));
+      }
+    }
+  }
+
+  for (const op of shuffled(OPERATIONS, random)) {
+    while (draft.hasRoom(op)) {
+      // The second draw is for a small level in which nearly every fact is an open miss.
+      const isDrawn = draft.draw(op, isFresh) || draft.draw(op, () => true);
+      if (!isDrawn) throw new Error(`Level ${levels[op]} has too few tasks`);
+    }
+  }
+
+  const toAsk = shuffled(draft.tasks.slice(answered.length), random);
+  return { tasks: spaced<Task>(toAsk, answered), skill: weak?.skill };
 }

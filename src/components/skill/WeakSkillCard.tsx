@@ -1,0 +1,44 @@
+import { View } from 'react-native';
+import { Icon } from '@/components/shared/Icon';
+import { Tappable } from '@/components/shared/Tappable';
+import { Text } from '@/components/shared/Text';
+import type { Finding } from '@/services/skills/diagnosis';
+import { SKILLS } from '@/services/skills/skills';
+import { evidenceWords } from '@/services/skills/skillWords';
+import { SPACE, themedStyles } from '@/theme';
+import { SkillBadges } from './SkillBadges';
+
+/** "Work on this": the weak skill and the evidence. The whole card is its button. */
+export function WeakSkillCard({ finding, onOpen }: { finding: Finding; onOpen(): void }) {
+  const styles = useStyles();
+  const { name } = SKILLS[finding.skill];
+  const evidence = evidenceWords(finding);
+  return (
+    <Tappable
+      testID="weak-skill"
+      label={`Work on this. ${name}: ${evidence}`}
+      onPress={onOpen}
+      style={styles.card}
+    >
+      <View style={styles.head}>
+        <View style={styles.titles}>
+          <Text preset="label" tone="accent">
+            Work on this
+          </Text>
+          <Text preset="heading">{name}</Text>
+        </View>
+        <SkillBadges skill={finding.skill} />
+        <Icon name="forward" size={20} tone="quietText" />
+      </View>
+      <Text preset="small" tone="quietText">
+        {evidence}
+      </Text>
+    </Tappable>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  card: { backgroundColor: colors.card, alignItems: 'stretch', padding: SPACE.md, gap: SPACE.xs },
+  head: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
+  titles: { flex: 1 },
+}));

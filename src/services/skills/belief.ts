@@ -1,0 +1,52 @@
+import type { MissChance } from './missChances';
+import type { Slowness } from './slowness';
+
+/** The ways to be weak at a skill: how much slower in log time, and the further share missed. */
+const WEAKNESSES = [
+  { slower: 0.26, missed: 0.1, share: 0.4 },
+  { slower: 0.42, missed: 0.25, share: 0.35 },
+  { slower: 0.42, missed: 0, share: 0.125 },
+  { slower: 0.08, missed: 0.3, share: 0.125 },
+];
+/** Effort is an estimate, so being this much slower than it says is still no weakness. */
+const LEEWAY = 0.03;
+
+const AT_FIRST = 0.04;
+/** From one round with the skill to the next. These make recent answers weigh most. */
+const APPEARS = 0.002;
+const PASSES = 0.03;
+
+/** The chance of each way to be weak; what is left of 1 is the chance of none. */
+export type Belief = readonly number[];
+
+/** What one round shows about one skill. */
+export interface Showing {
+  slowness: Slowness;
+  misses: readonly MissChance[];
+}
+
+export const chanceOf = (belief: Belief) => belief.reduce((sum, chance) => sum + chance);
+
+export const FIRST_BELIEF: Belief = WEAKNESSES.map(({ share }) => share * AT_FIRST);
+
+/** For each weakness, the log of how much likelier it makes the showing than having none does. */
+export function supportFrom({ slowness: { excess, precision }, misses }: Showing): number[] {
+  return WEAKNESSES.map(({ slower, missed: further }) =>
+    misses.reduce(
+      (sum, { missed, chance }) =>
+        sum + Math.log(missed ? 1 + (further * (1 - chance)) / chance : 1 - further),
+      precision * (slower - LEEWAY) * (excess - (slower + LEEWAY) / 2)
+    )
+  );
+}
+
+/** Bayes' rule, after allowing that a weakness may have come or gone since the last round. */
+export function updated(belief: Belief, support: readonly number[]): Belief {
+  const none = 1 - chanceOf(belief);
+  const before = WEAKNESSES.map(
+    ({ share }, at) => (belief[at] ?? 0) * (1 - PASSES) + none * APPEARS * share
+  );
+  const weights = before.map((chance, at) => chance * Math.exp(support[at] ?? 0));
+  const total = chanceOf(weights) + 1 - chanceOf(before);
+  return weights.map((weight) => weight / total);
+}

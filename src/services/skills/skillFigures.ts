@@ -1,0 +1,59 @@
+import type { Attempt } from '@/services/records/records';
+import { medianMs } from '@/services/statistics/times';
+import type { Operation } from '@/services/tasks/task';
+import type { RoundEvidence } from './evidence';
+import type { SkillId } from './skillIds';
+import { SKILLS } from './skills';
+
+/** Rounds are read back until they hold this many of the skill's answers. */
+const ANSWERS_SHOWN = 20;
+/** With fewer than this, nothing is said about a skill. */
+export const FEWEST_ANSWERS = 5;
+
+export interface Figures {
+  right: number;
+  answered: number;
+  /** Of the right answers. */
+  medianMs: number | null;
+}
+
+export interface SkillFigures extends Figures {
+  skill: SkillId;
+  /** The tasks of the same operations and rounds that don't use the skill. */
+  others: Figures;
+}
+
+export function figuresOf(attempts: readonly Attempt[]): Figures {
+  const right = attempts.filter((attempt) => attempt.correct);
+  return { right: right.length, answered: attempts.length, medianMs: medianMs(right) };
+}
+
+/** The skill's newest answers, and those that it is compared with. Newest round first. */
+export function newestAnswers(
+  rounds: readonly RoundEvidence[],
+  skill: SkillId,
+  { ops = SKILLS[skill].ops as readonly Operation[], count = ANSWERS_SHOWN } = {}
+) {
+  const [own, others]: [Attempt[], Attempt[]] = [[], []];
+  for (const { answers } of [...rounds].reverse()) {
+    if (own.length >= count) break;
+    for (const { attempt, skills } of answers) {
+      if (ops.includes(attempt.op)) (skills.includes(skill) ? own : others).push(attempt);
+    }
+  }
+  return { own, others };
+}
+
+export function skillFigures(...which: Parameters<typeof newestAnswers>): SkillFigures {
+  const { own, others } = newestAnswers(...which);
+  return { skill: which[1], ...figuresOf(own), others: figuresOf(others) };
+}
+
+/** By enough to show in the figures that the learner is given. */
+export const isSlower = ({ medianMs: own, others }: SkillFigures) =>
+  own !== null && others.medianMs !== null && own >= 1.1 * others.medianMs + 100;
+
+export const missesMore = ({ right, answered, others }: SkillFigures) =>
+  others.answered > 0 &&
+  answered - right >= 2 &&
+  right / answered <= others.right / others.answered - 0.1;

@@ -1,0 +1,29 @@
+import type { Attempt, Records } from '@/services/records/records';
+import type { Problem } from '@/services/tasks/task';
+import { weakSkill } from './diagnosis';
+import { recentEvidence } from './evidence';
+import { newestAnswers, skillFigures, type SkillFigures } from './skillFigures';
+import type { SkillId } from './skillIds';
+import { SKILLS } from './skills';
+
+/** What a skill's page shows. */
+export interface SkillLesson {
+  figures: SkillFigures;
+  isWeak: boolean;
+  example: Problem;
+  /** The learner's own answer to the example, if they have met the skill. */
+  attempt?: Attempt;
+}
+
+/** The example is the learner's newest miss, or else their slowest answer. */
+export function skillLesson(records: Records, skill: SkillId): SkillLesson {
+  const rounds = recentEvidence(records);
+  const { own } = newestAnswers(rounds, skill);
+  const attempt = own.find((one) => !one.correct) ?? own.sort((x, y) => y.ms - x.ms)[0];
+  return {
+    figures: skillFigures(rounds, skill),
+    isWeak: weakSkill(records)?.skill === skill,
+    example: attempt ?? SKILLS[skill].example,
+    attempt,
+  };
+}

@@ -1,0 +1,68 @@
+import { currentLevels } from '@/services/levels/levelRule';
+import type { Records, Session } from '@/services/records/records';
+import { attemptsIn } from '@/services/records/rows';
+import { diagnose, type Finding } from './diagnosis';
+import { isWorkout, recentEvidence } from './evidence';
+import { FEWEST_ANSWERS, figuresOf, newestAnswers, skillFigures } from './skillFigures';
+import type { SkillId } from './skillIds';
+import { SKILLS } from './skills';
+import { figureWords } from './skillWords';
+
+/** As few as can show a recovery, so that the figures are from after it. */
+const RECOVERY_ANSWERS = 8;
+
+export interface SkillNote {
+  skill: SkillId;
+  headline: string;
+  sentences: string[];
+}
+
+/** What a finished round's summary says about skills. */
+export interface SkillNews {
+  /** After a workout, what to work on. */
+  weak?: Finding;
+  /** After the one workout that showed it. */
+  recovered?: SkillNote;
+  /** After a round on one skill. */
+  practised?: SkillNote;
+}
+
+function recoveryNote(records: Records, skill: SkillId): SkillNote {
+  const workouts = recentEvidence(records).filter(isWorkout);
+  const figures = skillFigures(workouts, skill, { count: RECOVERY_ANSWERS });
+  return {
+    skill,
+    headline: `${SKILLS[skill].name} has caught up`,
+    sentences: [`${figureWords(figures)} in your latest workouts.`],
+  };
+}
+
+/** Only the top of the climb is compared, and only with answers of the same levels. */
+function practiceNote(records: Records, session: Session, skill: SkillId): SkillNote {
+  const levels = currentLevels(records.OperationLevel);
+  const { name, firstLevel } = SKILLS[skill];
+  const isAtTop = ({ op, level }: Records['Attempt'][number]) =>
+    level === Math.max(firstLevel, levels[op]);
+  const attempts = attemptsIn(records, session.id);
+  const top = attempts.filter(isAtTop);
+  const easier = attempts.filter((attempt) => !isAtTop(attempt));
+  const before = figuresOf(newestAnswers(recentEvidence(records), skill).own.filter(isAtTop));
+  const sentences = [
+    easier.length > 0 && `Easier tasks: ${figureWords(figuresOf(easier))}.`,
+    top.length > 0 &&
+      `${easier.length > 0 ? 'At your level' : 'This round'}: ${figureWords(figuresOf(top))}.`,
+    before.answered >= FEWEST_ANSWERS && `In earlier rounds: ${figureWords(before)}.`,
+    diagnose(records).weak?.skill === skill &&
+      'Your next workouts will show whether it has caught up.',
+  ];
+  return { skill, headline: name, sentences: sentences.filter((one) => one !== false) };
+}
+
+export function skillNews(records: Records, session: Session): SkillNews {
+  if (!isWorkout({ session })) {
+    return session.skill ? { practised: practiceNote(records, session, session.skill) } : {};
+  }
+  const { weak, recovered } = diagnose(records);
+  const isNews = recovered?.sessionId === session.id;
+  return { weak, recovered: isNews ? recoveryNote(records, recovered.skill) : undefined };
+}
