@@ -3,6 +3,9 @@ import { solve, wrongFor } from '../src/__tests__/support/arithmetic';
 import { asStored, SUBSCRIBED } from '../src/__tests__/support/histories';
 import { seededRandom } from '../src/__tests__/support/seeded';
 
+/** How long a deliberate learner looks at a new task, and at a dialog or a summary. */
+const LOOK_MS = { task: 250, question: 700 };
+
 export const NOW = '2027-01-06T10:00:00+01:00';
 
 /** Uses the app through its screens. The page's clock stands still unless a step moves it. */
@@ -55,8 +58,16 @@ export class Learner {
     await devtools.send('Page.setFontSizes', { fontSizes: { standard: 16 * textScale } });
   }
 
+  /** Lets enough time pass that the next press is no double tap, and not too early. */
+  async look() {
+    const asksFirst = this.page.getByRole('dialog').or(this.id('summary-score'));
+    await this.wait((await asksFirst.filter({ visible: true }).count()) ? LOOK_MS.question : 200);
+  }
+
   async press(...names: (string | RegExp)[]) {
     for (const name of names) {
+      await this.button(name).waitFor();
+      await this.look();
       await this.button(name).click();
       await this.wait(320);
     }
@@ -68,16 +79,17 @@ export class Learner {
   }
 
   async tap(...keys: string[]) {
+    if (!(await this.id('typed-answer').textContent())) await this.wait(LOOK_MS.task);
     for (const key of keys) {
       const { x, y } = await this.centreOf(`key-${key}`);
       await this.page.touchscreen.tap(x, y);
     }
   }
 
-  /** Answers by keyboard after `thinkMs`, and waits out the pause. */
+  /** Answers by keyboard after `thinkMs`, or once the task is read, and waits out the pause. */
   async answer({ right = true, thinkMs = 0 } = {}) {
     const task = await this.task();
-    if (thinkMs) await this.page.clock.fastForward(thinkMs);
+    await this.page.clock.fastForward(Math.max(thinkMs, LOOK_MS.task));
     await this.page.keyboard.type(String(right ? solve(task) : wrongFor(solve(task))));
     await this.page.clock.fastForward(right ? 150 : 600);
     return task;

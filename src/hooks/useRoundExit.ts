@@ -1,7 +1,8 @@
-import { StackActions, useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useCallback, useEffect, useState } from 'react';
 import { endingOf, hasTasksLeft } from '@/services/round/roundMachine';
 import { useTrainer } from '@/store/trainerStore';
+import { pushWithout } from './pushWithout';
 
 /** Asks before any way back out of a round, and leaves the screen once the round has ended. */
 export function useRoundExit() {
@@ -17,8 +18,11 @@ export function useRoundExit() {
   usePreventRemove(!ending, askToQuit);
 
   useEffect(() => {
-    if (ending === 'over') navigation.dispatch(StackActions.replace('Summary', { sessionId }));
-    else if (ending) navigation.goBack();
+    if (ending === 'over') {
+      const summary = { name: 'Summary', params: { sessionId, followsRound: true } };
+      // It replaces the summary that the round was begun from too, so that they don't pile up.
+      navigation.dispatch(pushWithout(['Round', 'Summary'], summary));
+    } else if (ending) navigation.goBack();
   }, [ending, navigation, sessionId]);
 
   return { isAskingToQuit, askToQuit, keepGoing: () => setAsking(false) };

@@ -1,10 +1,11 @@
-import { CommonActions, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 import type { RoundRequest } from '@/services/round/roundPlan';
 import { trainer } from '@/store/trainerStore';
+import { pushWithout } from './pushWithout';
 
 /** The screens that a round replaces, so that leaving it does not lead back to them. */
-const PASSED_THROUGH = ['Paywall', 'Summary'];
+const PASSED_THROUGH = ['Paywall', 'Skill'];
 
 /** The gate in front of every round: it opens the round, or the paywall first. */
 export function useStartRound() {
@@ -13,15 +14,7 @@ export function useStartRound() {
     (request: RoundRequest) => {
       const result = trainer().beginRound(request);
       if (result === 'locked') navigation.navigate('Paywall', { wanted: request });
-      if (result !== 'begun') return;
-      navigation.dispatch((state) => {
-        const behind = state.routes.filter((route) => !PASSED_THROUGH.includes(route.name));
-        return CommonActions.reset({
-          ...state,
-          index: behind.length,
-          routes: [...behind, { name: 'Round' }],
-        });
-      });
+      if (result === 'begun') navigation.dispatch(pushWithout(PASSED_THROUGH, { name: 'Round' }));
     },
     [navigation]
   );

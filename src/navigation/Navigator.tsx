@@ -1,8 +1,9 @@
 import { DefaultTheme, NavigationContainer, type LinkingOptions } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useMemo } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
+import { Settling } from '@/hooks/pressInput/settling';
 import { Home } from '@/screens/Home';
 import { Legal } from '@/screens/Legal';
 import { Lesson } from '@/screens/Lesson';
@@ -26,6 +27,12 @@ const BROWSER_HISTORY: LinkingOptions<Routes> = {
   getStateFromPath: () => undefined,
 };
 
+function screenLayout({ route, children }: { route: { params?: object }; children: ReactElement }) {
+  // A thumb may still be typing when a round ends.
+  const followsRound = route.params && 'followsRound' in route.params;
+  return <ScreenFocus>{followsRound ? <Settling>{children}</Settling> : children}</ScreenFocus>;
+}
+
 export function Navigator() {
   const { page } = usePalette();
   const reducedMotion = useReducedMotion();
@@ -41,8 +48,13 @@ export function Navigator() {
       documentTitle={{ enabled: false }}
     >
       <Stack.Navigator
-        screenOptions={{ headerShown: false, animation: reducedMotion ? 'none' : 'default' }}
-        screenLayout={({ children }) => <ScreenFocus>{children}</ScreenFocus>}
+        screenOptions={{
+          headerShown: false,
+          // From iOS 26 a swipe anywhere would go back, such as one across a chart.
+          fullScreenGestureEnabled: false,
+          animation: reducedMotion ? 'none' : 'default',
+        }}
+        screenLayout={screenLayout}
       >
         <Stack.Screen name="Home" component={Home} />
         <Stack.Screen

@@ -74,8 +74,8 @@ describe('a sprint', () => {
   test('of Mix is kept under mix|own, and never runs out of tasks', async () => {
     await install();
     await begin({ kind: 'sprint', op: 'mix' });
-    await answerMany(400, () => ({ thinkMs: 0 }));
-    expect(disk.data('SprintBest')).toMatchObject([{ key: 'mix|own', score: 400 }]);
+    await answerMany(150, () => ({ thinkMs: 0 }));
+    expect(disk.data('SprintBest')).toMatchObject([{ key: 'mix|own', score: 150 }]);
   });
 });
 

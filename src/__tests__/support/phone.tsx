@@ -1,8 +1,10 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { AppState, BackHandler, View } from 'react-native';
+import { SETTLE_MS } from '@/hooks/pressInput/settling';
+import { monotonicMs } from '@/services/device/clock';
 import { App } from '../../../App';
 import { solve, wrongFor } from './arithmetic';
-import { kill, pass } from './storeDriver';
+import { kill, pass, readTask } from './storeDriver';
 
 /** Where the pad lies on the screen: cells of 100 × 80. */
 const PAD = { x: 24, y: 480, width: 300, height: 320 };
@@ -45,8 +47,25 @@ export function watchBackButton() {
   return () => act(async () => void [...handlers].reverse().some((handler) => handler()));
 }
 
-export const pressElement = (element) =>
-  fireEvent.press(element, { nativeEvent: { pageX: 0, pageY: 0 } });
+/** Taps a button at once, with a touch that came down on `spot` at `timestamp`. */
+export function tapElement(element, { pageX, pageY }, timestamp = monotonicMs()) {
+  const finger = { identifier: 0, pageX, pageY, timestamp };
+  fireEvent(element, 'touchStart', { nativeEvent: { ...finger, changedTouches: [finger] } });
+  fireEvent.press(element);
+}
+
+let spotsUsed = 0;
+
+/** Jest lays nothing out, so each deliberate tap gets a spot of its own, away from the pad. */
+export const newSpot = () => ({ pageX: 1000 + 100 * spotsUsed++, pageY: 0 });
+
+/** Taps as a deliberate learner does, who first reads a dialog or a summary. */
+export function pressElement(element) {
+  let view = element;
+  while (view && view.type?.name !== 'Settling') view = view.parent;
+  if (view) act(() => jest.advanceTimersByTime(SETTLE_MS));
+  tapElement(element, newSpot());
+}
 
 export async function press(...names: (string | RegExp)[]) {
   for (const name of names) {
@@ -55,24 +74,28 @@ export async function press(...names: (string | RegExp)[]) {
   }
 }
 
-let touchesMade = 0;
-
 export function fingerOn(key: string, identifier = 0) {
   const cell = CELLS.indexOf(key);
   const [pageX, pageY] = [PAD.x + 100 * (cell % 3) + 50, PAD.y + 80 * Math.floor(cell / 3) + 40];
-  return { identifier, pageX, pageY, timestamp: ++touchesMade };
+  return { identifier, pageX, pageY, timestamp: monotonicMs() };
 }
 
 /** Sends touches to a view, which need not be the one under them. */
 export const touch = (type: 'touchStart' | 'touchEnd', testID: string, ...changedTouches) =>
   fireEvent(screen.getByTestId(testID), type, { nativeEvent: { changedTouches } });
 
-export function tap(...keys: string[]) {
+/** Taps keys at once, whatever is on screen. */
+export function tapBlindly(...keys: string[]) {
   const target = screen.getByTestId('key-5');
   for (const finger of keys.map((key) => fingerOn(key))) {
     for (const type of ['touchStart', 'touchEnd'])
       fireEvent(target, type, { nativeEvent: { changedTouches: [finger] } });
   }
+}
+
+export function tap(...keys: string[]) {
+  act(readTask);
+  tapBlindly(...keys);
 }
 
 export async function answerOnPad(right = true) {

@@ -1,5 +1,5 @@
 import { monotonicMs } from '@/services/device/clock';
-import type { PadKey } from '@/services/round/roundMachine';
+import { msUntilKeysCount, type PadKey } from '@/services/round/roundMachine';
 import type { RoundRequest } from '@/services/round/roundPlan';
 import { trainer, trainerState, useTrainer } from '@/store/trainerStore';
 import { wrongFor } from './arithmetic';
@@ -29,7 +29,10 @@ export function newPhone({
   timeZone = 'Europe/Berlin',
   seed = 1,
 } = {}) {
+  // A monotonic clock never goes back, from one test to the next either.
+  const uptime = Math.ceil(monotonicMs()) + 60_000;
   jest.useFakeTimers();
+  jest.advanceTimersByTime(uptime);
   setClock(time, timeZone);
   Math.random = seededRandom(seed);
   disk.reset(Object.entries(asStored({ Entitlement: SUBSCRIBED, ...records })));
@@ -54,8 +57,16 @@ export async function begin(request: RoundRequest = { kind: 'daily' }) {
   await pass(0);
 }
 
-export const type = (...keys: string[]) =>
-  keys.forEach((key) => trainer().pressKey(key as PadKey, monotonicMs()));
+/** A deliberate learner types nothing until the task on screen can be read. */
+export function readTask() {
+  const ms = msUntilKeysCount(trainer().round, monotonicMs());
+  if (ms > 0 && ms < Infinity) jest.advanceTimersByTime(ms);
+}
+
+export function type(...keys: string[]) {
+  readTask();
+  for (const key of keys) trainer().pressKey(key as PadKey, monotonicMs());
+}
 
 export async function answer({ right = true, thinkMs = 1000 } = {}) {
   const { task } = trainer().round;

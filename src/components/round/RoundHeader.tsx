@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
-import { IconButton } from '@/components/shared/Button';
+import { BackButton } from '@/components/shared/Button';
 import { Group } from '@/components/shared/Group';
 import { ProgressBar } from '@/components/shared/ProgressBar';
 import { Text } from '@/components/shared/Text';
@@ -50,7 +50,7 @@ function Meter() {
 
 export const RoundHeader = ({ onBack }: { onBack(): void }) => (
   <View style={styles.header}>
-    <IconButton icon="back" label="Back" onPress={onBack} />
+    <BackButton onPress={onBack} />
     <Meter />
   </View>
 );

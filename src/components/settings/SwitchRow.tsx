@@ -1,5 +1,6 @@
 import { Pressable, StyleSheet, Switch, View } from 'react-native';
 import { Text } from '@/components/shared/Text';
+import { useMeantPress } from '@/hooks/pressInput/useMeantPress';
 import { SIZE, usePalette } from '@/theme';
 
 interface Props {
@@ -10,22 +11,21 @@ interface Props {
 
 export function SwitchRow({ label, on, onChange }: Props) {
   const colors = usePalette();
+  const { watchProps, isMeant } = useMeantPress();
+  function toggle() {
+    if (isMeant()) onChange(!on);
+  }
   // The browser's switch has a separate colour for its thumb when on.
   const thumb = { thumbColor: colors.onFill, activeThumbColor: colors.onFill };
   return (
-    <View style={styles.row}>
-      <Pressable
-        accessible={false}
-        tabIndex={-1}
-        onPress={() => onChange(!on)}
-        style={styles.label}
-      >
+    <View style={styles.row} {...watchProps}>
+      <Pressable accessible={false} tabIndex={-1} onPress={toggle} style={styles.label}>
         <Text preset="strong">{label}</Text>
       </Pressable>
       <Switch
         aria-label={label}
         value={on}
-        onValueChange={onChange}
+        onValueChange={toggle}
         trackColor={{ false: colors.quietText, true: colors.mark }}
         style={styles.switch}
         {...thumb}

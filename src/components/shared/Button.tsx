@@ -32,13 +32,18 @@ export function Button({ look = 'primary', wide, ...props }: Props) {
 export function IconButton({
   icon,
   ...props
-}: Pick<Props, 'label' | 'onPress'> & { icon: IconName }) {
+}: Pick<Props, 'label' | 'onPress'> & { icon: IconName; control?: string }) {
   return (
     <Tappable {...props}>
       <Icon name={icon} tone="quietText" />
     </Tappable>
   );
 }
+
+/** One control on every screen, so that a double tap goes back twice. */
+export const BackButton = ({ onPress }: Pick<Props, 'onPress'>) => (
+  <IconButton icon="back" label="Back" control="back" onPress={onPress} />
+);
 
 const useStyles = themedStyles((colors) => ({
   base: { minHeight: SIZE.button, paddingHorizontal: SPACE.md, paddingVertical: SPACE.xs },

@@ -1,4 +1,5 @@
 import { Modal, ScrollView, View } from 'react-native';
+import { Settling } from '@/hooks/pressInput/settling';
 import { RADIUS, SIZE, SPACE, themedStyles } from '@/theme';
 import { Tappable } from './Tappable';
 import { Heading, Text } from './Text';
@@ -9,6 +10,7 @@ interface Props {
   /** The safe way out, which Escape and Android's back take too. */
   dismissLabel: string;
   onDismiss(): void;
+  /** The destructive choice, which takes no press until there was time to read the question. */
   confirm?: { label: string; onPress(): void };
 }
 
@@ -24,18 +26,21 @@ export function Dialog({ title, message, dismissLabel, onDismiss, confirm }: Pro
               {message}
             </Text>
           </ScrollView>
-          <View style={styles.choices}>
+          {/* Another question in the same dialog gets buttons of its own. */}
+          <View key={title} style={styles.choices}>
             <Tappable label={dismissLabel} onPress={onDismiss} style={styles.choice}>
               <Text preset="strong" tone="accent" centered>
                 {dismissLabel}
               </Text>
             </Tappable>
             {confirm && (
-              <Tappable {...confirm} style={styles.choice}>
-                <Text preset="strong" tone="wrong" centered>
-                  {confirm.label}
-                </Text>
-              </Tappable>
+              <Settling>
+                <Tappable {...confirm} style={styles.choice}>
+                  <Text preset="strong" tone="wrong" centered>
+                    {confirm.label}
+                  </Text>
+                </Tappable>
+              </Settling>
             )}
           </View>
         </View>

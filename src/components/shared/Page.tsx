@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Platform, ScrollView, View } from 'react-native';
 import { SIZE, SPACE, themedStyles } from '@/theme';
-import { IconButton } from './Button';
+import { BackButton } from './Button';
 import { PageFrame, type FrameProps } from './PageFrame';
 import { SaveWarning } from './SaveWarning';
 import { Heading } from './Text';
@@ -19,7 +19,7 @@ export function Page({ title, onBack, action, footer, children, ...frame }: Prop
   return (
     <PageFrame {...frame}>
       <View style={[styles.column, styles.header]}>
-        {onBack && <IconButton icon="back" label="Back" onPress={onBack} />}
+        {onBack && <BackButton onPress={onBack} />}
         <Heading level={1} style={[styles.title, !onBack && styles.titleAlone]}>
           {title}
         </Heading>

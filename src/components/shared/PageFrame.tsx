@@ -1,17 +1,16 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { themedStyles } from '@/theme';
 
 export interface FrameProps {
   children: ReactNode;
-  /** Swallows taps. */
   inert?: boolean;
   testID?: string;
 }
 
 /** The page colour behind everything, and the safe area around it. */
-export function PageFrame({ children, inert, testID }: FrameProps) {
+export function PageFrame({ children, testID }: FrameProps) {
   const styles = useStyles();
   const { top, bottom, left, right } = useSafeAreaInsets();
   const safeArea = {
@@ -23,7 +22,6 @@ export function PageFrame({ children, inert, testID }: FrameProps) {
   return (
     <View role="main" testID={testID} style={[styles.frame, safeArea]}>
       {children}
-      {inert && <View style={StyleSheet.absoluteFill} />}
     </View>
   );
 }

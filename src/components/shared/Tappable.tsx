@@ -1,35 +1,35 @@
 import type { ReactNode } from 'react';
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
-import { monotonicMs } from '@/services/device/clock';
-import { noteButtonTap } from '@/services/pad/doubleTap';
+import { useMeantPress } from '@/hooks/pressInput/useMeantPress';
 import { RADIUS, SIZE, themedStyles } from '@/theme';
 
 interface Props extends Omit<PressableProps, 'style' | 'onPress' | 'children'> {
   /** The accessible name. */
   label: string;
   onPress(): void;
+  /** Shared by buttons of different screens that one double tap may press in turn. */
+  control?: string;
   style?: StyleProp<ViewStyle>;
   pressedStyle?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
-/** The base of every button: named, large enough for a thumb, and visibly pressed. */
-export function Tappable({ label, onPress, style, pressedStyle, ...rest }: Props) {
+/** The base of every button: named, large enough for a thumb, visibly pressed, and deaf to strays. */
+export function Tappable({ label, onPress, control, style, pressedStyle, ...rest }: Props) {
   const styles = useStyles();
+  const { watchProps, isMeant } = useMeantPress(control);
   return (
     <Pressable
       role="button"
       aria-label={label}
-      onPress={(event) => {
-        noteButtonTap({ x: event.nativeEvent.pageX, y: event.nativeEvent.pageY }, monotonicMs());
-        onPress();
-      }}
+      onPress={() => isMeant() && onPress()}
       style={({ pressed }) => [
         styles.base,
         style,
         pressed && (pressedStyle ?? styles.pressed),
         rest.disabled && styles.disabled,
       ]}
+      {...watchProps}
       {...rest}
     />
   );

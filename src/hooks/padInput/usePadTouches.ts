@@ -1,7 +1,8 @@
 import { useMemo, useState, type RefObject } from 'react';
 import type { View } from 'react-native';
 import { createStore, type StoreApi } from 'zustand';
-import { repeatsButtonTap } from '@/services/pad/doubleTap';
+import { monotonicMs } from '@/services/device/clock';
+import { admitPress } from '@/services/pad/doubleTap';
 import { keyAt } from '@/services/pad/padGrid';
 import type { PadKey } from '@/services/round/roundMachine';
 import type { TouchSink } from './touchSink';
@@ -22,7 +23,7 @@ export function usePadTouches(
     () => ({
       down(finger, point, frame, at) {
         const key = keyAt(point, frame);
-        if (!key || repeatsButtonTap(point, at)) return;
+        if (!key || !admitPress('pad', { spot: point, at }, monotonicMs())) return;
         onKey(key, at);
         fingers.setState({ [finger]: key });
       },

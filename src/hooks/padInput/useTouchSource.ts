@@ -1,6 +1,5 @@
 import { useRef, type RefObject } from 'react';
 import type { GestureResponderEvent, View, ViewProps } from 'react-native';
-import { monotonicMs } from '@/services/device/clock';
 import type { TouchSink } from './touchSink';
 
 /**
@@ -11,19 +10,21 @@ export function useTouchSource(pad: RefObject<View | null>, sink: TouchSink): Vi
   const downSince = useRef(new Map<number, number>());
 
   function lift({ nativeEvent }: GestureResponderEvent) {
-    for (const touch of nativeEvent.changedTouches) sink.up(Number(touch.identifier));
+    for (const { identifier } of nativeEvent.changedTouches) {
+      downSince.current.delete(Number(identifier));
+      sink.up(Number(identifier));
+    }
   }
 
   return {
     onTouchStart({ nativeEvent }) {
-      const at = monotonicMs();
       for (const { identifier, timestamp, pageX, pageY } of nativeEvent.changedTouches) {
         const finger = Number(identifier);
         // Fingers that land together are all reported once for each view that they hit.
         if (downSince.current.get(finger) === timestamp) continue;
         downSince.current.set(finger, timestamp);
         pad.current?.measure((_left, _top, width, height, x, y) =>
-          sink.down(finger, { x: pageX, y: pageY }, { x, y, width, height }, at)
+          sink.down(finger, { x: pageX, y: pageY }, { x, y, width, height }, timestamp)
         );
       }
     },

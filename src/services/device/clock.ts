@@ -12,4 +12,8 @@ export function currentMoment(): Moment {
   };
 }
 
+/**
+ * The clock that touches and keys are stamped with too: `mach_absolute_time` on iOS,
+ * `CLOCK_MONOTONIC` on Android, the page's time in a browser. So a stamp needs no conversion.
+ */
 export const monotonicMs = () => performance.now();

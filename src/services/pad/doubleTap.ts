@@ -1,17 +1,35 @@
 import type { Point } from './padGrid';
 
-const WITHIN_MS = 300;
-const WITHIN_POINTS = 20;
+export const DOUBLE_TAP_MS = 500;
+/** How far a thumb strays between the halves of a double tap. */
+const SAME_SPOT_POINTS = 32;
 
-let lastTap: (Point & { at: number }) | undefined;
-
-export function noteButtonTap(point: Point, at: number) {
-  lastTap = { ...point, at };
+/** Where and when a press began, on the monotonic clock. */
+export interface Press {
+  /** A keyboard or a screen reader presses whatever has the focus. */
+  spot: Point | 'focus';
+  at: number;
 }
 
-/** The second half of a double tap on the button that opened the round is not meant as a digit. */
-export function repeatsButtonTap({ x, y }: Point, at: number): boolean {
-  const tap = lastTap;
-  lastTap = undefined;
-  return !!tap && at - tap.at < WITHIN_MS && Math.hypot(x - tap.x, y - tap.y) < WITHIN_POINTS;
+let last: { control: string; spot: Press['spot']; actedAt: number } | undefined;
+
+const isSameSpot = (one: Press['spot'], other: Press['spot']) =>
+  one === 'focus' || other === 'focus'
+    ? one === other
+    : Math.hypot(one.x - other.x, one.y - other.y) < SAME_SPOT_POINTS;
+
+/**
+ * Whether `control` may act on a press, now. It may not on the second half of a double tap that
+ * began on another control: that press was aimed before the screen changed under it.
+ */
+export function admitPress(control: string, { spot, at }: Press, now: number): boolean {
+  const isSecondHalf = last && at - last.actedAt < DOUBLE_TAP_MS && isSameSpot(spot, last.spot);
+  if (isSecondHalf && last?.control !== control) return false;
+  last = { control, spot, actedAt: now };
+  return true;
+}
+
+/** The learner has moved the focus, so their next press is aimed anew. */
+export function forgetLastPress() {
+  last = undefined;
 }

@@ -3,6 +3,10 @@ import type { Task } from '@/services/tasks/task';
 
 export const PAUSE_MS = { right: 150, skipped: 150, wrong: 600 } as const;
 export const SPRINT_MS = 60_000;
+/** No task is read and answered sooner, so an earlier key was meant for the task before. */
+export const READING_MS = 250;
+/** A key this soon after an ignored one belongs to the same run of keys. */
+export const RUN_OF_KEYS_MS = 300;
 const STALL_MS = 3000;
 
 export type Digit = '0' | '1' | '2' | '3' | '4' | '5' | '6' | '7' | '8' | '9';
@@ -11,12 +15,13 @@ export type Outcome = keyof typeof PAUSE_MS;
 /** Completed, given up, or left in the background for too long. */
 export type Ending = 'over' | 'quit' | 'lapsed';
 
-/** `phaseSince`, `typedAt` and `startedAt` are monotonic times, less time in the background. */
+/** Its times, but for `away`, are on the monotonic clock less the time in the background. */
 export interface Round {
   sessionId: string;
   kind: RoundKind;
   isFirstEver: boolean;
   task: Task;
+  isDrawn: boolean;
   upcoming: readonly Task[];
   /** Tasks decided so far, counting those before a resume. */
   decided: number;
@@ -27,6 +32,8 @@ export interface Round {
   secondsLeft: number;
   typed: string;
   typedAt: number;
+  /** When the last ignored key went down. */
+  ignoredAt: number;
   /** The answer is too short to be judged, and no key has come for a while. */
   isStalled: boolean;
   /** An outcome is the pause in which it is shown. */
@@ -38,7 +45,7 @@ export interface Round {
   away: { at: number; epochMs: number } | null;
 }
 
-/** `at` is a reading of the monotonic clock. */
+/** `at` is a reading of the monotonic clock; for a key, the moment it went down. */
 export type RoundEvent =
   | { type: 'drawn' | 'tick' | 'quit'; at: number }
   | { type: 'key'; key: PadKey; at: number }
@@ -54,6 +61,8 @@ export interface Decision {
 
 export interface Transition {
   round: Round;
+  /** Set for a key that counted. */
+  isKeyTaken?: boolean;
   decision?: Decision;
   /** Set once, at the moment the round's result is settled. */
   finished?: boolean;
@@ -67,12 +76,14 @@ export function openRound(
   return {
     ...about,
     task,
+    isDrawn: false,
     upcoming,
     length: about.decided + 1 + upcoming.length,
     score: 0,
     secondsLeft: SPRINT_MS / 1000,
     typed: '',
     typedAt: 0,
+    ignoredAt: -Infinity,
     isStalled: false,
     phase: 'asking',
     phaseSince: 0,
@@ -82,7 +93,8 @@ export function openRound(
   };
 }
 
-const roundTime = (round: Round, at: number) => (round.away?.at ?? at) - round.backgroundMs;
+const roundTime = (round: Round, at: number) =>
+  Math.min(at, round.away?.at ?? at) - round.backgroundMs;
 
 export const endingOf = ({ phase }: Round): Ending | null =>
   phase === 'over' || phase === 'quit' || phase === 'lapsed' ? phase : null;
@@ -130,18 +142,15 @@ function decide(round: Round, outcome: Outcome, time: number): Transition {
       task: round.task,
       outcome,
       typed: outcome === 'skipped' ? null : Number(round.typed),
-      ms: Math.max(0, Math.round(time - round.phaseSince)),
+      ms: Math.round(time - round.phaseSince),
     },
     finished: decided === round.length,
   };
 }
 
-function press(round: Round, key: PadKey, time: number): Transition {
-  if (round.phase !== 'asking' || round.startedAt === null) return { round };
+function enter(round: Round, key: PadKey, time: number): Transition {
   const holding = (typed: string) => ({ ...round, typed, typedAt: time, isStalled: false });
-  if (key === 'skip') {
-    return round.kind === 'sprint' ? decide(holding(round.typed), 'skipped', time) : { round };
-  }
+  if (key === 'skip') return decide(holding(round.typed), 'skipped', time);
   if (key === 'backspace') return { round: holding(round.typed.slice(0, -1)) };
   const typed = round.typed + key;
   const answer = String(round.task.answer);
@@ -149,10 +158,30 @@ function press(round: Round, key: PadKey, time: number): Transition {
   return decide(holding(typed), typed === answer ? 'right' : 'wrong', time);
 }
 
+/** How long until a key would count; Infinity while no task is being asked. */
+export function msUntilKeysCount(round: Round, at: number): number {
+  if (round.phase !== 'asking' || round.startedAt === null) return Infinity;
+  const from = Math.max(round.phaseSince + READING_MS, round.ignoredAt + RUN_OF_KEYS_MS);
+  return Math.max(0, from - roundTime(round, at));
+}
+
+function press(round: Round, key: PadKey, at: number): Transition {
+  if (key === 'skip' && round.kind !== 'sprint') return { round };
+  const time = roundTime(round, at);
+  if (msUntilKeysCount(round, at) > 0) return { round: { ...round, ignoredAt: time } };
+  return { ...enter(round, key, time), isKeyTaken: true };
+}
+
+/** A task that is drawn again, as when Android rebuilds the screen, keeps its time. */
+const drawn = (round: Round, time: number): Round =>
+  round.isDrawn || round.phase !== 'asking'
+    ? round
+    : { ...round, isDrawn: true, phaseSince: time, startedAt: round.startedAt ?? time };
+
 function moveOn(round: Round, time: number): Round {
   const [task, ...upcoming] = round.upcoming;
   return task
-    ? { ...round, task, upcoming, typed: '', phase: 'asking', phaseSince: time }
+    ? { ...round, task, isDrawn: false, upcoming, typed: '', phase: 'asking', phaseSince: time }
     : { ...round, phase: 'over' };
 }
 
@@ -164,8 +193,10 @@ const tick = (round: Round, at: number): Round => ({
 
 function comeBack(round: Round, event: Extract<RoundEvent, { type: 'returned' }>): Round {
   if (!round.away) return round;
+  const isUnseenSprint = round.kind === 'sprint' && sprintMsLeft(round, event.at) === SPRINT_MS;
   // The wall clock, because the monotonic one stops while a phone sleeps.
-  const lapsed = hasTasksLeft(round) && event.epochMs - round.away.epochMs > event.awayLimitMs;
+  const wasLong = event.epochMs - round.away.epochMs > event.awayLimitMs;
+  const lapsed = wasLong && hasTasksLeft(round) && !isUnseenSprint;
   const backgroundMs = round.backgroundMs + event.at - round.away.at;
   return { ...round, away: null, backgroundMs, phase: lapsed ? 'lapsed' : round.phase };
 }
@@ -176,16 +207,13 @@ export function stepRound(round: Round, event: RoundEvent): Transition {
   if (round.kind === 'sprint' && sprintMsLeft(round, event.at) === 0) {
     return { round: { ...round, phase: 'over' }, finished: hasTasksLeft(round) };
   }
-  const time = roundTime(round, event.at);
   switch (event.type) {
     case 'key':
-      return press(round, event.key, time);
+      return press(round, event.key, event.at);
     case 'tick':
       return { round: tick(round, event.at) };
     case 'drawn':
-      return round.phase === 'asking' && round.typed === ''
-        ? { round: { ...round, phaseSince: time, startedAt: round.startedAt ?? time } }
-        : { round };
+      return { round: drawn(round, roundTime(round, event.at)) };
     case 'left':
       return { round: { ...round, away: round.away ?? { at: event.at, epochMs: event.epochMs } } };
     case 'returned':

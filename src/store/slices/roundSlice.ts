@@ -28,6 +28,7 @@ export interface RoundSlice {
 
 export const roundSlice: Slice<RoundSlice> = (set, get) => {
   let tickTimer: ReturnType<typeof setTimeout> | undefined;
+  let isAppAway = false;
 
   function scheduleTick(round: Round) {
     clearTimeout(tickTimer);
@@ -51,14 +52,12 @@ export const roundSlice: Slice<RoundSlice> = (set, get) => {
     const before = get().round;
     if (!before || endingOf(before)) return;
     const transition = stepRound(before, event);
-    const { round, decision, finished } = transition;
+    const { round, isKeyTaken, decision, finished } = transition;
     const ending = endingOf(round);
     if (decision || finished || ending) record(transition);
     if (round !== before) set({ round });
     scheduleTick(round);
-    if (event.type === 'key' && round !== before && !ending) {
-      giveKeyFeedback(get().records.Settings, decision?.outcome);
-    }
+    if (isKeyTaken) giveKeyFeedback(get().records.Settings, decision?.outcome);
     if (ending) get().followDate();
     if (ending === 'lapsed') {
       set({ notice: { about: round.kind === 'sprint' ? 'sprintLapsed' : 'workoutClosed' } });
@@ -83,15 +82,22 @@ export const roundSlice: Slice<RoundSlice> = (set, get) => {
       };
       set({ round: openRound(about, tasks) });
       get().changeRecords(() => withSession(records, session));
+      // A purchase can end, and so begin a round, while the store's own sheet is still in front.
+      if (isAppAway) get().suspendRound();
       return 'begun';
     },
 
     taskDrawn: () => send({ type: 'drawn', at: monotonicMs() }),
     pressKey: (key, at) => send({ type: 'key', key, at }),
     quitRound: () => send({ type: 'quit', at: monotonicMs() }),
-    suspendRound: () => send({ type: 'left', at: monotonicMs(), epochMs: currentMoment().epochMs }),
+
+    suspendRound() {
+      isAppAway = true;
+      send({ type: 'left', at: monotonicMs(), epochMs: currentMoment().epochMs });
+    },
 
     resumeRound() {
+      isAppAway = false;
       const { round, records } = get();
       if (!round) return;
       const now = currentMoment();
