@@ -7,11 +7,14 @@ import { Settling } from '@/hooks/pressInput/settling';
 import { Home } from '@/screens/Home';
 import { Legal } from '@/screens/Legal';
 import { Lesson } from '@/screens/Lesson';
+import { OperationPage } from '@/screens/OperationPage';
 import { Paywall } from '@/screens/Paywall';
 import { Practice } from '@/screens/Practice';
 import { Progress } from '@/screens/Progress';
 import { Round } from '@/screens/Round';
 import { Settings } from '@/screens/Settings';
+import { Skill } from '@/screens/Skill';
+import { Streaks } from '@/screens/Streaks';
 import { Summary } from '@/screens/Summary';
 import { Tricks } from '@/screens/Tricks';
 import { usePalette } from '@/theme';
@@ -64,6 +67,9 @@ export function Navigator() {
         />
         <Stack.Screen name="Summary" getComponent={() => Summary} />
         <Stack.Screen name="Progress" getComponent={() => Progress} />
+        <Stack.Screen name="Operation" getComponent={() => OperationPage} />
+        <Stack.Screen name="Streaks" getComponent={() => Streaks} />
+        <Stack.Screen name="Skill" getComponent={() => Skill} />
         <Stack.Screen name="Practice" getComponent={() => Practice} />
         <Stack.Screen name="Tricks" getComponent={() => Tricks} />
         <Stack.Screen name="Lesson" getComponent={() => Lesson} />

@@ -9,18 +9,13 @@ import { useRecords } from '@/hooks/useRecords';
 import { useStartRound } from '@/hooks/useStartRound';
 import type { ScreenProps } from '@/navigation/routes';
 import { bannerWords } from '@/services/billing/accessWords';
-import { dayOf } from '@/services/calendar/days';
-import { currentLevels } from '@/services/levels/levelRule';
-import { statsEnding } from '@/services/statistics/dayFigures';
-import { shownStreak } from '@/services/workout/streak';
-import { workoutToday } from '@/services/workout/workoutDay';
+import { homeOverview } from '@/services/overviews/homeOverview';
 
 export function Home({ navigation }: ScreenProps<'Home'>) {
   const { records, now } = useRecords();
   const startRound = useStartRound();
   const inView = useIsFocused();
-  const today = dayOf(now);
-  const workout = workoutToday(records, now);
+  const overview = homeOverview(records, now);
   const banner = bannerWords(records.Entitlement, now);
 
   return (
@@ -34,15 +29,10 @@ export function Home({ navigation }: ScreenProps<'Home'>) {
         />
       }
     >
-      <StreakHero
-        streak={shownStreak(records.Streak, today)}
-        doneToday={workout.done}
-        week={statsEnding(records.DayStat, today, 7)}
-        inView={inView}
-      />
+      <StreakHero {...overview} inView={inView} />
       <WorkoutCard
-        workout={workout}
-        levels={currentLevels(records.OperationLevel)}
+        {...overview}
+        onOpenOperation={(op) => navigation.navigate('Operation', { op })}
         onStart={() => startRound({ kind: 'daily' })}
         onOpenSummary={(sessionId) => navigation.navigate('Summary', { sessionId })}
       />

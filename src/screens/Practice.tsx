@@ -1,13 +1,13 @@
 import { useState } from 'react';
-import { Choices } from '@/components/practice/Choices';
 import { Button } from '@/components/shared/Button';
+import { Choices } from '@/components/shared/Choices';
 import { Page } from '@/components/shared/Page';
 import { Text } from '@/components/shared/Text';
 import { useRecords } from '@/hooks/useRecords';
 import { useStartRound } from '@/hooks/useStartRound';
 import type { ScreenProps } from '@/navigation/routes';
 import { currentLevels } from '@/services/levels/levelRule';
-import { levelMeaning } from '@/services/levels/levelTable';
+import { levelWithExample } from '@/services/levels/levelWords';
 import type { OperationChoice } from '@/services/records/records';
 import { bestSprint } from '@/services/round/sprintBest';
 import { NO_FIGURE } from '@/services/statistics/times';
@@ -56,7 +56,9 @@ export function Practice({ navigation }: ScreenProps<'Practice'>) {
         options={level ? LEVEL_OPTIONS : []}
         chosen={level}
         onChoose={(choice) => setPicked({ ...picked, [op]: choice })}
-        note={op !== 'mix' && level ? levelMeaning(op, level) : 'Each operation at its own level'}
+        note={
+          op !== 'mix' && level ? levelWithExample(op, level) : 'Each operation at its own level'
+        }
       />
       <Choices title="Mode" options={MODE_OPTIONS} chosen={kind} onChoose={setKind} />
     </Page>

@@ -1,49 +1,46 @@
+import { useMemo } from 'react';
 import { FortnightCard } from '@/components/progress/FortnightCard';
 import { OperationCard } from '@/components/progress/OperationCard';
 import { StreakTiles } from '@/components/progress/StreakTiles';
 import { Message } from '@/components/shared/Message';
 import { Page } from '@/components/shared/Page';
 import { Text } from '@/components/shared/Text';
+import { WeakSkillCard } from '@/components/skill/WeakSkillCard';
 import { useRecords } from '@/hooks/useRecords';
 import { useStartRound } from '@/hooks/useStartRound';
 import type { ScreenProps } from '@/navigation/routes';
-import { dayOf } from '@/services/calendar/days';
-import { currentLevels } from '@/services/levels/levelRule';
-import { hasTrained } from '@/services/records/rows';
-import { fortnightEnding } from '@/services/statistics/dayFigures';
-import { FIGURES_WINDOW, operationFigures } from '@/services/statistics/operationFigures';
-import { shownStreak } from '@/services/workout/streak';
-import { OPERATIONS } from '@/services/tasks/task';
-import { isDayDone } from '@/services/workout/workoutDay';
+import { progressOverview } from '@/services/overviews/progressOverview';
+import { FIGURES_WINDOW } from '@/services/statistics/operationFigures';
 
 export function Progress({ navigation }: ScreenProps<'Progress'>) {
   const { records, now } = useRecords();
   const startRound = useStartRound();
-  const today = dayOf(now);
-  const levels = currentLevels(records.OperationLevel);
+  const overview = useMemo(() => progressOverview(records, now), [records, now]);
+  const weak = overview?.weak;
 
   return (
     <Page title="Progress" onBack={navigation.goBack}>
-      {hasTrained(records) ? (
+      {overview ? (
         <>
-          <StreakTiles
-            current={shownStreak(records.Streak, today)}
-            longest={records.Streak.longest}
-            doneToday={isDayDone(records, today)}
-          />
-          <FortnightCard fortnight={fortnightEnding(records.DayStat, today)} />
-          <Text preset="small" tone="quietText">
-            Accuracy and speed cover each operation’s last {FIGURES_WINDOW} answers, from all kinds
-            of round. Only workouts move a level.
-          </Text>
-          {OPERATIONS.map((op) => (
+          <StreakTiles {...overview.streak} onOpen={() => navigation.navigate('Streaks')} />
+          {weak && (
+            <WeakSkillCard
+              finding={weak}
+              onOpen={() => navigation.navigate('Skill', { skill: weak.skill })}
+            />
+          )}
+          <FortnightCard {...overview.fortnight} />
+          {overview.operations.map((row) => (
             <OperationCard
-              key={op}
-              op={op}
-              level={levels[op]}
-              figures={operationFigures(records.Attempt, op)}
+              key={row.op}
+              row={row}
+              onPress={() => navigation.navigate('Operation', { op: row.op })}
             />
           ))}
+          <Text preset="caption" tone="quietText">
+            A trend compares workouts at one level. Accuracy and speed cover the last{' '}
+            {FIGURES_WINDOW} answers from every level and kind of round, so harder tasks slow them.
+          </Text>
         </>
       ) : (
         <Message

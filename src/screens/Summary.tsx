@@ -1,29 +1,26 @@
-import { useEffect } from 'react';
+import { useEffect, useMemo } from 'react';
 import { Button } from '@/components/shared/Button';
 import { Page } from '@/components/shared/Page';
 import { Heading, Text } from '@/components/shared/Text';
+import { SkillNoteCard } from '@/components/skill/SkillNoteCard';
+import { LevelResults } from '@/components/summary/LevelResults';
 import { MissCard } from '@/components/summary/MissCard';
+import { NextStep } from '@/components/summary/NextStep';
 import { Scoreboard } from '@/components/summary/Scoreboard';
-import { VerdictList } from '@/components/summary/VerdictList';
-import { useElapsed } from '@/hooks/useElapsed';
+import { SlowAnswers } from '@/components/summary/SlowAnswers';
+import { useIsTall } from '@/hooks/useIsTall';
 import { useRecords } from '@/hooks/useRecords';
 import { useStartRound } from '@/hooks/useStartRound';
 import type { ScreenProps } from '@/navigation/routes';
-import { dayOf } from '@/services/calendar/days';
-import { requestLike } from '@/services/round/roundPlan';
-import { summarizeRound } from '@/services/round/roundSummary';
+import { summarizeRound } from '@/services/overviews/roundSummary';
 import { roundTitle } from '@/services/round/roundWords';
-import { shownStreak } from '@/services/workout/streak';
-
-/** A thumb may still be typing when a sprint runs out. */
-const SETTLE_MS = 800;
 
 export function Summary({ navigation, route: { params } }: ScreenProps<'Summary'>) {
   const { sessionId } = params;
   const { records, now } = useRecords();
   const startRound = useStartRound();
-  const summary = summarizeRound(records, sessionId);
-  const hasSettled = useElapsed(summary?.sprint ? SETTLE_MS : null);
+  const isTall = useIsTall();
+  const summary = useMemo(() => summarizeRound(records, sessionId, now), [records, sessionId, now]);
 
   // The browser's Forward can lead to the summary of a round that has since been reset.
   useEffect(() => {
@@ -31,41 +28,64 @@ export function Summary({ navigation, route: { params } }: ScreenProps<'Summary'
   }, [summary, navigation]);
   if (!summary) return null;
 
-  const { session, verdicts, misses, sprint } = summary;
-  const again = requestLike(session);
+  const { session, workout, misses, slow, suggestion, recovered, practised } = summary;
+  const hasMisses = misses.length > 0;
+  const toPractise = hasMisses ? misses : slow;
+  const practise = (attempts: typeof slow) =>
+    startRound({ kind: 'review', sessionId, attemptIds: attempts.map(({ id }) => id) });
+  const nextStep = suggestion && (
+    <NextStep
+      suggestion={suggestion}
+      onStart={startRound}
+      onOpenSkill={(skill) => navigation.navigate('Skill', { skill })}
+    />
+  );
+  const followsRise = suggestion?.kind === 'anotherWorkout';
+  const advice = (
+    <>
+      {recovered && <SkillNoteCard note={recovered} recovered />}
+      {!followsRise && nextStep}
+    </>
+  );
+  // On a small phone the first miss has to start on the first screen.
+  const advisesFirst = isTall || !hasMisses;
+
   return (
     <Page
       title={roundTitle(session)}
-      inert={sprint && !hasSettled}
+      onBack={workout ? undefined : navigation.goBack}
       footer={
         <>
           <Button
             wide
             label="Home"
-            look={misses.length ? 'secondary' : 'primary'}
+            look={toPractise.length ? 'secondary' : 'primary'}
             onPress={navigation.popToTop}
           />
-          {misses.length > 0 && (
-            <Button
-              wide
-              label="Practise these"
-              onPress={() => startRound({ kind: 'review', sessionId })}
-            />
+          {toPractise.length > 0 && (
+            <Button wide label="Practise these" onPress={() => practise(toPractise)} />
           )}
         </>
       }
     >
-      <Scoreboard summary={summary} streak={shownStreak(records.Streak, dayOf(now))} />
-      {again && <Button label="Go again" look="secondary" onPress={() => startRound(again)} />}
-      {verdicts.length > 0 && <VerdictList verdicts={verdicts} />}
-      {misses.length > 0 && <Heading>Wrong answers</Heading>}
+      <Scoreboard summary={summary} />
+      {!!workout?.levels.length && (
+        <LevelResults results={workout.levels}>{followsRise && nextStep}</LevelResults>
+      )}
+      {practised && <SkillNoteCard note={practised} />}
+      {advisesFirst && advice}
+      {hasMisses && <Heading preset="strong">Wrong answers</Heading>}
       {misses.map((miss, index) => (
         <MissCard key={miss.id} miss={miss} startsOpen={index === 0} />
       ))}
-      {session.kind === 'daily' && misses.length > 0 && (
-        <Text preset="small" tone="quietText" centered>
+      {workout && hasMisses && (
+        <Text preset="caption" tone="quietText" centered>
           Misses can come back in the next days’ workouts, one per operation.
         </Text>
+      )}
+      {!advisesFirst && advice}
+      {slow.length > 0 && (
+        <SlowAnswers slow={slow} standAlone={!hasMisses} onPractise={() => practise(slow)} />
       )}
     </Page>
   );

@@ -21,6 +21,7 @@ const light = {
   div: '#0369a1',
   flame: '#ea580c',
   flameCore: '#fde047',
+  onFlame: '#0f172a',
   scrim: 'rgba(15, 23, 42, 0.6)',
 };
 
@@ -49,6 +50,7 @@ const dark: Palette = {
   div: '#7dd3fc',
   flame: '#fb923c',
   flameCore: '#fef08a',
+  onFlame: '#0f172a',
   scrim: 'rgba(0, 0, 0, 0.6)',
 };
 

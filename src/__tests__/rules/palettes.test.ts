@@ -15,6 +15,8 @@ const GROUNDS = ['page', 'card', 'dialog'];
 describe.each(Object.entries(PALETTES))('the %s palette', (_, colors) => {
   test.each([
     [4.5, ['text', 'quietText', 'accent', 'right', 'wrong'], GROUNDS],
+    [4.5, ['add', 'sub', 'mul', 'div'], GROUNDS],
+    [4.5, ['onFlame'], ['flame']],
     [4.5, ['text', 'quietText', 'accent'], ['pressed', 'wrongWash']],
     [4.5, ['onFill'], ['fill', 'fillPressed']],
     [3, ['mark', 'flame'], GROUNDS],

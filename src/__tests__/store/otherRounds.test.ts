@@ -1,4 +1,5 @@
-import { summarizeRound } from '@/services/round/roundSummary';
+import { currentMoment } from '@/services/device/clock';
+import { summarizeRound } from '@/services/overviews/roundSummary';
 import { trainer } from '@/store/trainerStore';
 import { device } from '../support/fakeDevice';
 import { disk } from '../support/fakeDisk';
@@ -19,7 +20,7 @@ const SPRINT = { kind: 'sprint', op: 'mul', level: 3 } as const;
 const bestOf = (score) => ({
   SprintBest: [{ key: 'mul|3', score, achievedAt: '2027-01-01T00:00:00.000Z' }],
 });
-const summary = () => summarizeRound(trainer().records, trainer().round.sessionId);
+const summary = () => summarizeRound(trainer().records, trainer().round.sessionId, currentMoment());
 
 test('practice counts in the chart and the statistics, and moves no level and no streak', async () => {
   await install();
@@ -30,7 +31,7 @@ test('practice counts in the chart and the statistics, and moves no level and no
     levels: { add: 1 },
     fortnight: { rightCount: 18 },
   });
-  expect(figures().operations[0]).toEqual({ answered: 20, accuracy: 90, medianMs: 1000 });
+  expect(figures().operations[0].figures).toEqual({ answered: 20, accuracy: 90, medianMs: 1000 });
 });
 
 describe('a sprint', () => {

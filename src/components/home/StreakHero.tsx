@@ -1,37 +1,40 @@
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { Group } from '@/components/shared/Group';
 import { Icon } from '@/components/shared/Icon';
 import { Text } from '@/components/shared/Text';
+import { useIsTall } from '@/hooks/useIsTall';
 import { weekdayInitial } from '@/services/calendar/dayNames';
-import type { DayStat } from '@/services/records/records';
+import type { HomeOverview } from '@/services/overviews/homeOverview';
 import { counted } from '@/services/statistics/figureWords';
 import { RADIUS, SPACE, themedStyles } from '@/theme';
 import { Flame } from './Flame';
 
-interface Props {
-  streak: number;
-  doneToday: boolean;
-  /** The last seven days, ending with today. */
-  week: readonly DayStat[];
-  inView: boolean;
-}
-
-export function StreakHero({ streak, doneToday, week, inView }: Props) {
+export function StreakHero({ streak, workout, week, inView }: HomeOverview & { inView: boolean }) {
   const styles = useStyles();
-  const isTall = useWindowDimensions().height >= 720;
+  const isTall = useIsTall();
   const trained = week.filter((day) => day.dailyDone).length;
+  const best = streak.current === 0 && streak.longest > 0 && counted(streak.longest, 'day');
   return (
     <Group
       style={styles.hero}
-      sentence={`Streak: ${counted(streak, 'day')}. Workout done on ${trained} of the last 7 days.`}
+      sentence={`Streak: ${counted(streak.current, 'day')}. ${best ? `Your best is ${best}. ` : ''}Workout done on ${trained} of the last 7 days.`}
     >
       <View style={isTall ? styles.stacked : styles.sideBySide}>
-        <Flame lit={doneToday} height={isTall ? 112 : 56} moving={inView} />
+        <View style={isTall && styles.halo}>
+          <Flame lit={workout.done} height={isTall ? 88 : 52} moving={inView} />
+        </View>
         <View style={isTall ? styles.stacked : styles.sideBySide}>
           <Text preset="hero" testID="streak-count">
-            {streak}
+            {streak.current}
           </Text>
-          <Text tone="quietText">day streak</Text>
+          <View style={isTall && styles.stacked}>
+            <Text tone="quietText">day streak</Text>
+            {best && (
+              <Text preset="label" tone="accent">
+                Best: {best}
+              </Text>
+            )}
+          </View>
         </View>
       </View>
       <View style={styles.week}>
@@ -56,6 +59,15 @@ export function StreakHero({ streak, doneToday, week, inView }: Props) {
 const useStyles = themedStyles((colors) => ({
   hero: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACE.sm },
   stacked: { alignItems: 'center' },
+  halo: {
+    width: 136,
+    height: 136,
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginBottom: SPACE.sm,
+    borderRadius: RADIUS.pill,
+    backgroundColor: colors.card,
+  },
   sideBySide: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -1,20 +1,18 @@
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Button } from '@/components/shared/Button';
 import { Card } from '@/components/shared/Card';
-import { Group } from '@/components/shared/Group';
 import { Icon } from '@/components/shared/Icon';
 import { Spread } from '@/components/shared/Spread';
 import { Tappable } from '@/components/shared/Tappable';
 import { Heading, Text } from '@/components/shared/Text';
 import { WORKOUT_LENGTH } from '@/services/levels/levelRule';
-import { OPERATIONS, type Levels } from '@/services/tasks/task';
-import { OPERATION_WORDS } from '@/services/tasks/taskWords';
-import type { WorkoutToday } from '@/services/workout/workoutDay';
-import { RADIUS, SPACE, themedStyles } from '@/theme';
+import type { HomeOverview } from '@/services/overviews/homeOverview';
+import type { Operation } from '@/services/tasks/task';
+import { RADIUS, SPACE } from '@/theme';
+import { LevelTiles } from './LevelTiles';
 
-interface Props {
-  workout: WorkoutToday;
-  levels: Levels;
+interface Props extends HomeOverview {
+  onOpenOperation(op: Operation): void;
   onStart(): void;
   onOpenSummary(sessionId: string): void;
 }
@@ -22,10 +20,11 @@ interface Props {
 export function WorkoutCard({
   workout: { done, answered, finished },
   levels,
+  isNewcomer,
   onStart,
+  onOpenOperation,
   onOpenSummary,
 }: Props) {
-  const styles = useStyles();
   const partWay = answered ? `${answered} of ${WORKOUT_LENGTH}` : null;
   const again = partWay ? `Resume ${partWay}` : 'Train again';
   const score = finished && `${finished.rightCount} of ${finished.totalCount} right`;
@@ -37,22 +36,13 @@ export function WorkoutCard({
           {done ? 'done' : (partWay ?? 'not started')}
         </Text>
       </Spread>
-      <View style={styles.levels}>
-        {OPERATIONS.map((op) => (
-          <Group
-            key={op}
-            style={styles.level}
-            sentence={`${OPERATION_WORDS[op].name}: level ${levels[op]}`}
-          >
-            <Text preset="title" tone="accent">
-              {OPERATION_WORDS[op].sign}
-            </Text>
-            <Text preset="caption" centered>
-              Level {levels[op]}
-            </Text>
-          </Group>
-        ))}
-      </View>
+      {isNewcomer && (
+        <Text preset="small" tone="quietText">
+          {WORKOUT_LENGTH} sums to do in your head, in about two minutes. They start easy and grow
+          with you.
+        </Text>
+      )}
+      <LevelTiles levels={levels} onOpen={onOpenOperation} />
       {finished && (
         <Tappable
           label={`${score}, see summary`}
@@ -73,19 +63,8 @@ export function WorkoutCard({
   );
 }
 
-const useStyles = themedStyles((colors) => ({
+const styles = StyleSheet.create({
   card: { gap: SPACE.md - SPACE.xs },
-  levels: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
-  level: {
-    flexGrow: 1,
-    minWidth: '22%',
-    paddingHorizontal: SPACE.xs,
-    alignItems: 'center',
-    paddingTop: SPACE.xs,
-    paddingBottom: SPACE.sm,
-    borderRadius: RADIUS.control,
-    backgroundColor: colors.page,
-  },
   score: { flexDirection: 'row', marginVertical: -SPACE.sm, borderRadius: RADIUS.control },
   scoreWords: { flex: 1 },
-}));
+});

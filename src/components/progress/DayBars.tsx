@@ -1,91 +1,115 @@
-import Svg, { G, Path, Rect, Text as SvgText } from 'react-native-svg';
+import { Circle, G, Path, Rect } from 'react-native-svg';
+import { ChartLabel, DIGIT_WIDTH, roundTop, ScaleLine } from '@/components/charts/scale';
+import type { Columns } from '@/components/charts/TouchChart';
 import { weekdayInitial } from '@/services/calendar/dayNames';
-import type { DayStat } from '@/services/records/records';
-import { FONT, usePalette } from '@/theme';
+import type { ChartDay } from '@/services/statistics/fortnight';
+import { usePalette } from '@/theme';
 
-const TOP = 20;
-const BASELINE = 132;
-export const BARS_HEIGHT = BASELINE + 40;
-const LEAST_BAR = 6;
-/** So that a first workout leaves room to grow. */
-const LEAST_SCALE = 30;
-const LABEL_SIZE = 12;
-const DIGIT_WIDTH = 7.4;
+const TAG_HEIGHT = 20;
+const TOP = TAG_HEIGHT + 18;
+const BASELINE = TOP + 96;
+export const BARS_HEIGHT = BASELINE + 42;
+const LEAST_BAR = 4;
+/** A workout's worth, so that a single answer does not fill the chart. */
+const LEAST_SCALE = 20;
 
-interface Props {
-  days: readonly DayStat[];
-  selected: DayStat;
-  width: number;
+const valueWidth = ({ rightCount }: ChartDay) => String(rightCount).length * DIGIT_WIDTH;
+
+function WorkoutMark({ workout, x }: Pick<ChartDay, 'workout'> & { x: number }) {
+  const colors = usePalette();
+  if (workout === 'none') return null;
+  const y = BASELINE + 32;
+  return (
+    <Path
+      d={workout === 'done' ? `M${x - 4.5} ${y}l3 3 6-6.5` : `M${x - 3} ${y}h6`}
+      fill="none"
+      stroke={workout === 'done' ? colors.right : colors.quietText}
+      strokeWidth={2}
+      strokeLinecap="round"
+      strokeLinejoin="round"
+    />
+  );
 }
 
-export function DayBars({ days, selected, width }: Props) {
+/** A frame around the chosen day, topped by its value, which is wider than a column if need be. */
+function Selection({ day, x, columns }: { day: ChartDay; x: number; columns: Columns }) {
+  const { accent } = usePalette();
+  const { column, width } = columns;
+  const tagWidth = Math.max(column + 1.5, valueWidth(day) + 10);
+  const left = Math.min(x - tagWidth / 2, width - tagWidth);
+  return (
+    <>
+      <Rect
+        x={x - column / 2}
+        y={1}
+        width={column}
+        height={BARS_HEIGHT - 2}
+        rx={6}
+        fill="none"
+        stroke={accent}
+        strokeWidth={1.5}
+      />
+      <Rect x={left} width={tagWidth} height={TAG_HEIGHT} rx={6} fill={accent} />
+      <ChartLabel x={left + tagWidth / 2} y={14.5} tone="card" strong>
+        {day.rightCount}
+      </ChartLabel>
+    </>
+  );
+}
+
+interface Props {
+  days: readonly ChartDay[];
+  selected: ChartDay;
+  columns: Columns;
+}
+
+export function DayBars({ days, selected, columns }: Props) {
   const colors = usePalette();
-  const column = width / days.length;
-  const barWidth = Math.min(20, column - 5);
-  const scale = Math.max(LEAST_SCALE, ...days.map((day) => day.rightCount));
-  const labelWidth = (day?: DayStat) =>
-    day?.rightCount ? String(day.rightCount).length * DIGIT_WIDTH : 0;
-  // A value is shown if it keeps clear of its neighbours' values and of the chart's ends.
-  const valueFits = (day: DayStat, index: number) =>
-    [days[index - 1], days[index + 1]].every((next) =>
-      next ? (labelWidth(day) + labelWidth(next)) / 2 + 2 <= column : labelWidth(day) <= column
-    );
-  const label = { fontSize: LABEL_SIZE, textAnchor: 'middle' } as const;
+  const { width, column, middleOf } = columns;
+  const barWidth = Math.min(18, column - 6);
+  const top = roundTop(Math.max(LEAST_SCALE, ...days.map((day) => day.rightCount)));
+  const heightOf = (count: number) => (count / top) * (BASELINE - TOP);
+  const valuesFit = days.every((day) => valueWidth(day) + 2 <= column);
 
   return (
-    <Svg width={width} height={BARS_HEIGHT} aria-hidden>
-      {days.map((day, index) => {
-        const isToday = index === days.length - 1;
-        const middle = (index + 0.5) * column;
-        const height = day.rightCount
-          ? Math.max(LEAST_BAR, (day.rightCount / scale) * (BASELINE - TOP))
-          : 2;
-        const words = {
-          ...label,
-          x: middle,
-          fill: isToday ? colors.text : colors.quietText,
-          fontFamily: isToday ? FONT.strong : FONT.regular,
-        };
+    <>
+      {[0, top / 2, top].map((count) => (
+        <ScaleLine key={count} y={BASELINE - heightOf(count)} width={width} label={`${count}`} />
+      ))}
+      {days.map((day, slot) => {
+        const x = middleOf(slot);
+        const isToday = day === days.at(-1);
+        const height = day.rightCount ? Math.max(LEAST_BAR, heightOf(day.rightCount)) : 2;
         return (
           <G key={day.date}>
-            {day === selected && (
-              <Rect
-                x={index * column}
-                width={column}
-                height={BARS_HEIGHT}
-                rx={6}
-                fill={colors.page}
-              />
-            )}
             <Rect
-              x={middle - barWidth / 2}
+              x={x - barWidth / 2}
               y={BASELINE - height}
               width={barWidth}
               height={height}
               rx={Math.min(3, height / 2)}
-              fill={isToday ? colors.accent : colors.mark}
+              fill={day === selected ? colors.accent : colors.mark}
             />
-            {day.rightCount > 0 && valueFits(day, index) && (
-              <SvgText {...words} y={BASELINE - height - 5}>
+            {valuesFit && day.rightCount > 0 && day !== selected && (
+              <ChartLabel x={x} y={BASELINE - height - 4} fontSize={11}>
                 {day.rightCount}
-              </SvgText>
+              </ChartLabel>
             )}
-            <SvgText {...words} y={BASELINE + 17}>
+            {isToday && <Circle cx={x} cy={BASELINE + 14} r={8} fill={colors.text} />}
+            <ChartLabel
+              x={x}
+              y={BASELINE + 18}
+              fontSize={11}
+              tone={isToday ? 'card' : 'quietText'}
+              strong={isToday}
+            >
               {weekdayInitial(day.date)}
-            </SvgText>
-            {day.dailyDone && (
-              <Path
-                d={`M${middle - 4.5} ${BASELINE + 29}l3 3 6-6.5`}
-                fill="none"
-                stroke={colors.right}
-                strokeWidth={2}
-                strokeLinecap="round"
-                strokeLinejoin="round"
-              />
-            )}
+            </ChartLabel>
+            <WorkoutMark workout={day.workout} x={x} />
           </G>
         );
       })}
-    </Svg>
+      <Selection day={selected} x={middleOf(days.indexOf(selected))} columns={columns} />
+    </>
   );
 }

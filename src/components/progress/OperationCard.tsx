@@ -1,72 +1,61 @@
-import { View } from 'react-native';
-import { Card } from '@/components/shared/Card';
+import { StyleSheet, View } from 'react-native';
+import { TappableCard } from '@/components/shared/Card';
+import { Figure } from '@/components/shared/Figure';
+import { Icon } from '@/components/shared/Icon';
+import { OperationBadge } from '@/components/shared/OperationBadge';
 import { Spread } from '@/components/shared/Spread';
-import { MathText, Text } from '@/components/shared/Text';
+import { Text } from '@/components/shared/Text';
 import { TOP_LEVEL } from '@/services/levels/levelRule';
-import { levelMeaning } from '@/services/levels/levelTable';
-import { nextLevelWords } from '@/services/levels/levelWords';
+import type { OperationRow } from '@/services/overviews/progressOverview';
 import { counted } from '@/services/statistics/figureWords';
-import type { OperationFigures } from '@/services/statistics/operationFigures';
 import { inSeconds, NO_FIGURE } from '@/services/statistics/times';
-import { LEVELS, type Level, type Operation } from '@/services/tasks/task';
-import { OPERATION_WORDS, spokenMath } from '@/services/tasks/taskWords';
-import { RADIUS, SPACE, themedStyles } from '@/theme';
+import { OPERATION_WORDS } from '@/services/tasks/taskWords';
+import { spokenTrend } from '@/services/trends/trendWords';
+import { SPACE } from '@/theme';
+import { LevelLadder } from './LevelLadder';
+import { TrendLine } from './TrendLine';
 
-interface Props {
-  op: Operation;
-  level: Level;
-  figures: OperationFigures;
-}
-
-export function OperationCard({ op, level, figures }: Props) {
-  const styles = useStyles();
+export function OperationCard({ row, onPress }: { row: OperationRow; onPress(): void }) {
+  const { op, level, figures, trend } = row;
   const { name } = OPERATION_WORDS[op];
   const standing = `Level ${level} of ${TOP_LEVEL}`;
-  const meaning = levelMeaning(op, level);
   const accuracy = figures.accuracy === null ? NO_FIGURE : `${figures.accuracy}%`;
   const speed = inSeconds(figures.medianMs);
   const record = figures.answered
     ? `Accuracy ${accuracy} over ${counted(figures.answered, 'answer')}` +
-      (figures.medianMs === null ? '' : `, median ${speed}`)
+      (figures.medianMs === null ? '' : `, speed ${speed} over all levels`)
     : 'No answers yet';
 
   return (
-    <Card
+    <TappableCard
       testID={`op-card-${op}`}
-      sentence={`${name}. ${standing}: ${spokenMath(meaning)}. ${record}. ${nextLevelWords(level)}`}
+      label={`${name}. ${standing}. ${spokenTrend(trend)}. ${record}`}
+      onPress={onPress}
     >
-      <Spread>
-        <Text preset="strong">{name}</Text>
-        <Text preset="label" tone="accent">
-          {standing}
-        </Text>
-      </Spread>
-      <View style={styles.ladder}>
-        {LEVELS.map((rung) => (
-          <View key={rung} style={[styles.rung, rung <= level && styles.reached]} />
-        ))}
+      <View style={styles.head}>
+        <OperationBadge op={op} />
+        <Spread style={styles.title}>
+          <Text preset="strong">{name}</Text>
+          <Text preset="label" tone={op}>
+            {standing}
+          </Text>
+        </Spread>
       </View>
-      <MathText preset="small">{meaning}</MathText>
-      <Spread>
-        {Object.entries({ Accuracy: accuracy, 'Median speed': speed }).map(([label, value]) => (
-          <View key={label} style={styles.figure}>
-            <Text preset="caption" tone="quietText">
-              {label}
-            </Text>
-            <Text preset="title">{value}</Text>
-          </View>
-        ))}
-      </Spread>
-      <Text preset="small" tone="quietText">
-        {nextLevelWords(level)}
-      </Text>
-    </Card>
+      <LevelLadder op={op} level={level} />
+      <TrendLine op={op} trend={trend} testID={`op-trend-${op}`} />
+      <View style={styles.head}>
+        <Spread style={styles.figures}>
+          <Figure value={accuracy} label="accuracy" />
+          <Figure value={speed} label="speed, all levels" />
+        </Spread>
+        <Icon name="forward" size={20} tone="quietText" />
+      </View>
+    </TappableCard>
   );
 }
 
-const useStyles = themedStyles((colors) => ({
-  ladder: { flexDirection: 'row', gap: SPACE.xs },
-  rung: { flex: 1, height: 6, borderRadius: RADIUS.pill, backgroundColor: colors.hairline },
-  reached: { backgroundColor: colors.accent },
-  figure: { minWidth: '48%' },
-}));
+const styles = StyleSheet.create({
+  head: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACE.sm },
+  title: { flexGrow: 1, maxWidth: '100%' },
+  figures: { flex: 1, justifyContent: 'flex-start', columnGap: SPACE.xl },
+});

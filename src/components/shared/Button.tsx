@@ -1,9 +1,15 @@
-import { SIZE, SPACE, themedStyles } from '@/theme';
+import { RADIUS, SIZE, SPACE, themedStyles } from '@/theme';
 import { Icon, type IconName } from './Icon';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 
-const TONES = { primary: 'onFill', secondary: 'accent', danger: 'wrong', quiet: 'accent' } as const;
+const TONES = {
+  primary: 'onFill',
+  secondary: 'accent',
+  tinted: 'accent',
+  danger: 'wrong',
+  quiet: 'accent',
+} as const;
 
 interface Props {
   label: string;
@@ -50,6 +56,7 @@ const useStyles = themedStyles((colors) => ({
   primary: { backgroundColor: colors.fill },
   primaryPressed: { backgroundColor: colors.fillPressed },
   secondary: { backgroundColor: colors.card, borderWidth: 1, borderColor: colors.hairline },
+  tinted: { minHeight: 44, borderRadius: RADIUS.control, backgroundColor: colors.page },
   quiet: { minHeight: SIZE.touch },
   wide: { flexGrow: 1, maxWidth: '100%' },
 }));

@@ -1,3 +1,4 @@
+import type { ComponentProps } from 'react';
 import { View } from 'react-native';
 import { spokenMath } from '@/services/tasks/taskWords';
 import { RADIUS, SPACE, themedStyles } from '@/theme';
@@ -9,6 +10,11 @@ import { Text } from './Text';
 export function Card({ style, ...rest }: GroupProps) {
   const styles = useStyles();
   return <Group style={[styles.card, style]} {...rest} />;
+}
+
+export function TappableCard({ style, ...rest }: ComponentProps<typeof Tappable>) {
+  const styles = useStyles();
+  return <Tappable style={[styles.card, styles.tappable, style]} {...rest} />;
 }
 
 interface LinkProps {
@@ -46,6 +52,7 @@ const useStyles = themedStyles((colors) => ({
     padding: SPACE.md,
     gap: SPACE.sm,
   },
+  tappable: { alignItems: 'stretch' },
   link: { flexDirection: 'row' },
   linkWords: { flex: 1, alignItems: 'flex-start' },
 }));

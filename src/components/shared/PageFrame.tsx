@@ -5,7 +5,6 @@ import { themedStyles } from '@/theme';
 
 export interface FrameProps {
   children: ReactNode;
-  inert?: boolean;
   testID?: string;
 }
 

@@ -1,51 +1,92 @@
+import { View } from 'react-native';
 import { Card } from '@/components/shared/Card';
+import { Figure } from '@/components/shared/Figure';
 import { Group } from '@/components/shared/Group';
 import { Spread } from '@/components/shared/Spread';
 import { Text } from '@/components/shared/Text';
-import type { RoundSummary } from '@/services/round/roundSummary';
+import { ValueRow } from '@/components/shared/ValueRow';
+import type { RoundSummary } from '@/services/overviews/roundSummary';
+import { praiseFor } from '@/services/overviews/summaryWords';
 import { counted } from '@/services/statistics/figureWords';
 import { inSeconds } from '@/services/statistics/times';
+import { usualPaceWords } from '@/services/trends/trendWords';
 import { MASTERED_AT } from '@/services/tricks/trickProgress';
 import { TRICK_ROUND_LENGTH } from '@/services/tricks/trickTasks';
+import { RADIUS, SPACE, themedStyles } from '@/theme';
 
-const ValueRow = ({ label, value }: { label: string; value: string }) => (
-  <Spread accessible>
-    <Text tone="quietText">{label}</Text>
-    <Text preset="strong">{value}</Text>
-  </Spread>
-);
-
-function achievement({ session, sprint, trick }: RoundSummary): string | null {
-  if (sprint?.isNewBest) return `New best: ${sprint.best}`;
-  if (trick && session.rightCount >= MASTERED_AT) return 'Trick mastered';
-  return session.totalCount > 0 && session.rightCount === session.totalCount ? 'All right' : null;
+/** The answers in their order: a miss is hollow. */
+function AnswerStrip({ answered }: Pick<RoundSummary, 'answered'>) {
+  const styles = useStyles();
+  return (
+    <View style={[styles.strip, answered.length > 40 && styles.tight]}>
+      {answered.map(({ id, correct }) => (
+        <View key={id} style={[styles.answer, correct ? styles.right : styles.wrong]} />
+      ))}
+    </View>
+  );
 }
 
-export function Scoreboard({ summary, streak }: { summary: RoundSummary; streak: number }) {
-  const { session, meanMs, skipped, sprint, trick } = summary;
-  const praise = achievement(summary);
+export function Scoreboard({ summary }: { summary: RoundSummary }) {
+  const styles = useStyles();
+  const { session, answered, meanMs, skipped, workout, sprint, trick } = summary;
+  const { rightCount, totalCount } = session;
+  const praise = praiseFor(summary);
+  const pace = workout?.usualPace;
   return (
     <>
-      <Group
-        sentence={`${session.rightCount} of ${session.totalCount} right. ${praise ?? ''}`.trim()}
-      >
-        <Text preset="hero" centered testID="summary-score">
-          {session.rightCount}/{session.totalCount}
-        </Text>
-        <Text preset={praise ? 'strong' : 'body'} tone={praise ? 'right' : 'quietText'} centered>
-          {praise ?? 'right answers'}
-        </Text>
-      </Group>
-      <Card>
-        {sprint && <ValueRow label="Score" value={String(session.rightCount)} />}
-        {sprint && <ValueRow label="Best" value={String(sprint.best)} />}
-        {sprint && <ValueRow label="Skipped" value={String(skipped)} />}
-        <ValueRow label="Mean time per task" value={inSeconds(meanMs)} />
-        {session.kind === 'daily' && <ValueRow label="Streak" value={counted(streak, 'day')} />}
-        {trick?.mastered === false && (
-          <ValueRow label="To master it" value={`${MASTERED_AT} of ${TRICK_ROUND_LENGTH}`} />
-        )}
-      </Card>
+      <View style={styles.board}>
+        <Spread>
+          <Group sentence={`${rightCount} of ${totalCount} right`}>
+            <Text preset="hero" testID="summary-score">
+              {rightCount}/{totalCount}
+            </Text>
+          </Group>
+          <Spread style={styles.figures}>
+            <Figure value={inSeconds(meanMs)} label="per task" />
+            {workout && <Figure value={counted(workout.streak, 'day')} label="streak" />}
+          </Spread>
+        </Spread>
+        <AnswerStrip answered={answered} />
+        <Spread>
+          {praise && (
+            <Text preset="label" tone="right">
+              {praise}
+            </Text>
+          )}
+          {pace && (
+            <Text preset="small" tone={pace.change === 'faster' ? 'right' : 'quietText'}>
+              {usualPaceWords(pace)}
+            </Text>
+          )}
+          {workout?.countedForYesterday && (
+            <Text preset="small" tone="accent">
+              This workout counted for yesterday
+            </Text>
+          )}
+          {trick?.mastered === false && (
+            <Text preset="small" tone="quietText">
+              {MASTERED_AT} of {TRICK_ROUND_LENGTH} right masters this trick
+            </Text>
+          )}
+        </Spread>
+      </View>
+      {sprint && (
+        <Card>
+          <ValueRow label="Score" value={String(rightCount)} />
+          <ValueRow label="Best" value={String(sprint.best)} />
+          <ValueRow label="Skipped" value={String(skipped)} />
+        </Card>
+      )}
     </>
   );
 }
+
+const useStyles = themedStyles((colors) => ({
+  board: { gap: SPACE.xs, marginTop: -SPACE.xs, marginBottom: -SPACE.xs },
+  figures: { columnGap: SPACE.md, maxWidth: '100%' },
+  strip: { flexDirection: 'row', gap: 3, marginBottom: SPACE.xs },
+  tight: { gap: 0 },
+  answer: { flex: 1, height: 8, borderRadius: RADIUS.pill },
+  right: { backgroundColor: colors.mark },
+  wrong: { borderWidth: 2, borderColor: colors.wrong },
+}));

@@ -10,8 +10,15 @@ const weekday = (day: Day) => WEEKDAYS[new Date(day).getUTCDay()] ?? '';
 
 export const weekdayInitial = (day: Day) => weekday(day).charAt(0);
 
+const monthName = (day: Day) => MONTHS[new Date(day).getUTCMonth()] ?? '';
+
 /** "Sunday 3 January" */
-export function dayInWords(day: Day): string {
-  const date = new Date(day);
-  return `${weekday(day)} ${date.getUTCDate()} ${MONTHS[date.getUTCMonth()]}`;
-}
+export const dayInWords = (day: Day) => `${weekday(day)} ${Number(day.slice(8))} ${monthName(day)}`;
+
+/** "January 2027" */
+export const monthInWords = (day: Day) => `${monthName(day)} ${day.slice(0, 4)}`;
+
+/** "3 Jan", with the year if it is not that of `today`. */
+export const shortDate = (day: Day, today: Day) =>
+  `${Number(day.slice(8))} ${monthName(day).slice(0, 3)}` +
+  (day.slice(0, 4) === today.slice(0, 4) ? '' : ` ${day.slice(0, 4)}`);

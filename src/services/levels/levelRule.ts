@@ -6,7 +6,7 @@ import { targetMsOf } from './levelTable';
 export const TASKS_PER_OPERATION = 5;
 export const WORKOUT_LENGTH = TASKS_PER_OPERATION * OPERATIONS.length;
 export const TOP_LEVEL = LEVELS.length;
-export const FALLS_AT_OR_BELOW = 2;
+const FALLS_AT_OR_BELOW = 2;
 
 export interface Verdict {
   op: Operation;
@@ -24,6 +24,10 @@ export function currentLevels(rows: readonly OperationLevel[]): Levels {
   return levels;
 }
 
+/** The level that lies `steps` higher, if there is one. */
+export const levelBeside = (level: Level, steps: number): Level | undefined =>
+  LEVELS[level - 1 + steps];
+
 function findingOf(right: number, median: number, level: Level): Verdict['finding'] {
   if (right <= FALLS_AT_OR_BELOW) return 'hard';
   if (right < TASKS_PER_OPERATION) return 'mixed';
@@ -36,11 +40,11 @@ export function judgeWorkout(attempts: readonly Attempt[]): Verdict[] {
     const own = attempts.filter((attempt) => attempt.op === op);
     const from = own.at(-1)?.level;
     const median = medianMs(own);
-    if (from === undefined || median === null) return [];
+    // Answers that were lost are not wrong ones.
+    if (own.length !== TASKS_PER_OPERATION || !from || median === null) return [];
     const right = own.filter((attempt) => attempt.correct).length;
     const finding = findingOf(right, median, from);
-    const wanted = from + { quick: 1, slow: 0, mixed: 0, hard: -1 }[finding];
-    const to = LEVELS.find((level) => level === wanted) ?? from;
+    const to = levelBeside(from, { quick: 1, slow: 0, mixed: 0, hard: -1 }[finding]) ?? from;
     return [{ op, from, to, finding, right, medianMs: median }];
   });
 }

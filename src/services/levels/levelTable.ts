@@ -15,19 +15,31 @@ const TABLE: Record<Level, { addends: Operands; factors: Operands; targetMs: num
   6: { addends: [digits(4), digits(3)], factors: [span(100, 999), span(2, 9)], targetMs: 10_000 },
 };
 
+const EXAMPLES: Record<Level, Record<'addends' | 'factors', [number, number]>> = {
+  1: { addends: [7, 5], factors: [4, 6] },
+  2: { addends: [47, 8], factors: [7, 8] },
+  3: { addends: [46, 38], factors: [14, 6] },
+  4: { addends: [358, 67], factors: [47, 6] },
+  5: { addends: [468, 275], factors: [18, 14] },
+  6: { addends: [3476, 582], factors: [326, 7] },
+};
+
+const isAdditive = (op: Operation) => op === 'add' || op === 'sub';
+
 const operandsOf = (op: Operation, level: Level) =>
-  op === 'add' || op === 'sub' ? TABLE[level].addends : TABLE[level].factors;
+  TABLE[level][isAdditive(op) ? 'addends' : 'factors'];
 
 export const targetMsOf = (level: Level) => TABLE[level].targetMs;
 
 /** Subtraction and division undo a sum or product of the table, so they always come out whole. */
-export function levelPool(op: Operation, level: Level): Pool {
-  return pairPool(...operandsOf(op, level), (x, y) => {
-    if (op === 'sub') return problemOf(op, x + y, y);
-    if (op === 'div') return problemOf(op, x * y, y);
-    return problemOf(op, x, y);
-  });
+function tableProblem(op: Operation, x: number, y: number): Problem {
+  if (op === 'sub') return problemOf(op, x + y, y);
+  if (op === 'div') return problemOf(op, x * y, y);
+  return problemOf(op, x, y);
 }
+
+export const levelPool = (op: Operation, level: Level): Pool =>
+  pairPool(...operandsOf(op, level), (x, y) => tableProblem(op, x, y));
 
 export function liesInLevel({ op, a, b, answer }: Problem, level: Level): boolean {
   const [xs, ys] = operandsOf(op, level);
@@ -35,19 +47,6 @@ export function liesInLevel({ op, a, b, answer }: Problem, level: Level): boolea
   return x >= xs.min && x <= xs.max && b >= ys.min && b <= ys.max;
 }
 
-/** What a level asks, such as "2-digit + 2-digit". */
-export function levelMeaning(op: Operation, level: Level): string {
-  const [xs, ys] = operandsOf(op, level);
-  const width = ({ max }: Span) => `${String(max).length}-digit`;
-  const range = ({ min, max }: Span) => `${min}–${max}`;
-  switch (op) {
-    case 'add':
-      return `${width(xs)} + ${width(ys)}`;
-    case 'sub':
-      return `Take away a ${width(ys)} number, ${width(xs)} answer`;
-    case 'mul':
-      return `${range(xs)} × ${range(ys)}`;
-    case 'div':
-      return `Divide by ${range(ys)}, answers ${range(xs)}`;
-  }
-}
+/** A task that shows what the level asks. */
+export const levelExample = (op: Operation, level: Level): Problem =>
+  tableProblem(op, ...EXAMPLES[level][isAdditive(op) ? 'addends' : 'factors']);

@@ -20,3 +20,9 @@ export function withDatedRow<Row extends Dated>(rows: readonly Row[], row: Row):
   const before = rows[index]?.date === row.date ? index : index + 1;
   return rows.slice(0, before).concat(row, rows.slice(index + 1));
 }
+
+/** The newest `count` rows that are not later than `day`. */
+export function rowsUpTo<Row extends Dated>(rows: readonly Row[], day: Day, count: number): Row[] {
+  const end = lastIndexUpTo(rows, day) + 1;
+  return rows.slice(Math.max(0, end - count), end);
+}

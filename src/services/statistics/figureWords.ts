@@ -1,18 +1,15 @@
 import { dayInWords } from '@/services/calendar/dayNames';
-import type { DayStat } from '@/services/records/records';
-import type { Fortnight } from './dayFigures';
+import type { ChartDay } from './fortnight';
 
 export const counted = (count: number, noun: string) => `${count} ${noun}${count === 1 ? '' : 's'}`;
 
-export const dayResultWords = ({ rightCount, totalCount, dailyDone }: DayStat) =>
-  `${totalCount ? `${rightCount} right of ${totalCount}` : '0 right'}, ` +
-  (dailyDone ? 'workout done' : 'no workout');
+const WORKOUT_WORDS = {
+  done: 'workout done',
+  unfinished: 'workout unfinished',
+  none: 'no workout',
+};
 
-export const daySentence = (stat: DayStat) => `${dayInWords(stat.date)}: ${dayResultWords(stat)}`;
+export const dayResultWords = ({ rightCount, totalCount, workout }: ChartDay) =>
+  `${totalCount ? `${rightCount} right of ${totalCount}` : '0 right'}, ${WORKOUT_WORDS[workout]}`;
 
-export function comparisonWords({ rightCount, rightCountBefore }: Fortnight): string | null {
-  if (rightCountBefore === null) return null;
-  const gain = rightCount - rightCountBefore;
-  if (gain === 0) return 'The same as the two weeks before';
-  return `${gain > 0 ? 'Up' : 'Down'} from ${rightCountBefore} the two weeks before`;
-}
+export const daySentence = (day: ChartDay) => `${dayInWords(day.date)}: ${dayResultWords(day)}`;

@@ -1,13 +1,13 @@
 import type { Attempt } from '@/services/records/records';
 import { effortOf } from '@/services/skills/effort';
 import { typicalEffort } from '@/services/skills/levelEffort';
-import { medianMs } from './times';
+import { mean, medianMs } from './times';
 
 /** An answer counts as at most this many times the median, or that part of it: a pause says nothing. */
 const OUTLIER = 2;
 
 /** The time that this answer would have taken for a typical task of its level. */
-export const levelledMs = (attempt: Attempt) =>
+const levelledMs = (attempt: Attempt) =>
   (attempt.ms * typicalEffort(attempt.op, attempt.level)) / effortOf(attempt);
 
 /** The time per typical task that the right answers show, so that an easy draw earns nothing. */
@@ -18,5 +18,5 @@ export function paceMs(attempts: readonly Attempt[]): number | null {
   const logs = times.map(({ ms }) =>
     Math.log(Math.min(Math.max(ms, median / OUTLIER), median * OUTLIER))
   );
-  return Math.exp(logs.reduce((sum, value) => sum + value) / logs.length);
+  return Math.exp(mean(logs) ?? 0);
 }

@@ -1,10 +1,10 @@
-const TIME_CAP_MS = 60_000;
+export const TIME_CAP_MS = 60_000;
 
 type Timed = readonly { ms: number }[];
 
 const cappedTimes = (attempts: Timed) => attempts.map(({ ms }) => Math.min(ms, TIME_CAP_MS));
 
-const mean = (values: readonly number[]) =>
+export const mean = (values: readonly number[]) =>
   values.length ? values.reduce((sum, value) => sum + value) / values.length : null;
 
 export const meanMs = (attempts: Timed) => mean(cappedTimes(attempts));

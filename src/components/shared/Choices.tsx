@@ -1,23 +1,26 @@
 import { View } from 'react-native';
-import { Tappable } from '@/components/shared/Tappable';
-import { Heading, MathText, Text } from '@/components/shared/Text';
 import { RADIUS, SPACE, themedStyles } from '@/theme';
+import { Tappable } from './Tappable';
+import { Heading, MathText, Text } from './Text';
 
 interface Props<Value> {
-  title: string;
+  title?: string;
   options: readonly { value: Value; text: string; label?: string }[];
   chosen: Value;
   onChoose(value: Value): void;
   note?: string;
+  onCard?: boolean;
 }
 
-export function Choices<Value>({ title, options, chosen, onChoose, note }: Props<Value>) {
+export function Choices<Value>({ title, options, chosen, onChoose, note, onCard }: Props<Value>) {
   const styles = useStyles();
   return (
     <View style={styles.choices}>
-      <Heading preset="label" tone="quietText" style={styles.line}>
-        {title}
-      </Heading>
+      {title && (
+        <Heading preset="label" tone="quietText" style={styles.line}>
+          {title}
+        </Heading>
+      )}
       {options.map(({ value, text, label = text }) => {
         const selected = value === chosen;
         return (
@@ -27,10 +30,10 @@ export function Choices<Value>({ title, options, chosen, onChoose, note }: Props
             accessibilityState={{ selected }}
             aria-pressed={selected}
             onPress={() => onChoose(value)}
-            style={[styles.option, selected && styles.selected]}
+            style={[styles.option, onCard && styles.onCard, selected && styles.selected]}
             pressedStyle={selected ? styles.selectedPressed : undefined}
           >
-            <Text preset="strong" tone={selected ? 'onFill' : 'text'} centered>
+            <Text preset={onCard ? 'label' : 'strong'} tone={selected ? 'onFill' : 'text'} centered>
               {text}
             </Text>
           </Tappable>
@@ -57,6 +60,7 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: RADIUS.control,
     backgroundColor: colors.card,
   },
+  onCard: { minHeight: 44, backgroundColor: colors.page },
   selected: { backgroundColor: colors.fill },
   selectedPressed: { backgroundColor: colors.fillPressed },
 }));

@@ -1,0 +1,58 @@
+import { StyleSheet, View } from 'react-native';
+import { Card } from '@/components/shared/Card';
+import { Icon } from '@/components/shared/Icon';
+import { Tappable } from '@/components/shared/Tappable';
+import { Heading, Text } from '@/components/shared/Text';
+import type { SkillId } from '@/services/skills/skillIds';
+import { figureWords } from '@/services/skills/skillWords';
+import type { SkillStanding } from '@/services/skills/standings';
+import { RADIUS, SPACE } from '@/theme';
+
+function standingWords(standing: SkillStanding): string {
+  if (standing.isRanked) return figureWords(standing);
+  return standing.answered ? 'Too few answers to rank' : 'No recent answers';
+}
+
+interface Props {
+  skills: readonly SkillStanding[];
+  onOpen(skill: SkillId): void;
+}
+
+export const SkillList = ({ skills, onOpen }: Props) => (
+  <Card style={styles.card}>
+    <Heading preset="strong">{skills[1]?.isRanked ? 'Skills, strongest first' : 'Skills'}</Heading>
+    {skills.map((standing) => (
+      <Tappable
+        key={standing.skill}
+        label={`${standing.name}: ${standingWords(standing)}${standing.isWeak ? '. Work on this' : ''}`}
+        onPress={() => onOpen(standing.skill)}
+        style={styles.row}
+      >
+        <View style={styles.words}>
+          <Text preset={standing.isRanked ? 'label' : 'small'}>{standing.name}</Text>
+          <Text preset="caption" tone="quietText">
+            {standingWords(standing)}
+          </Text>
+          {standing.isWeak && (
+            <Text preset="caption" tone="accent">
+              Work on this
+            </Text>
+          )}
+        </View>
+        <Icon name="forward" size={16} tone="quietText" />
+      </Tappable>
+    ))}
+  </Card>
+);
+
+const styles = StyleSheet.create({
+  card: { gap: 0, paddingBottom: SPACE.sm },
+  row: {
+    flexDirection: 'row',
+    marginHorizontal: -SPACE.sm,
+    paddingHorizontal: SPACE.sm,
+    paddingVertical: SPACE.xs,
+    borderRadius: RADIUS.control,
+  },
+  words: { flex: 1, alignItems: 'flex-start' },
+});

@@ -1,0 +1,83 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { TouchChart } from '@/components/charts/TouchChart';
+import { TrendLine } from '@/components/progress/TrendLine';
+import { Card } from '@/components/shared/Card';
+import { Choices } from '@/components/shared/Choices';
+import { Group } from '@/components/shared/Group';
+import { Text } from '@/components/shared/Text';
+import type { Operation } from '@/services/tasks/task';
+import type { Timeline, TimeSpan } from '@/services/trends/timeline';
+import type { Trend } from '@/services/trends/trend';
+import {
+  spokenTrend,
+  stretchDates,
+  stretchWords,
+  timelineWords,
+} from '@/services/trends/trendWords';
+import { PLOT_HEIGHT, TimelinePlot } from './TimelinePlot';
+
+const SPANS = [
+  { value: 'month', text: 'Month' },
+  { value: 'year', text: 'Year' },
+  { value: 'all', text: 'All' },
+] as const;
+
+function TimelineChart({ op, timeline }: { op: Operation; timeline: Timeline }) {
+  const { slots, stretches, to } = timeline;
+  const [chosen, choose] = useState(-1);
+  const selected = stretches.at(chosen);
+  if (!selected) {
+    return (
+      <Text preset="small" tone="quietText">
+        No workout in this time. Each one adds a point here.
+      </Text>
+    );
+  }
+  return (
+    <>
+      <Group sentence={timelineWords(timeline)}>
+        <Text preset="caption" tone="quietText">
+          Seconds per task, with the target dashed, and the level below
+        </Text>
+      </Group>
+      <TouchChart
+        height={PLOT_HEIGHT}
+        slots={slots}
+        readings={stretches.map((stretch) => ({
+          slot: stretch.slot,
+          sentence: `${stretchDates(stretch, to)}: ${stretchWords(stretch)}`,
+        }))}
+        onChoose={choose}
+      >
+        {(columns) => (
+          <TimelinePlot op={op} timeline={timeline} selected={selected} columns={columns} />
+        )}
+      </TouchChart>
+      <View testID="timeline-reading">
+        <Text preset="label">{stretchDates(selected, to)}</Text>
+        <Text preset="small" tone="quietText">
+          {stretchWords(selected)}
+        </Text>
+      </View>
+    </>
+  );
+}
+
+interface Props {
+  op: Operation;
+  trend: Trend;
+  timeline: Timeline;
+  span: TimeSpan;
+  onSpan(span: TimeSpan): void;
+}
+
+export const TimelineCard = ({ op, trend, timeline, span, onSpan }: Props) => (
+  <Card>
+    <Group sentence={spokenTrend(trend)}>
+      <TrendLine op={op} trend={{ ...trend, line: [] }} />
+    </Group>
+    <Choices options={SPANS} chosen={span} onChoose={onSpan} onCard />
+    <TimelineChart key={span} op={op} timeline={timeline} />
+  </Card>
+);

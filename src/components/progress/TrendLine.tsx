@@ -1,0 +1,37 @@
+import { StyleSheet, View } from 'react-native';
+import { Sparkline } from '@/components/charts/Sparkline';
+import { Text } from '@/components/shared/Text';
+import type { Operation } from '@/services/tasks/task';
+import type { Trend } from '@/services/trends/trend';
+import { trendWords } from '@/services/trends/trendWords';
+import { SPACE } from '@/theme';
+
+const LOOKS = {
+  faster: { preset: 'strong', tone: 'right' },
+  climb: { preset: 'strong', tone: 'right' },
+  steady: { preset: 'strong' },
+  slower: { preset: 'strong' },
+  early: { preset: 'small', tone: 'quietText' },
+} as const;
+
+export const TrendLine = ({
+  op,
+  trend,
+  testID,
+}: {
+  op: Operation;
+  trend: Trend;
+  testID?: string;
+}) => (
+  <View style={styles.trend}>
+    <Text {...LOOKS[trend.kind]} style={styles.words} testID={testID}>
+      {trendWords(trend)}
+    </Text>
+    <Sparkline op={op} trend={trend} />
+  </View>
+);
+
+const styles = StyleSheet.create({
+  trend: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
+  words: { flex: 1 },
+});

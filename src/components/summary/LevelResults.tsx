@@ -1,0 +1,90 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Card } from '@/components/shared/Card';
+import { Group } from '@/components/shared/Group';
+import { Icon } from '@/components/shared/Icon';
+import { OperationBadge } from '@/components/shared/OperationBadge';
+import { Tappable } from '@/components/shared/Tappable';
+import { Text } from '@/components/shared/Text';
+import type { LevelResult } from '@/services/overviews/roundSummary';
+import { levelResultWords, unchangedWords } from '@/services/overviews/summaryWords';
+import { spokenMath } from '@/services/tasks/taskWords';
+import { RADIUS, SPACE } from '@/theme';
+
+const isGain = ({ from, to, standing }: LevelResult) => to > from || !!standing?.isNewBest;
+const isNews = (result: LevelResult) => isGain(result) || result.to < result.from;
+
+function ResultRow({ result }: { result: LevelResult }) {
+  const { headline, spokenHeadline, reason } = levelResultWords(result);
+  const { op, from, to } = result;
+  return (
+    <Group sentence={`${spokenHeadline}. ${spokenMath(reason)}`} style={styles.row}>
+      <OperationBadge op={op} size={isNews(result) ? 32 : 24} />
+      <View style={styles.words}>
+        <Text preset="label" tone={isGain(result) ? 'right' : 'text'}>
+          {headline}
+        </Text>
+        <Text preset="caption" tone="quietText">
+          {reason}
+        </Text>
+      </View>
+      {to > from && <Icon name="up" size={20} tone="right" />}
+      {to < from && <Icon name="down" size={20} tone="quietText" />}
+    </Group>
+  );
+}
+
+function Unchanged({ results }: { results: readonly LevelResult[] }) {
+  const [open, setOpen] = useState(false);
+  const words = unchangedWords(results);
+  return (
+    <>
+      <Tappable
+        label={words}
+        aria-expanded={open}
+        onPress={() => setOpen(!open)}
+        style={styles.fold}
+      >
+        <Text preset="small" tone="quietText" style={styles.words}>
+          {words}
+        </Text>
+        <Icon name={open ? 'collapse' : 'expand'} size={20} tone="quietText" />
+      </Tappable>
+      {open && results.map((result) => <ResultRow key={result.op} result={result} />)}
+    </>
+  );
+}
+
+interface Props {
+  results: readonly LevelResult[];
+  /** What follows from the changes, shown right under them. */
+  children: ReactNode;
+}
+
+/** What changed stands out, and what stayed folds into one quiet row. */
+export function LevelResults({ results, children }: Props) {
+  const unchanged = results.filter((result) => !isNews(result));
+  return (
+    <Card style={styles.card}>
+      {results.filter(isNews).map((result) => (
+        <ResultRow key={result.op} result={result} />
+      ))}
+      {children}
+      {unchanged.length > 0 && <Unchanged results={unchanged} />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: SPACE.md - SPACE.xs, gap: 6 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
+  words: { flex: 1 },
+  fold: {
+    flexDirection: 'row',
+    minHeight: 44,
+    margin: -SPACE.sm,
+    marginTop: -6,
+    paddingHorizontal: SPACE.sm,
+    borderRadius: RADIUS.control,
+  },
+});

@@ -1,0 +1,42 @@
+import { useMemo, useState } from 'react';
+import { BestsCard } from '@/components/operation/BestsCard';
+import { LevelCard } from '@/components/operation/LevelCard';
+import { SkillList } from '@/components/operation/SkillList';
+import { TimelineCard } from '@/components/operation/TimelineCard';
+import { Button } from '@/components/shared/Button';
+import { Page } from '@/components/shared/Page';
+import { useRecords } from '@/hooks/useRecords';
+import type { ScreenProps } from '@/navigation/routes';
+import { operationOverview } from '@/services/overviews/operationOverview';
+import { OPERATION_WORDS } from '@/services/tasks/taskWords';
+import type { TimeSpan } from '@/services/trends/timeline';
+
+export function OperationPage({ navigation, route: { params } }: ScreenProps<'Operation'>) {
+  const { op } = params;
+  const { records, now } = useRecords();
+  const [span, setSpan] = useState<TimeSpan>('month');
+  const overview = useMemo(
+    () => operationOverview(records, op, span, now),
+    [records, op, span, now]
+  );
+  const { level, trend, timeline, skills } = overview;
+
+  return (
+    <Page
+      title={OPERATION_WORDS[op].name}
+      onBack={navigation.goBack}
+      footer={
+        <Button
+          wide
+          label="Practice"
+          onPress={() => navigation.navigate('Practice', { preset: { op, level } })}
+        />
+      }
+    >
+      <LevelCard op={op} level={level} />
+      <TimelineCard op={op} trend={trend} timeline={timeline} span={span} onSpan={setSpan} />
+      <SkillList skills={skills} onOpen={(skill) => navigation.navigate('Skill', { skill })} />
+      <BestsCard {...overview} />
+    </Page>
+  );
+}

@@ -1,0 +1,39 @@
+import { dayOf, type Moment } from '@/services/calendar/days';
+import { currentLevels } from '@/services/levels/levelRule';
+import type { DayStat, Records } from '@/services/records/records';
+import { statsEnding } from '@/services/statistics/dayFigures';
+import type { Levels } from '@/services/tasks/task';
+import { shownStreak } from '@/services/workout/streak';
+import { workoutToday, type WorkoutToday } from '@/services/workout/workoutDay';
+
+export interface StreakFigures {
+  current: number;
+  longest: number;
+}
+
+export interface HomeOverview {
+  streak: StreakFigures;
+  /** The last seven days, ending with today. */
+  week: DayStat[];
+  workout: WorkoutToday;
+  levels: Levels;
+  /** No workout was ever finished, so Home says what one is. */
+  isNewcomer: boolean;
+}
+
+export function streakFigures(records: Records, now: Moment): StreakFigures {
+  const current = shownStreak(records.Streak, dayOf(now));
+  return { current, longest: Math.max(current, records.Streak.longest) };
+}
+
+/** Every figure on Home. */
+export function homeOverview(records: Records, now: Moment): HomeOverview {
+  const streak = streakFigures(records, now);
+  return {
+    streak,
+    week: statsEnding(records.DayStat, dayOf(now), 7),
+    workout: workoutToday(records, now),
+    levels: currentLevels(records.OperationLevel),
+    isNewcomer: streak.longest === 0,
+  };
+}

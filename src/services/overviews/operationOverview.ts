@@ -1,0 +1,43 @@
+import { dayOf, type Moment } from '@/services/calendar/days';
+import { bestResult, type Result } from '@/services/history/workoutLog';
+import { currentLevels, levelBeside } from '@/services/levels/levelRule';
+import type { Records } from '@/services/records/records';
+import { bestSprint } from '@/services/round/sprintBest';
+import { skillStandings, type SkillStanding } from '@/services/skills/standings';
+import { LEVELS, type Level, type Operation } from '@/services/tasks/task';
+import { timelineOf, type Timeline, type TimeSpan } from '@/services/trends/timeline';
+import { trendOf, type Trend } from '@/services/trends/trend';
+
+export interface OperationOverview {
+  level: Level;
+  trend: Trend;
+  timeline: Timeline;
+  skills: SkillStanding[];
+  /** At this level or, while it has none, at the one before. */
+  bestPace: Result | undefined;
+  sprintBests: { level: Level; score: number }[];
+}
+
+/** Every figure on an operation's page. */
+export function operationOverview(
+  records: Records,
+  op: Operation,
+  span: TimeSpan,
+  now: Moment
+): OperationOverview {
+  const { WorkoutLog: log } = records;
+  const today = dayOf(now);
+  const level = currentLevels(records.OperationLevel)[op];
+  const below = levelBeside(level, -1);
+  return {
+    level,
+    trend: trendOf(log, op, level, today),
+    timeline: timelineOf(log, op, span, today),
+    skills: skillStandings(records, op),
+    bestPace: bestResult(log, op, level) ?? (below && bestResult(log, op, below)),
+    sprintBests: LEVELS.flatMap((each) => {
+      const best = bestSprint(records.SprintBest, { op, level: each });
+      return best ? [{ level: each, score: best.score }] : [];
+    }),
+  };
+}

@@ -1,0 +1,41 @@
+import { dayOf, type Moment } from '@/services/calendar/days';
+import { currentLevels } from '@/services/levels/levelRule';
+import type { Records } from '@/services/records/records';
+import { hasTrained } from '@/services/records/rows';
+import { weakSkill, type Finding } from '@/services/skills/diagnosis';
+import { lastFortnight, type Fortnight } from '@/services/statistics/fortnight';
+import { operationFigures, type OperationFigures } from '@/services/statistics/operationFigures';
+import { OPERATIONS, type Level, type Operation } from '@/services/tasks/task';
+import { trendOf, type Trend } from '@/services/trends/trend';
+import { streakFigures, type StreakFigures } from './homeOverview';
+
+export interface OperationRow {
+  op: Operation;
+  level: Level;
+  figures: OperationFigures;
+  trend: Trend;
+}
+
+export interface ProgressOverview {
+  streak: StreakFigures;
+  weak: Finding | undefined;
+  fortnight: Fortnight;
+  operations: OperationRow[];
+}
+
+/** Every figure on Progress; nothing before the first kept answer. */
+export function progressOverview(records: Records, now: Moment): ProgressOverview | undefined {
+  if (!hasTrained(records)) return undefined;
+  const levels = currentLevels(records.OperationLevel);
+  return {
+    streak: streakFigures(records, now),
+    weak: weakSkill(records),
+    fortnight: lastFortnight(records, now),
+    operations: OPERATIONS.map((op) => ({
+      op,
+      level: levels[op],
+      figures: operationFigures(records.Attempt, op),
+      trend: trendOf(records.WorkoutLog, op, levels[op], dayOf(now)),
+    })),
+  };
+}

@@ -1,0 +1,85 @@
+import type { Moment } from '@/services/calendar/days';
+import { judgeWorkout, type Verdict } from '@/services/levels/levelRule';
+import type { Attempt, Records, Session } from '@/services/records/records';
+import { attemptsIn, findSession, isMiss, sessionDay } from '@/services/records/rows';
+import { bestSprint } from '@/services/round/sprintBest';
+import { skillNews, type SkillNews } from '@/services/skills/skillNews';
+import { slowAnswers } from '@/services/statistics/slowAnswers';
+import { meanMs } from '@/services/statistics/times';
+import { workoutPace, type Standing, type WorkoutPace } from '@/services/trends/workoutPace';
+import { trickProgressOf } from '@/services/tricks/trickProgress';
+import { streakFigures } from './homeOverview';
+import { suggestionAfter, type Suggestion } from './suggestion';
+
+export type LevelResult = Verdict & { standing?: Standing };
+
+export interface WorkoutSummary {
+  levels: LevelResult[];
+  usualPace: WorkoutPace['usual'];
+  streak: number;
+  countedForYesterday: boolean;
+}
+
+export interface RoundSummary extends Omit<SkillNews, 'weak'> {
+  session: Session;
+  /** Empty if some were lost, as the mean time is then null. */
+  answered: Attempt[];
+  meanMs: number | null;
+  skipped: number;
+  misses: Attempt[];
+  slow: Attempt[];
+  suggestion: Suggestion | undefined;
+  workout?: WorkoutSummary;
+  sprint?: { best: number; isNewBest: boolean };
+  trick?: { mastered: boolean };
+}
+
+function summarizeWorkout(
+  records: Records,
+  session: Session,
+  attempts: readonly Attempt[],
+  now: Moment
+): WorkoutSummary {
+  const { usual, standings } = workoutPace(records.WorkoutLog, sessionDay(session, now), attempts);
+  return {
+    levels: judgeWorkout(attempts).map((verdict) => ({
+      ...verdict,
+      standing: standings.find(({ op }) => op === verdict.op),
+    })),
+    usualPace: usual,
+    streak: streakFigures(records, now).current,
+    countedForYesterday: false,
+  };
+}
+
+/** Every figure on a summary, from stored records alone, so that it can be reopened. */
+export function summarizeRound(
+  records: Records,
+  sessionId: string,
+  now: Moment
+): RoundSummary | undefined {
+  const session = findSession(records, sessionId);
+  if (session?.status !== 'finished') return undefined;
+  const { kind } = session;
+  const attempts = attemptsIn(records, sessionId);
+  const answered = attempts.filter((attempt) => !attempt.skipped);
+  const whole = answered.length === session.totalCount ? answered : [];
+  const workout = kind === 'daily' ? summarizeWorkout(records, session, answered, now) : undefined;
+  const { weak, ...skillNotes } = skillNews(records, session);
+  const best = bestSprint(records.SprintBest, session);
+  return {
+    session,
+    answered: whole,
+    meanMs: meanMs(whole),
+    skipped: attempts.length - answered.length,
+    misses: answered.filter(isMiss),
+    slow: kind === 'daily' || kind === 'practice' ? slowAnswers(whole) : [],
+    suggestion: suggestionAfter(session, workout?.levels ?? [], weak),
+    workout,
+    ...skillNotes,
+    ...(kind === 'sprint' && {
+      sprint: { best: best?.score ?? 0, isNewBest: best?.achievedAt === session.endedAt },
+    }),
+    ...(session.trickId && { trick: trickProgressOf(records.TrickProgress, session.trickId) }),
+  };
+}

@@ -1,0 +1,23 @@
+import type { Attempt } from '@/services/records/records';
+import { effortOf } from '@/services/skills/effort';
+import { medianMs, TIME_CAP_MS } from './times';
+
+const MOST_SHOWN = 3;
+const SLOW = { times: 1.5, leastMs: 1000 };
+
+/** The right answers that took longest for their effort, against the rest of their round. */
+export function slowAnswers(attempts: readonly Attempt[]): Attempt[] {
+  // An answer beyond the cap is a pause, not a struggle.
+  const right = attempts.filter(({ correct, ms }) => correct && ms < TIME_CAP_MS);
+  const msPerEffort = medianMs(right.map((one) => ({ ms: one.ms / effortOf(one) }))) ?? 0;
+  return right
+    .map((attempt) => ({ attempt, dueMs: msPerEffort * effortOf(attempt) }))
+    .filter(
+      ({ attempt: { op, ms }, dueMs }) =>
+        ms >= Math.max(dueMs * SLOW.times, dueMs + SLOW.leastMs) &&
+        ms > (medianMs(right.filter((other) => other.op === op)) ?? 0)
+    )
+    .sort((x, y) => y.attempt.ms / y.dueMs - x.attempt.ms / x.dueMs)
+    .slice(0, MOST_SHOWN)
+    .map(({ attempt }) => attempt);
+}
