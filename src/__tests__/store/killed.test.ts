@@ -73,7 +73,7 @@ const SCENES = {
     await answerMany(3);
     trainer().quitRound();
   },
-  'a reset': async () => trainer().resetProgress(),
+  'a reset': () => trainer().resetProgress(),
 };
 
 test.each(Object.keys(SCENES))(

@@ -5,6 +5,8 @@ class FakeDisk {
   values = new Map<string, string>();
   readsFail = false;
   isFull = false;
+  isReadOnly = false;
+  capacity = 6 * MB;
   afterWrite = () => {};
 
   reset(values: Iterable<[string, string]> = []) {
@@ -12,6 +14,8 @@ class FakeDisk {
       values: new Map(values),
       readsFail: false,
       isFull: false,
+      isReadOnly: false,
+      capacity: 6 * MB,
       afterWrite() {},
     });
   }
@@ -30,12 +34,16 @@ class FakeDisk {
     multiGet: async (keys) => keys.map((key) => [key, this.read(key)]),
     setItem: async (key, text) => {
       const growth = text.length - (this.values.get(key)?.length ?? 0);
-      if (this.isFull || this.size() + growth > 6 * MB) throw new Error('Disk is full');
+      const hasRoom = !this.isFull && this.size() + growth <= this.capacity;
+      if (this.isReadOnly || !hasRoom) throw new Error('Cannot write');
       this.values.set(key, text);
       this.afterWrite();
     },
-    removeItem: async (key) => {
-      this.values.delete(key);
+    getAllKeys: async () => [...this.values.keys()],
+    removeItem: (key) => this.api.multiRemove([key]),
+    multiRemove: async (keys) => {
+      if (this.isReadOnly) throw new Error('Cannot write');
+      for (const key of keys) this.values.delete(key);
       this.afterWrite();
     },
   };

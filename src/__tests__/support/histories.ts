@@ -1,13 +1,15 @@
-import { DAY_MS, dayOf } from '@/services/calendar/days';
+import { DAY_MS, dayOf, timestampOf } from '@/services/calendar/days';
 import {
   withAnswer,
   withLeftRoundsClosed,
   withRoundFinished,
   withSession,
 } from '@/services/history/bookkeeping';
+import { targetMsOf } from '@/services/levels/levelTable';
 import { EMPTY_RECORDS, type Records } from '@/services/records/records';
 import { planRound, type RoundRequest } from '@/services/round/roundPlan';
-import { OPERATIONS, TRICK_IDS } from '@/services/tasks/task';
+import { FORMAT_VERSION } from '@/services/storage/migrations';
+import { OPERATIONS, TRICK_IDS, type Levels } from '@/services/tasks/task';
 import { pick, seededRandom } from './seeded';
 
 export const at = (iso: string) => {
@@ -53,6 +55,25 @@ export function played(records: Records, request: RoundRequest, now, play: Play 
     : withRoundFinished(next, session.id, now);
 }
 
+/** The log of a learner who starts at level 1 and slowly gets quicker, and the levels reached. */
+function loggedDays(dates: string[], workoutsPerDay: number, random: () => number) {
+  const levels = { add: 1, sub: 1, mul: 1, div: 1 } as Levels;
+  const WorkoutLog = dates.map((date, day) => {
+    const result = (op) => {
+      const level = levels[op];
+      const right = [1, 2, 3, 4, 5].filter(() => random() < 0.88).length;
+      const skill = 0.5 + 0.12 * level * (0.3 + 1 / (1 + day / 300));
+      const ms = targetMsOf(level) * skill * (0.8 + 0.4 * random());
+      const move = right <= 2 ? -1 : Number(right === 5 && ms <= targetMsOf(level));
+      levels[op] = Math.min(6, Math.max(1, level + move));
+      return `${level}${right}${String(right && Math.round(ms / 10)).padStart(4, '0')}`;
+    };
+    const workouts = Array.from({ length: workoutsPerDay }, () => OPERATIONS.map(result).join(''));
+    return { date, workouts: workouts.join(' ') };
+  });
+  return { WorkoutLog, levels };
+}
+
 /** Days up to yesterday, each with a workout and then other rounds. */
 export function history({ days, answersPerDay, now, seed = 1 }): Records {
   const random = seededRandom(seed);
@@ -85,7 +106,22 @@ export function history({ days, answersPerDay, now, seed = 1 }): Records {
     longest: DayStat.length,
     lastDay: DayStat.at(-1)?.date,
   };
-  let records: Records = { ...EMPTY_RECORDS, DayStat, Streak, Entitlement: SUBSCRIBED };
+  const { WorkoutLog, levels } = loggedDays(
+    DayStat.map((row) => row.date),
+    Math.max(1, Math.round(answersPerDay / 65)),
+    random
+  );
+  const updatedAt = timestampOf(ago(daysPlayed + 1));
+  let records: Records = {
+    ...EMPTY_RECORDS,
+    OperationLevel: DayStat.length
+      ? OPERATIONS.map((op) => ({ op, level: levels[op], updatedAt }))
+      : [],
+    DayStat,
+    WorkoutLog,
+    Streak,
+    Entitlement: SUBSCRIBED,
+  };
   for (let count = daysPlayed; count > 0; count--) {
     records = played(records, { kind: 'daily' }, ago(count), { random, answer });
     while (records.DayStat.at(-1).totalCount < answersPerDay) {
@@ -95,11 +131,13 @@ export function history({ days, answersPerDay, now, seed = 1 }): Records {
   return records;
 }
 
-/** Records as the keys and texts that hold them. */
-export const asStored = (records: Partial<Records>): Record<string, string> =>
+/** Records as the keys and texts that hold them. Format 1 had no log of workouts. */
+export const asStored = (
+  records: Partial<Records>,
+  version = FORMAT_VERSION
+): Record<string, string> =>
   Object.fromEntries(
-    Object.entries(records).map(([type, data]) => [
-      `mental-math/${type}`,
-      JSON.stringify({ version: 1, data }),
-    ])
+    Object.entries(records)
+      .filter(([type]) => version > 1 || type !== 'WorkoutLog')
+      .map(([type, data]) => [`mental-math/${type}`, JSON.stringify({ version, data })])
   );

@@ -1,5 +1,7 @@
 import { Dialog } from '@/components/shared/Dialog';
+import type { RecordType } from '@/services/records/records';
 import { SPRINT_AWAY_LIMIT_MS } from '@/services/round/awayLimit';
+import type { Damage } from '@/services/storage/rebuild';
 import { trainer, useTrainer } from '@/store/trainerStore';
 
 const WORDS = {
@@ -11,15 +13,37 @@ const WORDS = {
     title: 'A new day has begun',
     message: 'The unfinished workout was closed. Its answers stay in your progress.',
   },
-  damage: {
-    title: 'Some saved data was damaged',
-    message:
-      'Everything that could be read was kept. A copy of the damaged part stays on this device.',
-  },
 };
+
+const NAMES: Record<RecordType, string> = {
+  OperationLevel: 'levels',
+  Session: 'round summaries',
+  Attempt: 'recent answers',
+  DayStat: 'daily totals',
+  WorkoutLog: 'workout history',
+  SprintBest: 'sprint bests',
+  TrickProgress: 'trick progress',
+  Streak: 'streak',
+  Entitlement: 'subscription status (it is checked again)',
+  Settings: 'settings',
+};
+
+const listed = (lead: string, types: RecordType[]) =>
+  types.length ? `${lead}: ${types.map((type) => NAMES[type]).join(', ')}.\n` : '';
+
+const damageWords = ({ rebuilt, lost }: Damage) => ({
+  title: 'Some saved data was damaged',
+  message:
+    listed('Partly or wholly lost', lost) +
+    listed('Rebuilt as far as your history reaches', rebuilt) +
+    'Everything else is as it was.',
+});
 
 export function NoticeDialog() {
   const notice = useTrainer((state) => state.notice);
   if (!notice) return null;
-  return <Dialog {...WORDS[notice.about]} dismissLabel="OK" onDismiss={trainer().dismissNotice} />;
+  const words = notice.about === 'damage' ? damageWords(notice) : WORDS[notice.about];
+  return (
+    <Dialog key={notice.about} {...words} dismissLabel="OK" onDismiss={trainer().dismissNotice} />
+  );
 }

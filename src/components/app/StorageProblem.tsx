@@ -1,5 +1,9 @@
+import { useState } from 'react';
+import { Button } from '@/components/shared/Button';
+import { Dialog } from '@/components/shared/Dialog';
 import { Message } from '@/components/shared/Message';
 import { Page } from '@/components/shared/Page';
+import { trainer } from '@/store/trainerStore';
 
 const PROBLEMS = {
   unreadable: {
@@ -20,17 +24,52 @@ const PROBLEMS = {
   },
 };
 
-export function StorageProblem({
-  problem,
-  onRetry,
-}: {
+const FAILURES = {
+  retry: {
+    title: 'It still does not open',
+    message: 'Nothing has been changed. You can try again later, or start afresh.',
+  },
+  freshStart: {
+    title: 'Could not start afresh',
+    message: 'The device’s storage does not respond. Restart the device, then try again.',
+  },
+};
+
+interface Props {
   problem: keyof typeof PROBLEMS;
-  onRetry(): void;
-}) {
+  onRetry(): Promise<void>;
+}
+
+export function StorageProblem({ problem, onRetry }: Props) {
   const { label, ...words } = PROBLEMS[problem];
+  const [dialog, setDialog] = useState<'confirm' | keyof typeof FAILURES | null>(null);
+  const close = () => setDialog(null);
+
+  async function attempt(what: keyof typeof FAILURES, action: () => Promise<void>) {
+    close();
+    await action();
+    if (trainer().storage === problem) setDialog(what);
+  }
+
   return (
     <Page title="Mental Math">
-      <Message {...words} action={{ label, onPress: onRetry }} />
+      <Message {...words} action={{ label, onPress: () => attempt('retry', onRetry) }}>
+        {problem !== 'inOtherTab' && (
+          <Button label="Start afresh" look="danger" onPress={() => setDialog('confirm')} />
+        )}
+      </Message>
+      {dialog === 'confirm' && (
+        <Dialog
+          title="Start afresh?"
+          message="The progress that does not open is deleted for good. Your subscription is not affected."
+          dismissLabel="Cancel"
+          onDismiss={close}
+          confirm={{ label: 'Delete', onPress: () => attempt('freshStart', trainer().startAfresh) }}
+        />
+      )}
+      {dialog && dialog !== 'confirm' && (
+        <Dialog {...FAILURES[dialog]} dismissLabel="OK" onDismiss={close} />
+      )}
     </Page>
   );
 }

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '@/theme';
 import { Button } from './Button';
@@ -9,10 +10,12 @@ interface Props {
   title: string;
   message: string;
   action: { label: string; onPress(): void };
+  /** Follows the action. */
+  children?: ReactNode;
 }
 
 /** An empty or failed state, with what to do next. */
-export function Message({ icon, title, message, action }: Props) {
+export function Message({ icon, title, message, action, children }: Props) {
   return (
     <View style={styles.message}>
       <View style={styles.words}>
@@ -25,6 +28,7 @@ export function Message({ icon, title, message, action }: Props) {
         </Text>
       </View>
       <Button {...action} />
+      {children}
     </View>
   );
 }

@@ -15,7 +15,8 @@ const dayAt = (utcMs: number): Day => new Date(utcMs).toISOString().slice(0, 10)
 const wallClockMs = (moment: Moment) => moment.epochMs + moment.utcOffsetMinutes * MINUTE_MS;
 
 export const dayOf = (moment: Moment): Day => dayAt(wallClockMs(moment));
-export const msSinceMidnight = (moment: Moment) => wallClockMs(moment) % DAY_MS;
+export const msSinceEndOf = (day: Day, moment: Moment) =>
+  wallClockMs(moment) - Date.parse(day) - DAY_MS;
 export const timestampOf = (moment: Moment) => new Date(moment.epochMs).toISOString();
 
 export const shiftDay = (day: Day, by: number): Day => dayAt(Date.parse(day) + by * DAY_MS);

@@ -22,7 +22,13 @@ function sessionOf(records: Records, id: string): Session {
   return session;
 }
 
-const tallied = <Row extends { rightCount: number; totalCount: number }>(
+const ended = ({ plan, ...session }: Session, status: Session['status'], now: Moment): Session => ({
+  ...session,
+  status,
+  endedAt: timestampOf(now),
+});
+
+export const tallied = <Row extends { rightCount: number; totalCount: number }>(
   row: Row,
   { correct, skipped }: Attempt
 ): Row => ({
@@ -71,28 +77,29 @@ function withWorkoutCredited(records: Records, workout: Session, now: Moment): R
     (rows, { op, to }) => withRow(rows, 'op', { op, level: to, updatedAt: timestampOf(now) }),
     records.OperationLevel
   );
+  const DayStat = withDayChanged(records.DayStat, day, (row) => ({ ...row, dailyDone: true }));
+  const { utcOffsetMinutes } = now;
   return {
-    ...withSession(records, { ...sessionOf(records, workout.id), day }),
+    ...withSession(records, { ...sessionOf(records, workout.id), day, utcOffsetMinutes }),
     OperationLevel,
-    DayStat: withDayChanged(records.DayStat, day, (row) => ({ ...row, dailyDone: true })),
+    DayStat,
     WorkoutLog: withWorkoutLogged(records.WorkoutLog, day, attempts),
-    Streak: streakAfterWorkout(records.Streak, day),
+    Streak: streakAfterWorkout({ ...records, DayStat }, day),
   };
 }
 
 export function withRoundFinished(records: Records, sessionId: string, now: Moment): Records {
   const session = sessionOf(records, sessionId);
-  const endedAt = timestampOf(now);
-  let next = withSession(records, { ...session, status: 'finished', endedAt });
+  let next = withSession(records, ended(session, 'finished', now));
   if (session.kind === 'daily') next = withWorkoutCredited(next, session, now);
   else next = withDayCounts(next, attemptsIn(next, sessionId), now);
-  if (session.kind === 'sprint') next = withSprintScore(next, session, endedAt);
+  if (session.kind === 'sprint') next = withSprintScore(next, session, timestampOf(now));
   if (session.trickId) next = withTrickScore(next, session.trickId, session.rightCount);
   return trimHistory(next, now);
 }
 
 /**
- * Abandons every round that cannot go on: all but today's workout. An abandoned workout keeps its
+ * Abandons every round that cannot go on: all but a workout that can be resumed. An abandoned workout keeps its
  * answers, and other rounds lose theirs. For when no round is on screen.
  */
 export function withLeftRoundsClosed(records: Records, now: Moment): Records {
@@ -101,8 +108,7 @@ export function withLeftRoundsClosed(records: Records, now: Moment): Records {
   if (left.length === 0) return records;
   const discarded = new Set(left.filter((s) => s.kind !== 'daily').map((s) => s.id));
   const closed = left.reduce<Records>(
-    (next, session) =>
-      withSession(next, { ...session, status: 'abandoned', endedAt: timestampOf(now) }),
+    (next, session) => withSession(next, ended(session, 'abandoned', now)),
     { ...records, Attempt: records.Attempt.filter((a) => !discarded.has(a.sessionId)) }
   );
   return trimHistory(closed, now);

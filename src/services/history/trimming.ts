@@ -1,14 +1,19 @@
 import { dayOf, daysEnding, shiftDay, type Moment } from '@/services/calendar/days';
-import type { Records } from '@/services/records/records';
+import type { Attempt, Records } from '@/services/records/records';
+import { isMiss, workoutAnswers } from '@/services/records/rows';
+import { READ_PER_OPERATION } from '@/services/skills/evidence';
 import { newestAnswered } from '@/services/statistics/operationFigures';
+import { factKey, OPERATIONS } from '@/services/tasks/task';
+import { ANSWERS_THAT_DECIDE, openMisses } from '@/services/workout/returningMisses';
 import { MAX_DAYS_AHEAD } from '@/services/workout/streak';
-import { OPERATIONS } from '@/services/tasks/task';
-import { openMisses } from '@/services/workout/returningMisses';
 import { finishedWorkoutOn } from '@/services/workout/workoutDay';
 
-const KEPT_PER_OPERATION = 200;
 const MAX_ATTEMPTS = 2000;
 const RECENT_SESSIONS = 30;
+/** About 55 years. */
+const MAX_DAYS = 20_000;
+const MAX_LOG_LENGTH = 950_000;
+const LOG_ROW_LENGTH = '{"date":"2027-01-06","workouts":""},'.length;
 
 /** The rounds whose every attempt a screen may still show. */
 function sessionsKeptWhole(records: Records, now: Moment): Set<string | undefined> {
@@ -21,24 +26,65 @@ function sessionsKeptWhole(records: Records, now: Moment): Set<string | undefine
   return new Set([...sessions.map((session) => session?.id), records.Attempt.at(-1)?.sessionId]);
 }
 
-/** Drops the attempts and sessions that no figure needs, since Android cannot read back 2 MB. */
-export function trimHistory(records: Records, now: Moment): Records {
-  const whole = sessionsKeptWhole(records, now);
+function keptAttempts(records: Records, whole: Set<unknown>, now: Moment): Set<Attempt> {
+  const { answers, workoutAnswers: ofWorkouts } = READ_PER_OPERATION;
+  const inWorkouts = workoutAnswers(records);
   const kept = new Set([
-    ...OPERATIONS.flatMap((op) => newestAnswered(records.Attempt, op, KEPT_PER_OPERATION)),
+    ...OPERATIONS.flatMap((op) => newestAnswered(records.Attempt, op, answers)),
+    ...OPERATIONS.flatMap((op) => newestAnswered(inWorkouts, op, ofWorkouts)),
     ...records.Attempt.filter((attempt) => whole.has(attempt.sessionId)),
   ]);
-  // Each miss with all its returns or not at all, lest one come back a third time.
-  for (const { attempts } of [...openMisses(records, now).values()].reverse()) {
+
+  // A miss in an older round that is kept whole would open again without what became of it.
+  const sequels = new Map<string, Attempt[]>();
+  for (const attempt of inWorkouts) {
+    const fact = factKey(attempt);
+    if (sequels.has(fact)) sequels.get(fact)?.push(attempt);
+    else if (isMiss(attempt) && whole.has(attempt.sessionId)) sequels.set(fact, []);
+  }
+  const stories = [
+    ...[...sequels.values()].map((later) => later.slice(-ANSWERS_THAT_DECIDE)),
+    ...[...openMisses(records, now).values()].map((miss) => miss.attempts).reverse(),
+  ];
+  // Each in full or not at all, lest a miss come back a third time.
+  for (const attempts of stories) {
     if (kept.size + attempts.length > MAX_ATTEMPTS) break;
     for (const attempt of attempts) kept.add(attempt);
   }
+  return kept;
+}
 
-  const needed = new Set([...whole, ...[...kept].map((attempt) => attempt.sessionId)]);
-  const firstRecent = records.Session.length - RECENT_SESSIONS;
+/** A full log thins its oldest days to their last workout, and only then drops any. */
+function boundedLog(log: Records['WorkoutLog']): Records['WorkoutLog'] {
+  let excess = -MAX_LOG_LENGTH;
+  for (const { workouts } of log) excess += LOG_ROW_LENGTH + workouts.length;
+  if (excess <= 0) return log;
+  const thinned = log.map((row) => {
+    const cut = excess > 0 ? row.workouts.lastIndexOf(' ') + 1 : 0;
+    excess -= cut;
+    return cut ? { ...row, workouts: row.workouts.slice(cut) } : row;
+  });
+  return excess > 0 ? boundedLog(thinned.slice(1)) : thinned;
+}
+
+/** Drops what no figure needs, since Android cannot read back a value of 2 MB. */
+export function trimHistory(records: Records, now: Moment): Records {
+  const { Attempt, Session, DayStat, WorkoutLog } = records;
+  const whole = sessionsKeptWhole(records, now);
+  const kept = keptAttempts(records, whole, now);
+  // The chart tells a day with an unfinished workout from a day without one.
+  const unfinished = Session.filter((s) => s.kind === 'daily' && s.status !== 'finished');
+  const recent = [Session, unfinished].flatMap((sessions) => sessions.slice(-RECENT_SESSIONS));
+  const needed = new Set([
+    ...whole,
+    ...recent.map((session) => session.id),
+    ...[...kept].map((attempt) => attempt.sessionId),
+  ]);
   return {
     ...records,
-    Attempt: records.Attempt.filter((attempt) => kept.has(attempt)),
-    Session: records.Session.filter((session, at) => at >= firstRecent || needed.has(session.id)),
+    Attempt: Attempt.filter((attempt) => kept.has(attempt)),
+    Session: Session.filter((session) => needed.has(session.id)),
+    DayStat: DayStat.length > MAX_DAYS ? DayStat.slice(-MAX_DAYS) : DayStat,
+    WorkoutLog: boundedLog(WorkoutLog),
   };
 }

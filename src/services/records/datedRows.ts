@@ -5,9 +5,17 @@ interface Dated {
   date: Day;
 }
 
-/** Searches from the newest row, so that years of older ones cost nothing. */
-const lastIndexUpTo = (rows: readonly Dated[], day: Day) =>
-  rows.findLastIndex((row) => row.date <= day);
+/** Searches by halves, so that years of rows cost nothing. */
+function lastIndexUpTo(rows: readonly Dated[], day: Day): number {
+  let low = 0;
+  let high = rows.length;
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if ((rows[middle]?.date ?? '') <= day) low = middle + 1;
+    else high = middle;
+  }
+  return low - 1;
+}
 
 export function rowOn<Row extends Dated>(rows: readonly Row[], day: Day): Row | undefined {
   const row = rows[lastIndexUpTo(rows, day)];
@@ -25,4 +33,10 @@ export function withDatedRow<Row extends Dated>(rows: readonly Row[], row: Row):
 export function rowsUpTo<Row extends Dated>(rows: readonly Row[], day: Day, count: number): Row[] {
   const end = lastIndexUpTo(rows, day) + 1;
   return rows.slice(Math.max(0, end - count), end);
+}
+
+/** The same list if it is in order already. */
+export function inDateOrder<Row extends Dated>(rows: readonly Row[]): readonly Row[] {
+  const isOrdered = rows.every((row, at) => (rows[at - 1]?.date ?? '') <= row.date);
+  return isOrdered ? rows : [...rows].sort((x, y) => (x.date < y.date ? -1 : 1));
 }

@@ -4,6 +4,7 @@ import type { Level, Operation, Task, TrickId } from '@/services/tasks/task';
 
 export const ROUND_KINDS = ['daily', 'practice', 'sprint', 'trick', 'review'] as const;
 export const SESSION_STATUSES = ['active', 'finished', 'abandoned'] as const;
+export const PRACTICE_MODES = ['practice', 'sprint'] as const;
 export const ACCESS_STATUSES = ['none', 'trial', 'active', 'expired'] as const;
 
 export type RoundKind = (typeof ROUND_KINDS)[number];
@@ -31,6 +32,10 @@ export interface Session {
   totalCount: number;
   /** The local date it began on; for a finished workout, the date it counted for. */
   day?: Day;
+  /** A workout's time zone: where it began, and once finished, where it ended. */
+  utcOffsetMinutes?: number;
+  /** An unfinished workout's tasks, packed as `workout/workoutPlan.ts` describes. */
+  plan?: string;
 }
 
 export interface Attempt extends Task {
@@ -81,11 +86,19 @@ export interface Entitlement {
   status: AccessStatus;
   expiresAt?: string | null;
   checkedAt: string;
+  /** The ISO 8601 length of a trial that was ordered and is not listed yet. */
+  orderedTrial?: string | null;
+  /** When the store confirmed a purchase that it has not listed yet. */
+  boughtAt?: string | null;
 }
 
 export interface Settings {
   sound: boolean;
   haptics: boolean;
+  /** The last choices made in Practice. */
+  practiceOp: OperationChoice;
+  practiceMode: (typeof PRACTICE_MODES)[number];
+  practiceLevel?: Level | null;
 }
 
 /** Everything that is stored, by record type. Lists run oldest first. */
@@ -114,10 +127,13 @@ export const EMPTY_RECORDS: Records = {
   TrickProgress: [],
   Streak: { current: 0, longest: 0 },
   Entitlement: { status: 'none', checkedAt: '1970-01-01T00:00:00.000Z' },
-  Settings: { sound: true, haptics: true },
+  Settings: { sound: true, haptics: true, practiceOp: 'add', practiceMode: 'practice' },
 };
 
 export const RECORD_TYPES = Object.keys(EMPTY_RECORDS) as RecordType[];
+
+/** All that a reset leaves. */
+export const NOT_PROGRESS: readonly RecordType[] = ['Entitlement', 'Settings'];
 
 export const withoutProgress = ({ Entitlement, Settings }: Records): Records => ({
   ...EMPTY_RECORDS,

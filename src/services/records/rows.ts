@@ -13,6 +13,12 @@ export const findSession = (records: Records, id: string) =>
 export const attemptsIn = (records: Records, sessionId: string) =>
   records.Attempt.filter((attempt) => attempt.sessionId === sessionId);
 
+/** The answers given in daily workouts, finished or not. */
+export function workoutAnswers(records: Records): Attempt[] {
+  const workouts = new Set(records.Session.filter((s) => s.kind === 'daily').map((s) => s.id));
+  return records.Attempt.filter((attempt) => workouts.has(attempt.sessionId));
+}
+
 export const isMiss = (attempt: Attempt) => !attempt.correct && !attempt.skipped;
 
 export const attemptDay = (attempt: Attempt, now: Moment): Day =>

@@ -1,49 +1,45 @@
-import { afterPaint } from '@/services/device/afterPaint';
-
 const RETRY_MS = 3000;
 
 export interface Autosave {
-  /** Saves as soon as the event at hand has been drawn. */
-  soon(): void;
-  now(): void;
+  after(ms: number): void;
+  /** Resolves once the save has been tried, whatever came of it. */
+  now(): Promise<void>;
   stop(): void;
 }
 
-/** Runs `save` one at a time, again if asked meanwhile, and again after a failure. */
+/** Runs `save` one at a time, and again after a failure. On timers, since frames can stop. */
 export function createAutosave(
   save: () => Promise<void>,
   report: (failed: boolean) => void
 ): Autosave {
-  let retry: ReturnType<typeof setTimeout> | undefined;
-  let wanted = false;
-  let running = false;
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  let queue = Promise.resolve();
   let stopped = false;
 
-  async function run() {
-    if (running) return;
-    running = true;
-    clearTimeout(retry);
+  async function attempt() {
+    if (stopped) return;
     try {
-      while (wanted && !stopped) {
-        wanted = false;
-        await save();
-        report(false);
-      }
+      await save();
+      report(false);
     } catch {
       report(true);
-      wanted = true;
-      retry = setTimeout(run, RETRY_MS);
+      after(RETRY_MS);
     }
-    running = false;
+  }
+
+  function now() {
+    clearTimeout(timer);
+    return (queue = queue.then(attempt));
+  }
+
+  function after(ms: number) {
+    clearTimeout(timer);
+    timer = setTimeout(now, ms);
   }
 
   return {
-    soon() {
-      wanted = true;
-      // The timer lets an answer's verdict be painted too: a long history takes a frame to write.
-      afterPaint(() => setTimeout(run, 0));
-    },
-    now: () => void run(),
+    after,
+    now,
     stop() {
       stopped = true;
     },

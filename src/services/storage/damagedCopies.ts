@@ -1,17 +1,45 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import type { RecordType } from '@/services/records/records';
 import { storageKey } from './format';
+import type { Texts } from './recordsFromTexts';
 
 const KEY = storageKey('Damaged');
-const MAX_LENGTH = 900_000;
+/** Readable on Android even at three bytes a character. */
+const MAX_LENGTH = 650_000;
 
-/** Adds one line of JSON per value. Earlier copies give way only to keep the key readable. */
-export async function copyAside(damaged: ReadonlyMap<RecordType, string>) {
-  const fresh = [...damaged].map(([type, text]) => JSON.stringify({ type, text }));
-  const earlier = (await AsyncStorage.getItem(KEY))?.split('\n') ?? [];
-  const lines = [...earlier.filter((line) => !fresh.includes(line)), ...fresh];
-  while (lines.length > fresh.length && lines.join('\n').length > MAX_LENGTH) lines.shift();
-  await AsyncStorage.setItem(KEY, lines.join('\n'));
+const storedLines = async () => (await AsyncStorage.getItem(KEY))?.split('\n') ?? [];
+
+/** Keeps damaged values aside, one line of JSON each, for as long as progress does not need the room. */
+export function createDamagedCopies(damaged: Texts) {
+  let waiting = Object.entries(damaged).map(([type, text]) => JSON.stringify({ type, text }));
+
+  return {
+    /** Before a write, which may be the one that replaces the damaged values. */
+    async storeIfRoom() {
+      if (waiting.length === 0) return;
+      try {
+        const lines = [...new Set([...(await storedLines()), ...waiting])];
+        while (lines.length > 1 && lines.join('\n').length > MAX_LENGTH) lines.shift();
+        await AsyncStorage.setItem(KEY, lines.join('\n').slice(0, MAX_LENGTH));
+        waiting = [];
+      } catch {
+        // They wait for the next write.
+      }
+    },
+
+    /** Takes the copies back into memory. False if that frees nothing. */
+    async makeRoom() {
+      const lines = await storedLines();
+      if (lines.length === 0) return false;
+      await AsyncStorage.removeItem(KEY);
+      waiting = [...lines, ...waiting];
+      return true;
+    },
+
+    /** After a write that left no room for them. */
+    dropWaiting() {
+      waiting = [];
+    },
+
+    remove: () => AsyncStorage.removeItem(KEY),
+  };
 }
-
-export const removeCopies = () => AsyncStorage.removeItem(KEY);

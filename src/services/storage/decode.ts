@@ -1,12 +1,12 @@
 import { EMPTY_RECORDS, type RecordType } from '@/services/records/records';
-import { FORMAT_VERSION, hasFields, ROW_KEYS } from './format';
-import { rowCheck } from './validation';
+import { hasFields, ROW_KEYS, type Fields } from './format';
+import { FORMAT_VERSION, MIGRATIONS } from './migrations';
+import { checked, type Checked } from './validation';
 
 export class NewerFormatError extends Error {}
 
-export interface Decoded {
-  data: unknown;
-  damaged: boolean;
+export interface Decoded extends Checked {
+  version: number;
   redo?: unknown;
 }
 
@@ -21,23 +21,39 @@ function parsed(text: string): unknown {
 /** Rows hold no nested objects, so whole ones can be picked out of a broken text. */
 const looseRows = (text: string) => (text.match(/\{[^{}]*\}/g) ?? []).map(parsed);
 
-/** What is intact in one stored value. */
+const looseFields = (text: string): Fields =>
+  Object.assign(
+    {},
+    ...(text.match(/"\w+":[^{}[\],]+(?=[,}])/g) ?? []).map((field) => parsed(`{${field}}`))
+  );
+
+export const migrationsFrom = (version: number) => MIGRATIONS.slice(version - 1);
+
+/** A list of rows or a single record, brought from the format it was written in and checked. */
+export function intactPart(type: RecordType, data: unknown, version: number): Checked {
+  let migrated = data;
+  for (const { rows } of migrationsFrom(version)) {
+    const change = rows?.[type];
+    if (!change) continue;
+    const changed = (row: unknown) => (hasFields(row) ? change(row) : row);
+    migrated = Array.isArray(migrated) ? migrated.map(changed) : changed(migrated);
+  }
+  return checked(type, migrated);
+}
+
+/** What is intact in one stored value. Throws `NewerFormatError`. */
 export function decodeValue(type: RecordType, text: string | null): Decoded {
-  if (text === null) return { data: EMPTY_RECORDS[type], damaged: false };
+  if (text === null) return { data: EMPTY_RECORDS[type], damaged: false, version: FORMAT_VERSION };
   const value = parsed(text);
-  const { version, data, redo } = hasFields(value)
-    ? value
-    : { version: Number(/"version":\s*(\d+)/.exec(text)?.[1]), data: undefined, redo: undefined };
-  if (typeof version === 'number' && version > FORMAT_VERSION) throw new NewerFormatError(type);
+  const { version: stated, data, redo } = hasFields(value) ? value : looseFields(text.slice(0, 40));
+  const hasVersion = typeof stated === 'number' && Number.isInteger(stated) && stated >= 1;
+  const version = hasVersion ? stated : FORMAT_VERSION;
+  if (version > FORMAT_VERSION) throw new NewerFormatError(type);
 
   const isList = type in ROW_KEYS;
-  const isWellFormed =
-    version === FORMAT_VERSION && (isList ? Array.isArray(data) : hasFields(data));
-  const rows = !isWellFormed ? looseRows(text) : Array.isArray(data) ? data : [data];
-  const intact = rows.filter(rowCheck(type));
-  return {
-    data: isList ? intact : (intact[0] ?? EMPTY_RECORDS[type]),
-    damaged: !isWellFormed || intact.length < rows.length,
-    redo,
-  };
+  if (hasVersion && (isList ? Array.isArray(data) : hasFields(data))) {
+    return { ...intactPart(type, data, version), version, redo };
+  }
+  const salvaged = isList ? looseRows(text) : looseFields(text);
+  return { ...intactPart(type, salvaged, version), damaged: true, version, redo };
 }

@@ -1,8 +1,8 @@
 import type { RecordType } from '@/services/records/records';
 
-export const FORMAT_VERSION = 1;
+export const KEY_PREFIX = 'mental-math/';
 
-export const storageKey = (name: RecordType | 'Damaged') => `mental-math/${name}`;
+export const storageKey = (name: RecordType | 'Damaged') => KEY_PREFIX + name;
 
 /** The field that names a row, for the record types that are lists. */
 export const ROW_KEYS: Partial<Record<RecordType, string>> = {

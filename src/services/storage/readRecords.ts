@@ -1,50 +1,24 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { RECORD_TYPES, type Records, type RecordType } from '@/services/records/records';
-import { decodeValue } from './decode';
-import { hasFields, storageKey } from './format';
-import { withLossesRebuilt } from './rebuild';
-import { patched } from './redo';
-
-export interface StoredRecords {
-  /** With an interrupted save completed and what can be rebuilt restored. */
-  records: Records;
-  /** The intact part of what each key holds. */
-  onDisk: Records;
-  /** The text of each damaged value. */
-  damaged: Map<RecordType, string>;
-  saveWasInterrupted: boolean;
-}
-
-/** Sound as a cast, because each value has passed its type's checks. */
-const recordsFrom = (valueOf: (type: RecordType) => unknown) =>
-  Object.fromEntries(RECORD_TYPES.map((type) => [type, valueOf(type)])) as unknown as Records;
-
-function inDateOrder(stats: Records['DayStat']) {
-  const isOrdered = stats.every((row, at) => (stats[at - 1]?.date ?? '') <= row.date);
-  return isOrdered ? stats : [...stats].sort((x, y) => (x.date < y.date ? -1 : 1));
-}
+import { currentMoment } from '@/services/device/clock';
+import { NOT_PROGRESS, RECORD_TYPES, type RecordType } from '@/services/records/records';
+import { KEY_PREFIX, storageKey } from './format';
+import { recordsFromTexts, type StoredRecords } from './recordsFromTexts';
 
 /** Writes nothing. Rejects if a read fails, or with `NewerFormatError`. */
-export async function readRecords(): Promise<StoredRecords> {
-  const texts = new Map(await AsyncStorage.multiGet(RECORD_TYPES.map(storageKey)));
-  const damaged = new Map<RecordType, string>();
-  let redo: unknown;
+export async function readRecords(types: readonly RecordType[] = RECORD_TYPES) {
+  const texts = new Map(await AsyncStorage.multiGet(types.map(storageKey)));
+  const byType = types.map((type) => [type, texts.get(storageKey(type))]);
+  return recordsFromTexts(Object.fromEntries(byType), currentMoment());
+}
 
-  const onDisk = recordsFrom((type) => {
-    const text = texts.get(storageKey(type)) ?? null;
-    const decoded = decodeValue(type, text);
-    if (decoded.damaged) damaged.set(type, text ?? '');
-    if (type === 'Session') redo = decoded.redo;
-    return decoded.data;
-  });
-
-  const patches = hasFields(redo) ? redo : {};
-  const records = recordsFrom((type) => patched(type, onDisk[type], patches[type]));
-  records.DayStat = inDateOrder(records.DayStat);
-  return {
-    records: withLossesRebuilt(records, (type) => damaged.has(type)),
-    onDisk,
-    damaged,
-    saveWasInterrupted: redo !== undefined,
-  };
+/** Deletes records that cannot be opened. Settings and Entitlement stay, if they can. */
+export async function eraseRecords(): Promise<StoredRecords> {
+  const kept = await readRecords(NOT_PROGRESS).catch(() => undefined);
+  const spared = kept ? NOT_PROGRESS.map(storageKey) : [];
+  // All keys, since a newer version may have some that this one does not know.
+  const keys = (await AsyncStorage.getAllKeys()).filter(
+    (key) => key.startsWith(KEY_PREFIX) && !spared.includes(key)
+  );
+  if (keys.length > 0) await AsyncStorage.multiRemove(keys);
+  return kept ?? recordsFromTexts({}, currentMoment());
 }

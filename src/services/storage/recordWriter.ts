@@ -1,9 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { EMPTY_RECORDS, RECORD_TYPES } from '@/services/records/records';
+import { EMPTY_RECORDS, NOT_PROGRESS, RECORD_TYPES } from '@/services/records/records';
 import type { Records, RecordType } from '@/services/records/records';
-import { copyAside, removeCopies } from './damagedCopies';
-import { FORMAT_VERSION, storageKey } from './format';
-import type { StoredRecords } from './readRecords';
+import { createDamagedCopies } from './damagedCopies';
+import { storageKey } from './format';
+import { FORMAT_VERSION } from './migrations';
+import type { StoredRecords } from './recordsFromTexts';
 import { patchBetween } from './redo';
 
 export interface RecordWriter {
@@ -11,17 +12,20 @@ export interface RecordWriter {
   write(records: Records): Promise<void>;
   /** Makes the next write delete the copies of damaged values too. */
   forgetDamage(): void;
+  /** Whether a start now would find any progress. */
+  holdsProgress(): boolean;
 }
 
-function storeValue(type: RecordType, data: unknown, redo?: object) {
-  const isDefault = data === EMPTY_RECORDS[type] || (Array.isArray(data) && data.length === 0);
-  return isDefault && !redo
+const isDefault = (type: RecordType, data: unknown) =>
+  data === EMPTY_RECORDS[type] || (Array.isArray(data) && data.length === 0);
+
+const storeValue = (type: RecordType, data: unknown, redo?: object) =>
+  isDefault(type, data) && !redo
     ? AsyncStorage.removeItem(storageKey(type))
     : AsyncStorage.setItem(
         storageKey(type),
         JSON.stringify({ version: FORMAT_VERSION, data, redo })
       );
-}
 
 /**
  * Only Android can write several keys at once. So a change to several goes into the Session value
@@ -29,35 +33,51 @@ function storeValue(type: RecordType, data: unknown, redo?: object) {
  */
 export function createRecordWriter(stored: StoredRecords): RecordWriter {
   const onDisk: Record<RecordType, unknown> = { ...stored.onDisk };
-  const needsRewrite = new Set(stored.damaged.keys());
-  if (stored.saveWasInterrupted) needsRewrite.add('Session');
-  let firstOfAll = stored.damaged.size ? () => copyAside(stored.damaged) : undefined;
+  const stale = new Set(stored.stale);
+  const copies = createDamagedCopies(stored.damagedTexts);
+  let committed = stored.records;
+  let forgetsDamage = false;
 
-  async function write(records: Records) {
-    const chore = firstOfAll;
-    await chore?.();
-    if (firstOfAll === chore) firstOfAll = undefined;
-
-    const changed = RECORD_TYPES.filter((t) => records[t] !== onDisk[t] || needsRewrite.has(t));
-    let order = changed;
+  async function writeChanges(records: Records) {
+    let changed = RECORD_TYPES.filter((type) => records[type] !== onDisk[type] || stale.has(type));
     if (changed.length > 1) {
       const others = changed.filter((type) => type !== 'Session');
       const patches = others.map((type) => [type, patchBetween(type, onDisk[type], records[type])]);
-      needsRewrite.add('Session');
+      stale.add('Session');
       await storeValue('Session', records.Session, Object.fromEntries(patches));
-      order = [...others, 'Session'];
+      committed = records;
+      changed = [...others, 'Session'];
     }
-    for (const type of order) {
+    for (const type of changed) {
       await storeValue(type, records[type]);
       onDisk[type] = records[type];
-      needsRewrite.delete(type);
+      stale.delete(type);
     }
+    committed = records;
   }
 
   return {
-    write,
-    forgetDamage() {
-      firstOfAll = removeCopies;
+    async write(records) {
+      if (forgetsDamage) await copies.remove();
+      forgetsDamage = false;
+      await copies.storeIfRoom();
+      try {
+        await writeChanges(records);
+      } catch (error) {
+        if (!(await copies.makeRoom())) throw error;
+        await writeChanges(records);
+      }
+      copies.dropWaiting();
     },
+
+    forgetDamage() {
+      forgetsDamage = true;
+      copies.dropWaiting();
+    },
+
+    holdsProgress: () =>
+      RECORD_TYPES.some(
+        (type) => !NOT_PROGRESS.includes(type) && !isDefault(type, committed[type])
+      ),
   };
 }

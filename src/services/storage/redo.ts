@@ -1,6 +1,6 @@
 import type { RecordType } from '@/services/records/records';
+import { intactPart } from './decode';
 import { hasFields, ROW_KEYS, type Fields } from './format';
-import { rowCheck } from './validation';
 
 /** A change to one stored value that does no harm when applied twice. */
 type Patch = { data: unknown } | { put: Fields[]; drop: unknown[] };
@@ -20,15 +20,18 @@ export function patchBetween(type: RecordType, from: unknown, to: unknown): Patc
   };
 }
 
-/** A patch comes from storage too, so only its intact parts apply. */
-export function patched(type: RecordType, data: unknown, patch: unknown): unknown {
+/** A patch comes from storage too: it is migrated from `version`, and only its intact parts apply. */
+export function patched(type: RecordType, data: unknown, patch: unknown, version: number): unknown {
   if (!hasFields(patch)) return data;
-  const isIntact = rowCheck(type);
+  const intact = (part: unknown) => intactPart(type, part, version);
   const key = ROW_KEYS[type];
-  if (!key || !Array.isArray(data)) return isIntact(patch.data) ? patch.data : data;
-  if (Array.isArray(patch.data)) return patch.data.filter(isIntact);
+  if (!key || !Array.isArray(data)) {
+    const record = intact(patch.data);
+    return hasFields(patch.data) && !record.damaged ? record.data : data;
+  }
+  if (Array.isArray(patch.data)) return intact(patch.data).data;
   if (!Array.isArray(patch.put) || !Array.isArray(patch.drop)) return data;
-  const all: Fields[] = [...data, ...patch.put.filter(isIntact)];
+  const all: Fields[] = data.concat(intact(patch.put).data);
   const rows = new Map(all.map((row) => [row[key], row]));
   for (const name of patch.drop) rows.delete(name);
   return [...rows.values()];

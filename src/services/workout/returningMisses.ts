@@ -1,10 +1,12 @@
 import { dayOf, daysBetween, type Day, type Moment } from '@/services/calendar/days';
 import type { Attempt, Records } from '@/services/records/records';
-import { attemptDay } from '@/services/records/rows';
+import { attemptDay, workoutAnswers } from '@/services/records/rows';
 import { factKey } from '@/services/tasks/task';
 
 const RETURN_WITHIN_DAYS = 7;
 const MAX_RETURNS = 2;
+/** Whether a fact is an open miss, and how often it has returned, shows in its newest answers. */
+export const ANSWERS_THAT_DECIDE = MAX_RETURNS + 1;
 
 /** A fact that was missed in a recent workout and not answered right in one since. */
 export interface OpenMiss {
@@ -14,15 +16,15 @@ export interface OpenMiss {
   attempts: Attempt[];
 }
 
+const mayReturn = (miss: OpenMiss) => miss.attempts.length <= MAX_RETURNS;
+
 /** Open misses by fact, longest waiting first. */
 export function openMisses(records: Records, now: Moment): Map<string, OpenMiss> {
-  const workouts = new Set(records.Session.filter((s) => s.kind === 'daily').map((s) => s.id));
   const isRecent = (miss: OpenMiss, day: Day) =>
     daysBetween(miss.lastDay, day) <= RETURN_WITHIN_DAYS;
 
   const open = new Map<string, OpenMiss>();
-  for (const attempt of records.Attempt) {
-    if (!workouts.has(attempt.sessionId)) continue;
+  for (const attempt of workoutAnswers(records)) {
     const fact = factKey(attempt);
     const earlier = open.get(fact);
     open.delete(fact);
@@ -36,8 +38,10 @@ export function openMisses(records: Records, now: Moment): Map<string, OpenMiss>
     });
   }
   const today = dayOf(now);
-  return new Map([...open].filter(([, miss]) => isRecent(miss, today)));
+  // A date in the future comes from a wrong clock, and must not keep a fact waiting until then.
+  const isOpen = (miss: OpenMiss) =>
+    miss.lastDay > today ? mayReturn(miss) : isRecent(miss, today);
+  return new Map([...open].filter(([, miss]) => isOpen(miss)));
 }
 
-export const isDue = (miss: OpenMiss, today: Day) =>
-  miss.lastDay < today && miss.attempts.length <= MAX_RETURNS;
+export const isDue = (miss: OpenMiss, today: Day) => miss.lastDay !== today && mayReturn(miss);

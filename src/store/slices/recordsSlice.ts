@@ -1,13 +1,13 @@
 import type { Moment } from '@/services/calendar/days';
 import { currentMoment } from '@/services/device/clock';
 import { prepareFeedback } from '@/services/device/feedback';
-import { withLeftRoundsClosed } from '@/services/history/bookkeeping';
 import { EMPTY_RECORDS, withoutProgress } from '@/services/records/records';
 import type { Records, Settings } from '@/services/records/records';
 import { createAutosave, type Autosave } from '@/services/storage/autosave';
 import { NewerFormatError } from '@/services/storage/decode';
 import { claimStorage } from '@/services/storage/ownership';
-import { readRecords, type StoredRecords } from '@/services/storage/readRecords';
+import { eraseRecords, readRecords } from '@/services/storage/readRecords';
+import type { StoredRecords } from '@/services/storage/recordsFromTexts';
 import { createRecordWriter, type RecordWriter } from '@/services/storage/recordWriter';
 import type { TrickId } from '@/services/tasks/task';
 import { withLessonSeen } from '@/services/tricks/trickProgress';
@@ -18,13 +18,24 @@ export interface RecordsSlice {
   records: Records;
   saveFailed: boolean;
   openStorage(options?: { takeOver: boolean }): Promise<void>;
+  /** Deletes stored records that cannot be opened. If that fails too, `storage` stays as it is. */
+  startAfresh(): Promise<void>;
   /** The one way to change records, so that every change is saved. */
   changeRecords(change: (records: Records, now: Moment) => Records): void;
   changeSettings(settings: Partial<Settings>): void;
   markLessonSeen(trickId: TrickId): void;
-  resetProgress(): void;
+  /** False if it could not be stored; the progress is then still there. */
+  resetProgress(): Promise<boolean>;
   saveNow(): void;
 }
+
+/** Long enough for an answer's digit and its verdict to be painted before a long history is written. */
+const ANSWER_SAVE_DELAY_MS = 35;
+
+const addsAnswer = (before: Records, { Attempt }: Records) => {
+  const newest = Attempt.at(-1);
+  return newest !== undefined && before.Attempt.lastIndexOf(newest) < 0;
+};
 
 export const recordsSlice: Slice<RecordsSlice> = (set, get) => {
   let writer: RecordWriter | undefined;
@@ -37,14 +48,10 @@ export const recordsSlice: Slice<RecordsSlice> = (set, get) => {
       () => write(get().records),
       (saveFailed) => saveFailed !== get().saveFailed && set({ saveFailed })
     );
-    const today = currentMoment();
-    set({
-      storage: 'ready',
-      today,
-      records: withLeftRoundsClosed(stored.records, today),
-      notice: stored.damaged.size ? { about: 'damage' } : null,
-    });
-    autosave.soon();
+    set({ storage: 'ready', today: currentMoment(), records: stored.records, notice: null });
+    get().followDate();
+    if (stored.damage) get().tell({ about: 'damage', ...stored.damage });
+    autosave.after(0);
     get().connectStore();
     prepareFeedback(stored.records.Settings);
   }
@@ -54,25 +61,33 @@ export const recordsSlice: Slice<RecordsSlice> = (set, get) => {
     set({ storage: 'inOtherTab', round: null, saveFailed: false });
   }
 
+  // What is in memory is never older than what is stored, so it is not read over.
+  const isOpen = () => get().storage === 'ready';
+
   return {
     storage: 'loading',
     records: EMPTY_RECORDS,
     saveFailed: false,
 
     async openStorage(options) {
+      if (isOpen()) return;
       try {
         await claimStorage({ force: options?.takeOver ?? false, onTaken: yieldToOtherTab });
-        adopt(await readRecords());
+        const stored = await readRecords();
+        if (!isOpen()) adopt(stored);
       } catch (error) {
         set({ storage: error instanceof NewerFormatError ? 'newer' : 'unreadable' });
       }
     },
 
+    startAfresh: () => eraseRecords().then(adopt, () => {}),
+
     changeRecords(change) {
-      const records = change(get().records, currentMoment());
-      if (records === get().records) return;
+      const before = get().records;
+      const records = change(before, currentMoment());
+      if (records === before) return;
       set({ records });
-      autosave?.soon();
+      autosave?.after(addsAnswer(before, records) ? ANSWER_SAVE_DELAY_MS : 0);
     },
 
     changeSettings(change) {
@@ -83,12 +98,17 @@ export const recordsSlice: Slice<RecordsSlice> = (set, get) => {
 
     markLessonSeen: (trickId) => get().changeRecords((records) => withLessonSeen(records, trickId)),
 
-    resetProgress() {
+    async resetProgress() {
+      const before = get().records;
       writer?.forgetDamage();
       set({ round: null });
       get().changeRecords(withoutProgress);
+      await autosave?.now();
+      if (!writer?.holdsProgress()) return true;
+      get().changeRecords(({ Entitlement, Settings }) => ({ ...before, Entitlement, Settings }));
+      return false;
     },
 
-    saveNow: () => autosave?.now(),
+    saveNow: () => void autosave?.now(),
   };
 };
