@@ -5,8 +5,9 @@ import { fairness } from './measures/fairness';
 import { falseCards } from './measures/falseCards';
 import { naming } from './measures/naming';
 import { recovery } from './measures/recovery';
+import { trends } from './measures/trends';
 
-const MEASURES = { naming, falseCards, recovery, fairness, climb };
+const MEASURES = { naming, falseCards, recovery, fairness, climb, trends };
 
 const { values, positionals } = parseArgs({
   allowPositionals: true,

@@ -2,7 +2,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { LegalTopic } from '@/services/billing/legalTexts';
 import type { RoundRequest } from '@/services/round/roundPlan';
 import type { SkillId } from '@/services/skills/skillIds';
-import type { Level, Operation, TrickId } from '@/services/tasks/task';
+import type { Operation, TrickId } from '@/services/tasks/task';
 
 export type Routes = {
   Home: undefined;
@@ -12,8 +12,7 @@ export type Routes = {
   Operation: { op: Operation };
   Streaks: undefined;
   Skill: { skill: SkillId };
-  /** `preset` replaces the choices that Practice remembers. */
-  Practice: { preset: { op: Operation; level: Level } } | undefined;
+  Practice: undefined;
   Tricks: undefined;
   Lesson: { trickId: TrickId };
   Settings: undefined;

@@ -10,6 +10,7 @@ import type { ScreenProps } from '@/navigation/routes';
 import { operationOverview } from '@/services/overviews/operationOverview';
 import { OPERATION_WORDS } from '@/services/tasks/taskWords';
 import type { TimeSpan } from '@/services/trends/timeline';
+import { trainer } from '@/store/trainerStore';
 
 export function OperationPage({ navigation, route: { params } }: ScreenProps<'Operation'>) {
   const { op } = params;
@@ -21,17 +22,16 @@ export function OperationPage({ navigation, route: { params } }: ScreenProps<'Op
   );
   const { level, trend, timeline, skills } = overview;
 
+  function openPractice() {
+    trainer().changeSettings({ practiceOp: op, practiceLevel: undefined });
+    navigation.navigate('Practice');
+  }
+
   return (
     <Page
       title={OPERATION_WORDS[op].name}
       onBack={navigation.goBack}
-      footer={
-        <Button
-          wide
-          label="Practice"
-          onPress={() => navigation.navigate('Practice', { preset: { op, level } })}
-        />
-      }
+      footer={<Button wide label="Practice" onPress={openPractice} />}
     >
       <LevelCard op={op} level={level} />
       <TimelineCard op={op} trend={trend} timeline={timeline} span={span} onSpan={setSpan} />

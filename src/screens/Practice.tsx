@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { Button } from '@/components/shared/Button';
 import { Choices } from '@/components/shared/Choices';
 import { Page } from '@/components/shared/Page';
@@ -8,11 +7,11 @@ import { useStartRound } from '@/hooks/useStartRound';
 import type { ScreenProps } from '@/navigation/routes';
 import { currentLevels } from '@/services/levels/levelRule';
 import { levelWithExample } from '@/services/levels/levelWords';
-import type { OperationChoice } from '@/services/records/records';
 import { bestSprint } from '@/services/round/sprintBest';
 import { NO_FIGURE } from '@/services/statistics/times';
-import { LEVELS, OPERATIONS, type Level } from '@/services/tasks/task';
+import { LEVELS, OPERATIONS } from '@/services/tasks/task';
 import { OPERATION_WORDS } from '@/services/tasks/taskWords';
+import { trainer } from '@/store/trainerStore';
 
 const OPERATION_OPTIONS = [
   ...OPERATIONS.map((op) => ({ value: op, text: OPERATION_WORDS[op].name })),
@@ -31,11 +30,10 @@ const MODE_OPTIONS = [
 export function Practice({ navigation }: ScreenProps<'Practice'>) {
   const { records } = useRecords();
   const startRound = useStartRound();
-  const [op, setOp] = useState<OperationChoice>('add');
-  const [picked, setPicked] = useState<Partial<Record<OperationChoice, Level>>>({});
-  const [kind, setKind] = useState<'practice' | 'sprint'>('practice');
-  const level =
-    op === 'mix' ? undefined : (picked[op] ?? currentLevels(records.OperationLevel)[op]);
+  const { changeSettings } = trainer();
+  const { practiceOp: op, practiceMode: kind, practiceLevel } = records.Settings;
+  const ownLevel = op === 'mix' ? undefined : currentLevels(records.OperationLevel)[op];
+  const level = ownLevel && (practiceLevel ?? ownLevel);
 
   return (
     <Page
@@ -50,17 +48,32 @@ export function Practice({ navigation }: ScreenProps<'Practice'>) {
         </>
       }
     >
-      <Choices title="Operation" options={OPERATION_OPTIONS} chosen={op} onChoose={setOp} />
+      <Choices
+        title="Operation"
+        options={OPERATION_OPTIONS}
+        chosen={op}
+        onChoose={(practiceOp) =>
+          practiceOp !== op && changeSettings({ practiceOp, practiceLevel: undefined })
+        }
+      />
       <Choices
         title="Level"
         options={level ? LEVEL_OPTIONS : []}
         chosen={level}
-        onChoose={(choice) => setPicked({ ...picked, [op]: choice })}
+        // The learner's own level is not pinned, so that Practice follows it.
+        onChoose={(choice) =>
+          changeSettings({ practiceLevel: choice === ownLevel ? undefined : choice })
+        }
         note={
           op !== 'mix' && level ? levelWithExample(op, level) : 'Each operation at its own level'
         }
       />
-      <Choices title="Mode" options={MODE_OPTIONS} chosen={kind} onChoose={setKind} />
+      <Choices
+        title="Mode"
+        options={MODE_OPTIONS}
+        chosen={kind}
+        onChoose={(practiceMode) => changeSettings({ practiceMode })}
+      />
     </Page>
   );
 }

@@ -6,8 +6,8 @@ import { MonthCard } from '@/components/streaks/MonthCard';
 import { useRecords } from '@/hooks/useRecords';
 import type { ScreenProps } from '@/navigation/routes';
 import { dayOf } from '@/services/calendar/days';
-import { streakFigures } from '@/services/overviews/homeOverview';
 import { monthOverview } from '@/services/overviews/monthOverview';
+import { streakToShow } from '@/services/workout/workoutDay';
 
 export function Streaks({ navigation }: ScreenProps<'Streaks'>) {
   const { records, now } = useRecords();
@@ -15,7 +15,7 @@ export function Streaks({ navigation }: ScreenProps<'Streaks'>) {
   const [shown, show] = useState(today);
   return (
     <Page title="Streaks" onBack={navigation.goBack}>
-      <StreakTiles {...streakFigures(records, now)} />
+      <StreakTiles {...streakToShow(records, now)} />
       <MonthCard month={monthOverview(records.DayStat, shown, today)} today={today} onTurn={show} />
       <Text preset="small" tone="quietText" centered>
         A day counts for the streak when its workout is finished.

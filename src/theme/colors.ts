@@ -16,7 +16,7 @@ const light = {
   wrong: '#b91c1c',
   wrongWash: '#fecaca',
   add: '#0f766e',
-  sub: '#a14a08',
+  sub: '#b45309',
   mul: '#7e22ce',
   div: '#0369a1',
   flame: '#ea580c',

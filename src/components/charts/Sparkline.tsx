@@ -6,18 +6,16 @@ import { usePalette } from '@/theme';
 const WIDTH = 76;
 const HEIGHT = 36;
 const INSET = 4;
-const MOST_POINTS = 30;
 /** The height stands for at least this share of the pace, so that noise looks like noise. */
 const LEAST_RANGE = 0.6;
 
 export function Sparkline({ op, trend: { line } }: { op: Operation; trend: Trend }) {
   const colors = usePalette();
-  const values = line.slice(-MOST_POINTS);
-  const [low, high] = [Math.min(...values), Math.max(...values)];
+  const [low, high] = [Math.min(...line), Math.max(...line)];
   const middle = (low + high) / 2;
   const range = Math.max(high - low, middle * LEAST_RANGE);
-  const points = values.map((value, at) => ({
-    x: INSET + ((WIDTH - 2 * INSET) * at) / (values.length - 1),
+  const points = line.map((value, at) => ({
+    x: INSET + ((WIDTH - 2 * INSET) * at) / (line.length - 1),
     y: HEIGHT / 2 - ((HEIGHT - 2 * INSET) * (value - middle)) / range,
   }));
   const last = points.at(-1);

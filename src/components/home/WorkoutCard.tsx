@@ -1,13 +1,15 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/shared/Button';
 import { Card } from '@/components/shared/Card';
 import { Icon } from '@/components/shared/Icon';
 import { Spread } from '@/components/shared/Spread';
 import { Tappable } from '@/components/shared/Tappable';
 import { Heading, Text } from '@/components/shared/Text';
+import { MINUTE_MS } from '@/services/calendar/days';
 import { WORKOUT_LENGTH } from '@/services/levels/levelRule';
 import type { HomeOverview } from '@/services/overviews/homeOverview';
 import type { Operation } from '@/services/tasks/task';
+import { MIDNIGHT_GRACE_MS } from '@/services/workout/workoutDay';
 import { RADIUS, SPACE } from '@/theme';
 import { LevelTiles } from './LevelTiles';
 
@@ -18,7 +20,7 @@ interface Props extends HomeOverview {
 }
 
 export function WorkoutCard({
-  workout: { done, answered, finished },
+  workout: { done, answered, finished, finishedForYesterday, canCountForYesterday },
   levels,
   isNewcomer,
   onStart,
@@ -38,19 +40,32 @@ export function WorkoutCard({
       </Spread>
       {isNewcomer && (
         <Text preset="small" tone="quietText">
-          {WORKOUT_LENGTH} sums to do in your head, in about two minutes. They start easy and grow
+          {WORKOUT_LENGTH} tasks to do in your head, in about two minutes. They start easy and grow
           with you.
         </Text>
       )}
       <LevelTiles levels={levels} onOpen={onOpenOperation} />
+      {canCountForYesterday && (
+        <Text preset="small" tone="accent">
+          Finish it within {MIDNIGHT_GRACE_MS / MINUTE_MS} minutes of midnight, and it counts for
+          yesterday.
+        </Text>
+      )}
       {finished && (
         <Tappable
-          label={`${score}, see summary`}
+          label={`${score}, ${finishedForYesterday ? 'counted for yesterday, ' : ''}see summary`}
           onPress={() => onOpenSummary(finished.id)}
           style={styles.score}
         >
           <Spread style={styles.scoreWords}>
-            <Text preset="strong">{score}</Text>
+            <View style={styles.result}>
+              <Text preset="strong">{score}</Text>
+              {finishedForYesterday && (
+                <Text preset="caption" tone="quietText">
+                  Counted for yesterday
+                </Text>
+              )}
+            </View>
             <Text preset="small" tone="accent">
               Summary
             </Text>
@@ -66,5 +81,6 @@ export function WorkoutCard({
 const styles = StyleSheet.create({
   card: { gap: SPACE.md - SPACE.xs },
   score: { flexDirection: 'row', marginVertical: -SPACE.sm, borderRadius: RADIUS.control },
+  result: { flexShrink: 1, alignItems: 'flex-start' },
   scoreWords: { flex: 1 },
 });

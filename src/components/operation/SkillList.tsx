@@ -42,6 +42,11 @@ export const SkillList = ({ skills, onOpen }: Props) => (
         <Icon name="forward" size={16} tone="quietText" />
       </Tappable>
     ))}
+    {skills[1]?.isRanked && (
+      <Text preset="caption" tone="quietText" style={styles.note}>
+        Ranked by misses and by time, allowing for how hard the tasks were.
+      </Text>
+    )}
   </Card>
 );
 
@@ -54,5 +59,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACE.xs,
     borderRadius: RADIUS.control,
   },
+  note: { marginVertical: SPACE.sm },
   words: { flex: 1, alignItems: 'flex-start' },
 });

@@ -38,7 +38,7 @@ function TimelineChart({ op, timeline }: { op: Operation; timeline: Timeline }) 
     <>
       <Group sentence={timelineWords(timeline)}>
         <Text preset="caption" tone="quietText">
-          Seconds per task, with the target dashed, and the level below
+          Time per task (target dashed), and level
         </Text>
       </Group>
       <TouchChart

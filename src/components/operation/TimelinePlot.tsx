@@ -1,4 +1,4 @@
-import { Circle, G, Line, Path, Polyline, Rect } from 'react-native-svg';
+import { Circle, G, Line, Path, Polyline } from 'react-native-svg';
 import { ChartLabel, roundTop, ScaleLine } from '@/components/charts/scale';
 import { GUTTER, type Columns } from '@/components/charts/TouchChart';
 import { shortDate } from '@/services/calendar/dayNames';
@@ -11,8 +11,8 @@ import { usePalette } from '@/theme';
 const TOP = 8;
 const BASELINE = TOP + 120;
 const LEVEL_STEP = 6;
-const LEVEL_FLOOR = BASELINE + 18 + 6 * LEVEL_STEP;
-export const PLOT_HEIGHT = LEVEL_FLOOR + 20;
+const LEVEL_FLOOR = BASELINE + 26 + 6 * LEVEL_STEP;
+export const PLOT_HEIGHT = LEVEL_FLOOR + 16;
 
 interface Props {
   op: Operation;
@@ -36,8 +36,8 @@ export function TimelinePlot({ op, timeline: { from, to, stretches }, selected, 
       {[0, top / 2, top].map((seconds) => (
         <ScaleLine key={seconds} y={yOf(seconds * 1000)} width={width} label={`${seconds} s`} />
       ))}
-      <ScaleLine y={LEVEL_FLOOR - 6 * LEVEL_STEP} width={width} label="L 6" />
-      <ScaleLine y={LEVEL_FLOOR - LEVEL_STEP} width={width} label="L 1" />
+      <ScaleLine y={LEVEL_FLOOR - 6 * LEVEL_STEP} width={width} label="Lv 6" />
+      <ScaleLine y={LEVEL_FLOOR - LEVEL_STEP} width={width} label="Lv 1" />
       {runs.map((run) => {
         const { level, slot } = run[0] ?? selected;
         const left = middleOf(slot) - column / 2;
@@ -63,12 +63,10 @@ export function TimelinePlot({ op, timeline: { from, to, stretches }, selected, 
             {points.map(({ x, y }) => (
               <Circle key={x} cx={x} cy={y} r={Math.min(3, column / 3)} fill={colors[op]} />
             ))}
-            <Rect
-              x={left}
-              y={LEVEL_FLOOR - level * LEVEL_STEP}
-              width={length}
-              height={level * LEVEL_STEP}
-              fill={colors.mark}
+            <Path
+              d={`M${left} ${LEVEL_FLOOR - level * LEVEL_STEP}h${length}`}
+              stroke={colors[op]}
+              strokeWidth={4}
             />
           </G>
         );

@@ -91,9 +91,18 @@ export function DayBars({ days, selected, columns }: Props) {
               fill={day === selected ? colors.accent : colors.mark}
             />
             {valuesFit && day.rightCount > 0 && day !== selected && (
-              <ChartLabel x={x} y={BASELINE - height - 4} fontSize={11}>
-                {day.rightCount}
-              </ChartLabel>
+              <>
+                <Rect
+                  x={x - column / 2}
+                  y={BASELINE - height - 14}
+                  width={column}
+                  height={13}
+                  fill={colors.card}
+                />
+                <ChartLabel x={x} y={BASELINE - height - 4} fontSize={11}>
+                  {day.rightCount}
+                </ChartLabel>
+              </>
             )}
             {isToday && <Circle cx={x} cy={BASELINE + 14} r={8} fill={colors.text} />}
             <ChartLabel

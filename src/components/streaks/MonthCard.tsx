@@ -82,7 +82,7 @@ export function MonthCard({
           )}
         </View>
       ))}
-      <Text preset="label" centered>
+      <Text preset="label" centered style={styles.count}>
         {counted(workoutDays, 'day')} with a workout
       </Text>
       <Spread style={styles.legend} aria-hidden>
@@ -124,6 +124,7 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: RADIUS.pill,
     backgroundColor: colors.text,
   },
+  count: { marginTop: SPACE.sm },
   legend: { justifyContent: 'center', columnGap: SPACE.md },
   key: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
   swatch: { width: 12, height: 12, borderRadius: RADIUS.pill },

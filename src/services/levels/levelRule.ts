@@ -34,6 +34,10 @@ function findingOf(right: number, median: number, level: Level): Verdict['findin
   return median <= targetMsOf(level) ? 'quick' : 'slow';
 }
 
+export const levelAfter = (from: Level, right: number, median: number): Level =>
+  levelBeside(from, { quick: 1, slow: 0, mixed: 0, hard: -1 }[findingOf(right, median, from)]) ??
+  from;
+
 /** The level rule, for each operation of a finished workout. */
 export function judgeWorkout(attempts: readonly Attempt[]): Verdict[] {
   return OPERATIONS.flatMap((op) => {
@@ -44,7 +48,7 @@ export function judgeWorkout(attempts: readonly Attempt[]): Verdict[] {
     if (own.length !== TASKS_PER_OPERATION || !from || median === null) return [];
     const right = own.filter((attempt) => attempt.correct).length;
     const finding = findingOf(right, median, from);
-    const to = levelBeside(from, { quick: 1, slow: 0, mixed: 0, hard: -1 }[finding]) ?? from;
+    const to = levelAfter(from, right, median);
     return [{ op, from, to, finding, right, medianMs: median }];
   });
 }

@@ -1,15 +1,11 @@
 import { dayOf, type Moment } from '@/services/calendar/days';
 import { currentLevels } from '@/services/levels/levelRule';
-import type { DayStat, Records } from '@/services/records/records';
+import type { DayStat, Records, Streak } from '@/services/records/records';
 import { statsEnding } from '@/services/statistics/dayFigures';
 import type { Levels } from '@/services/tasks/task';
-import { shownStreak } from '@/services/workout/streak';
-import { workoutToday, type WorkoutToday } from '@/services/workout/workoutDay';
+import { streakToShow, workoutToday, type WorkoutToday } from '@/services/workout/workoutDay';
 
-export interface StreakFigures {
-  current: number;
-  longest: number;
-}
+export type StreakFigures = Pick<Streak, 'current' | 'longest'>;
 
 export interface HomeOverview {
   streak: StreakFigures;
@@ -21,14 +17,9 @@ export interface HomeOverview {
   isNewcomer: boolean;
 }
 
-export function streakFigures(records: Records, now: Moment): StreakFigures {
-  const current = shownStreak(records.Streak, dayOf(now));
-  return { current, longest: Math.max(current, records.Streak.longest) };
-}
-
 /** Every figure on Home. */
 export function homeOverview(records: Records, now: Moment): HomeOverview {
-  const streak = streakFigures(records, now);
+  const streak = streakToShow(records, now);
   return {
     streak,
     week: statsEnding(records.DayStat, dayOf(now), 7),

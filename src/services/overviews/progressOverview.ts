@@ -7,7 +7,8 @@ import { lastFortnight, type Fortnight } from '@/services/statistics/fortnight';
 import { operationFigures, type OperationFigures } from '@/services/statistics/operationFigures';
 import { OPERATIONS, type Level, type Operation } from '@/services/tasks/task';
 import { trendOf, type Trend } from '@/services/trends/trend';
-import { streakFigures, type StreakFigures } from './homeOverview';
+import { streakToShow } from '@/services/workout/workoutDay';
+import type { StreakFigures } from './homeOverview';
 
 export interface OperationRow {
   op: Operation;
@@ -28,7 +29,7 @@ export function progressOverview(records: Records, now: Moment): ProgressOvervie
   if (!hasTrained(records)) return undefined;
   const levels = currentLevels(records.OperationLevel);
   return {
-    streak: streakFigures(records, now),
+    streak: streakToShow(records, now),
     weak: weakSkill(records),
     fortnight: lastFortnight(records, now),
     operations: OPERATIONS.map((op) => ({

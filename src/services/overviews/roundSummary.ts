@@ -8,7 +8,7 @@ import { slowAnswers } from '@/services/statistics/slowAnswers';
 import { meanMs } from '@/services/statistics/times';
 import { workoutPace, type Standing, type WorkoutPace } from '@/services/trends/workoutPace';
 import { trickProgressOf } from '@/services/tricks/trickProgress';
-import { streakFigures } from './homeOverview';
+import { countedForDayBefore, streakToShow } from '@/services/workout/workoutDay';
 import { suggestionAfter, type Suggestion } from './suggestion';
 
 export type LevelResult = Verdict & { standing?: Standing };
@@ -47,8 +47,8 @@ function summarizeWorkout(
       standing: standings.find(({ op }) => op === verdict.op),
     })),
     usualPace: usual,
-    streak: streakFigures(records, now).current,
-    countedForYesterday: false,
+    streak: streakToShow(records, now).current,
+    countedForYesterday: countedForDayBefore(session, now),
   };
 }
 

@@ -29,11 +29,14 @@ export const meanPace = (results: readonly Paced[]) =>
   );
 
 /** Runs of neighbours that have the same key. */
-export function runsOf<Item>(items: readonly Item[], keyOf: (item: Item) => unknown): Item[][] {
+export function runsOf<Item>(
+  items: readonly Item[],
+  keyOf: (item: Item, at: number) => unknown
+): Item[][] {
   const runs: Item[][] = [];
   let runKey: unknown;
-  for (const item of items) {
-    const key = keyOf(item);
+  for (const [at, item] of items.entries()) {
+    const key = keyOf(item, at);
     if (runs.length > 0 && key === runKey) runs.at(-1)?.push(item);
     else runs.push([item]);
     runKey = key;

@@ -9,11 +9,11 @@ export const WORKOUTS_FOR_A_TREND = 6;
 const SURE = { faster: 1.5, slower: 2.3 };
 /** A change that is told must also show in the two times that are told with it. */
 const LEAST_CHANGE = { share: 0.05, ms: 100 };
-/** A new level is the news for this many days with a workout. */
-const NEW_LEVEL_DAYS = 14;
-const CLIMB_DAYS = 30;
+/** For how many days with a workout one new level is news, and a climb of several. */
+const NEWS_DAYS = { level: 14, climb: 30 };
+const LINE_POINTS = 10;
 
-/** `line` is what the small chart draws: a pace, or for a climb a level, for each day. */
+/** `line` is what the small chart draws: the paces over time or, for a climb, the levels. */
 export type Trend = { level: Level; line: number[] } & (
   | { kind: Change; paceMs: number; earlierMs: number }
   | { kind: 'climb'; from: Level; days: number }
@@ -44,7 +44,8 @@ function slopeShift(days: readonly Paced[][]): number {
 function paceTrend(results: readonly Result[], level: Level): Trend {
   const paced = pacedAt(results, level);
   const days = runsOf(paced, ({ day }) => day);
-  const line = days.map(meanPace);
+  const stretches = runsOf(days, (_, at) => Math.floor((at * LINE_POINTS) / days.length));
+  const line = stretches.map((stretch) => meanPace(stretch.flat()));
   const workoutsNeeded = WORKOUTS_FOR_A_TREND - paced.length;
   if (workoutsNeeded > 0) return { kind: 'early', level, line, workoutsNeeded };
 
@@ -59,11 +60,11 @@ function paceTrend(results: readonly Result[], level: Level): Trend {
 
 function climbTo(results: readonly Result[], level: Level): Trend | undefined {
   const days = runsOf(results, ({ day }) => day);
-  const isNew = days.slice(0, -NEW_LEVEL_DAYS).every((day) => day.every((r) => r.level < level));
-  const climb = days.slice(-CLIMB_DAYS).flat();
+  const climb = days.slice(-NEWS_DAYS.climb).flat();
   const [first, last] = [climb[0], climb.at(-1)];
-  if (!isNew || !first || !last || first.level >= level) return undefined;
-  if (climb.some((result) => result.level > level)) return undefined;
+  if (!first || !last || climb.some((result) => result.level > level)) return undefined;
+  const isNew = days.slice(0, -NEWS_DAYS.level).every((day) => day.every((r) => r.level < level));
+  if (level - first.level < (isNew ? 1 : 2)) return undefined;
   return {
     kind: 'climb',
     level,
