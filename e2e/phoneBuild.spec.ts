@@ -36,7 +36,7 @@ test('prebuild asks for no microphone, storage, background audio or backup', () 
 for (const platform of ['apple', 'android']) {
   test(`autolinking finds the local modules for ${platform}`, () => {
     const found = run(`npx expo-modules-autolinking resolve --platform ${platform} --json`);
-    expect(found).toContain('StoreBillingModule');
+    expect(found).toContain('NativeBillingModule');
     expect(found).toContain('LocalTimeZoneModule');
   });
 }

@@ -1,8 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { useShallow } from 'zustand/react/shallow';
+import { StyleSheet, View } from 'react-native';
 import { OfferCard } from '@/components/paywall/OfferCard';
-import { StoreStatus } from '@/components/paywall/StoreStatus';
+import { PaywallFooter } from '@/components/paywall/PaywallFooter';
+import { Announcer } from '@/components/shared/Announcer';
 import { Button } from '@/components/shared/Button';
 import { Page } from '@/components/shared/Page';
 import { Spread } from '@/components/shared/Spread';
@@ -10,60 +11,77 @@ import { Text } from '@/components/shared/Text';
 import { useRecords } from '@/hooks/useRecords';
 import { useStartRound } from '@/hooks/useStartRound';
 import type { ScreenProps } from '@/navigation/routes';
-import { accessWords, renewalWords } from '@/services/billing/accessWords';
+import { accessWords } from '@/services/billing/accessWords';
 import { grantsAccess } from '@/services/billing/billingService';
-import { LEGAL_TEXTS } from '@/services/billing/legalTexts';
+import { LEGAL_TITLES } from '@/services/billing/legalTexts';
+import { chargeWords, resultWords } from '@/services/billing/paywallWords';
 import { trainer, useTrainer } from '@/store/trainerStore';
 
 export function Paywall({ navigation, route: { params } }: ScreenProps<'Paywall'>) {
   const { records, now } = useRecords();
-  const [offer, busy, message] = useTrainer(
-    useShallow((s) => [s.offer, s.isAtStore, s.storeMessage] as const)
-  );
-  const { isDemoStore, loadOffer, buySubscription, restorePurchases, manageSubscription } =
-    trainer();
+  const billing = useTrainer((state) => state.billing);
+  const { loadOffer, buySubscription, restorePurchases, manageSubscription } = trainer();
   const startRound = useStartRound();
-  const hasAccess = grantsAccess(records.Entitlement);
   const inView = useIsFocused();
+  const { offer, isBusy, isDemo } = billing;
+  const hasAccess = grantsAccess(records.Entitlement);
 
   useEffect(() => void loadOffer(), [loadOffer]);
   useEffect(() => {
     if (hasAccess && inView && params.wanted) startRound(params.wanted);
   }, [hasAccess, inView, params.wanted, startRound]);
 
+  function mainAction() {
+    if (!offer) return isBusy ? null : { label: 'Try again', onPress: loadOffer };
+    if (hasAccess) return null;
+    return { label: offer.trial ? 'Start free trial' : 'Subscribe', onPress: buySubscription };
+  }
+
+  const action = mainAction();
+  const message = resultWords(billing);
+  const charge = chargeWords(records.Entitlement, offer, now);
+
   return (
-    <Page title="Subscription" onBack={navigation.goBack} testID="paywall">
+    <Page
+      title="Subscription"
+      onBack={navigation.goBack}
+      testID="paywall"
+      footer={(isBusy || message || action) && <PaywallFooter {...{ isBusy, message, action }} />}
+    >
       <OfferCard
-        status={accessWords(records.Entitlement, now)}
+        status={billing.isPending ? 'Waiting for approval' : accessWords(records.Entitlement, now)}
         offer={offer}
         showsTrial={!hasAccess}
       />
-      {!hasAccess && offer && (
-        <Button
-          label={offer.trial ? 'Start free trial' : 'Subscribe'}
-          disabled={busy}
-          onPress={buySubscription}
-        />
-      )}
-      <StoreStatus busy={busy} message={message} isDemo={isDemoStore} />
-      {!offer && !busy && <Button label="Try again" onPress={loadOffer} />}
-      {offer && (
-        <Text preset="small" tone="quietText">
-          {renewalWords(offer)}
+      {isDemo && (
+        <Text preset="label" tone="accent">
+          Demo store, nothing is charged
         </Text>
       )}
-      <Button label="Restore" look="secondary" disabled={busy} onPress={restorePurchases} />
-      <Button label="Manage subscription" look="secondary" onPress={manageSubscription} />
-      <Spread>
-        {(['terms', 'privacy'] as const).map((topic) => (
-          <Button
-            key={topic}
-            label={LEGAL_TEXTS[topic].title}
-            look="quiet"
-            onPress={() => navigation.navigate('Legal', { topic })}
-          />
-        ))}
-      </Spread>
+      {charge && (
+        <Text preset="small" tone="quietText">
+          {charge}
+        </Text>
+      )}
+      <View>
+        <Spread style={styles.links}>
+          <Button label="Restore" look="quiet" disabled={isBusy} onPress={restorePurchases} />
+          <Button label="Manage subscription" look="quiet" onPress={manageSubscription} />
+        </Spread>
+        <Spread style={styles.links}>
+          {(['terms', 'privacy'] as const).map((topic) => (
+            <Button
+              key={topic}
+              label={LEGAL_TITLES[topic]}
+              look="quiet"
+              onPress={() => navigation.navigate('Legal', { topic })}
+            />
+          ))}
+        </Spread>
+      </View>
+      <Announcer words={message ?? ''} />
     </Page>
   );
 }
+
+const styles = StyleSheet.create({ links: { justifyContent: 'center', columnGap: 0 } });

@@ -15,8 +15,25 @@ export interface Offer {
 
 export type Access = Pick<Entitlement, 'status' | 'expiresAt'>;
 
+export interface ListedAccess extends Access {
+  /** The store lists a purchase that waits for approval or payment. */
+  isPending?: boolean;
+}
+
+export interface Refusal {
+  kind: 'refused';
+  reason: 'payment' | 'notSold' | 'unsupported' | 'connection' | 'other';
+  /** The store's own words, where it has any for a learner. */
+  message?: string;
+}
+
 export type PurchaseOutcome =
-  { result: 'purchased' | 'cancelled' | 'pending' } | { result: 'refused'; message: string };
+  | { kind: 'purchased'; access: Access }
+  /** A success that shows no running subscription, so that only the store's list can tell. */
+  | { kind: 'unproven' }
+  | { kind: 'pending' }
+  | { kind: 'cancelled' }
+  | Refusal;
 
 /** A call rejects whenever the store's answer is unknown. */
 export interface BillingService {
@@ -24,11 +41,12 @@ export interface BillingService {
   getOffer(): Promise<Offer>;
   startTrial(): Promise<PurchaseOutcome>;
   subscribe(): Promise<PurchaseOutcome>;
-  restore(): Promise<Access>;
-  getEntitlement(): Promise<Access>;
+  /** Re-reads the account's purchases, for `getEntitlement` to tell. May ask for a sign-in. */
+  restore(): Promise<void>;
+  getEntitlement(): Promise<ListedAccess>;
   openManagement(): Promise<void>;
-  /** Calls back when the store reports a change. Returns a function that stops listening. */
-  onChange(listener: () => void): () => void;
+  /** Calls back whenever the store reports a change. */
+  onChange(listener: () => void): void;
 }
 
 export const grantsAccess = ({ status }: Access) => status === 'trial' || status === 'active';

@@ -4,7 +4,8 @@ import type { Period } from './billingService';
 const ISO_UNITS: Record<string, Period['unit']> = { D: 'day', W: 'week', M: 'month', Y: 'year' };
 
 /** Reads an ISO 8601 period as Google Play gives it: "P1M", or "P4W2D". */
-export function parsePeriod(iso: string): Period | undefined {
+export function parsePeriod(iso?: string | null): Period | undefined {
+  if (!iso) return undefined;
   const weeksAndDays = /^P(\d+)W(\d+)D$/.exec(iso);
   if (weeksAndDays)
     return { unit: 'day', count: 7 * Number(weeksAndDays[1]) + Number(weeksAndDays[2]) };
@@ -12,6 +13,8 @@ export function parsePeriod(iso: string): Period | undefined {
   const unit = ISO_UNITS[letter];
   return unit && { unit, count: Number(count) };
 }
+
+export const isoPeriod = ({ count, unit }: Period) => `P${count}${unit.charAt(0).toUpperCase()}`;
 
 export function endOfPeriod(startMs: number, { unit, count }: Period): string {
   if (unit === 'day' || unit === 'week') {

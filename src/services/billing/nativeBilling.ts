@@ -1,26 +1,24 @@
 import type { Period } from './billingService';
 
-/** The facts that `modules/store-billing` relays. It decides nothing. */
-export interface NativeStore {
+/** The facts that `modules/native-billing` relays. It decides nothing. */
+export interface NativeBilling {
   /** Null if the store does not know the product. */
   getProduct(productId: string): Promise<AppleProduct | GoogleProduct | null>;
   purchase(productId: string, offerToken: string | null): Promise<NativeOutcome>;
-  getPurchases(): Promise<NativePurchase[]>;
+  getPurchases(productId: string): Promise<NativePurchase[]>;
   isOnline(): Promise<boolean>;
   /** Brings the device's purchases up to date with the account. */
   sync(): Promise<void>;
-  addListener(event: 'onPurchasesChanged', listener: () => void): { remove(): void };
+  addListener(event: 'onPurchasesChanged', listener: () => void): unknown;
 }
 
 export interface AppleProduct {
-  store: 'apple';
   displayPrice: string;
   isEligibleForIntroOffer: boolean;
   introductoryOffer?: Period & { isFree: boolean };
 }
 
 export interface GoogleProduct {
-  store: 'google';
   /** Only the offers that this account is eligible for. */
   offers: {
     offerToken: string;
@@ -30,7 +28,11 @@ export interface GoogleProduct {
 
 export interface NativeOutcome {
   code: 'purchased' | 'cancelled' | 'pending' | 'alreadyOwned' | 'failed';
+  purchase?: NativePurchase | null;
+  /** Only from the App Store, in the learner's language. */
   message?: string;
+  /** Only from Google Play: a BillingResponseCode. */
+  responseCode?: number;
 }
 
 export interface NativePurchase {
@@ -39,4 +41,6 @@ export interface NativePurchase {
   /** Only the App Store tells these two. */
   expiresAtMs?: number;
   isIntroductory?: boolean;
+  /** Only from Google Play. */
+  purchasedAtMs?: number;
 }

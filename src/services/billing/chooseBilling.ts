@@ -1,0 +1,15 @@
+import { requireOptionalNativeModule } from 'expo';
+import { Platform } from 'react-native';
+import type { Entitlement } from '@/services/records/records';
+import type { BillingService } from './billingService';
+import { createLocalBilling } from './localBilling';
+import type { NativeBilling } from './nativeBilling';
+import { createPhoneBilling } from './phoneBilling';
+
+/** A release build for a phone never gets the demo store. */
+export function chooseBilling(cached: () => Entitlement): BillingService {
+  const native = requireOptionalNativeModule<NativeBilling>('NativeBilling');
+  return Platform.OS === 'web' || (__DEV__ && !native)
+    ? createLocalBilling(cached)
+    : createPhoneBilling(native, cached);
+}
