@@ -13,13 +13,13 @@ module.exports = {
   icon: './assets/icon.png',
   ios: {
     bundleIdentifier: iosBundleId,
-    buildNumber: '1',
+    buildNumber: '2',
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
   },
   android: {
     package: androidPackage,
-    versionCode: 1,
+    versionCode: 2,
     allowBackup: false,
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',

@@ -6,6 +6,7 @@ import { execSync } from 'node:child_process';
 import * as fs from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import identifiers from '../identifiers.json';
 
 const run = (command: string, cwd = '.') =>
   execSync(command, {
@@ -15,16 +16,37 @@ const run = (command: string, cwd = '.') =>
     env: { ...process.env, EXPO_OFFLINE: '1' },
   });
 
-test('prebuild asks for no microphone, storage, background audio or backup', () => {
-  const folder = fs.mkdtempSync(path.join(tmpdir(), 'prebuild-'));
-  for (const name of ['app.config.js', 'identifiers.json', 'package.json', 'assets', 'plugins']) {
-    fs.cpSync(name, path.join(folder, name), { recursive: true });
-  }
-  fs.symlinkSync(path.resolve('node_modules'), path.join(folder, 'node_modules'));
-  run('npx expo prebuild --no-install', folder);
-  const manifest = fs.readFileSync(`${folder}/android/app/src/main/AndroidManifest.xml`, 'utf8');
-  const plist = fs.readFileSync(`${folder}/ios/MentalMath/Info.plist`, 'utf8');
-  fs.rmSync(folder, { recursive: true });
+let folder: string | undefined;
+test.afterEach(() => folder && fs.rmSync(folder, { recursive: true, force: true }));
+
+const RELEASE_INPUTS = ['app.config.js', 'package.json', 'assets', 'plugins', 'scripts', 'src'];
+
+/** Runs the release step on a copy of the project. Returns a reader of the files that it wrote. */
+function release(imprint: { publisher: string; contact: string }) {
+  folder = fs.mkdtempSync(path.join(tmpdir(), 'release-'));
+  for (const name of RELEASE_INPUTS) fs.cpSync(name, `${folder}/${name}`, { recursive: true });
+  fs.writeFileSync(`${folder}/identifiers.json`, JSON.stringify({ ...identifiers, ...imprint }));
+  fs.symlinkSync(path.resolve('node_modules'), `${folder}/node_modules`);
+  run('npm run release --ignore-scripts -- --no-install', folder);
+  return (file: string) => fs.readFileSync(`${folder}/${file}`, 'utf8');
+}
+
+test('the release step stops until the publisher and a contact are filled in', () => {
+  expect(() => release({ publisher: '', contact: ' ' })).toThrow(
+    'fill in "publisher" and "contact" in identifiers.json'
+  );
+  expect(fs.existsSync(`${folder}/android`)).toBe(false);
+});
+
+test('a release has its legal texts, and asks for no microphone, storage, background audio or backup', () => {
+  const written = release({ publisher: 'PUBLISHER', contact: 'CONTACT' });
+  expect(written('build/legal/android-privacy.txt')).toMatch(
+    /^Privacy policy\n.+Google Play.+PUBLISHER.+CONTACT/s
+  );
+  expect(written('build/legal/ios-terms.txt')).toMatch(/^Terms of use\n.+App Store/s);
+
+  const manifest = written('android/app/src/main/AndroidManifest.xml');
+  const plist = written('ios/MentalMath/Info.plist');
   const granted = [...manifest.matchAll(/permission\.(\w+)"\/>/g)].map((match) => match[1]);
   expect(granted).toEqual(['INTERNET', 'MODIFY_AUDIO_SETTINGS', 'VIBRATE']);
   expect(manifest).toContain('android:allowBackup="false"');

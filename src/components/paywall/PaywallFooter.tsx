@@ -18,7 +18,7 @@ export function PaywallFooter({ isBusy, message, action }: Props) {
         <ActivityIndicator aria-label="Contacting the store" color={colors.accent} />
       ) : (
         message && (
-          <Text preset="label" centered>
+          <Text preset="label" centered testID="paywall-message">
             {message}
           </Text>
         )
