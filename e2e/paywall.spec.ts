@@ -6,13 +6,14 @@ for (const textScale of [1, 2]) {
   }) => {
     await learner.useWindow({ width: 320, height: 568 }, textScale);
     await learner.open({ subscribed: false });
-    await learner.press('Daily workout');
+    await learner.press('Subscription needed');
     await expect(learner.text('€4.99 per month')).toBeInViewport({ ratio: 1 });
     await expect(learner.button('Start free trial')).toBeInViewport({ ratio: 1 });
 
     for (const [button, message] of Object.entries({
       Restore: 'No subscription found to restore.',
       'Manage subscription': 'The demo store has no subscription page.',
+      'Start free trial': 'All set. Training is open.',
     })) {
       await learner.press(button);
       await expect(learner.id('paywall-message')).toHaveText(message);

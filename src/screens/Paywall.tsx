@@ -38,7 +38,8 @@ export function Paywall({ navigation, route: { params } }: ScreenProps<'Paywall'
   }
 
   const action = mainAction();
-  const message = resultWords(billing);
+  // The round that was asked for is answer enough.
+  const message = hasAccess && params.wanted ? null : resultWords(billing);
   const charge = chargeWords(records.Entitlement, offer, now);
 
   return (
@@ -53,27 +54,24 @@ export function Paywall({ navigation, route: { params } }: ScreenProps<'Paywall'
         offer={offer}
         showsTrial={!hasAccess}
       />
-      {isDemo && (
-        <Text preset="label" tone="accent">
-          Demo store, nothing is charged
-        </Text>
-      )}
+      {isDemo && <Text preset="label">Demo store, nothing is charged</Text>}
       {charge && (
         <Text preset="small" tone="quietText">
           {charge}
         </Text>
       )}
-      <View>
-        <Spread style={styles.links}>
-          <Button label="Restore" look="quiet" disabled={isBusy} onPress={restorePurchases} />
-          <Button label="Manage subscription" look="quiet" onPress={manageSubscription} />
+      <View style={styles.links}>
+        <Spread>
+          <Button label="Restore" look="quiet" wide disabled={isBusy} onPress={restorePurchases} />
+          <Button label="Manage subscription" look="quiet" wide onPress={manageSubscription} />
         </Spread>
-        <Spread style={styles.links}>
+        <Spread>
           {(['terms', 'privacy'] as const).map((topic) => (
             <Button
               key={topic}
               label={LEGAL_TITLES[topic]}
               look="quiet"
+              wide
               onPress={() => navigation.navigate('Legal', { topic })}
             />
           ))}
@@ -84,4 +82,5 @@ export function Paywall({ navigation, route: { params } }: ScreenProps<'Paywall'
   );
 }
 
-const styles = StyleSheet.create({ links: { justifyContent: 'center', columnGap: 0 } });
+// Down by the footer, where their results show.
+const styles = StyleSheet.create({ links: { marginTop: 'auto' } });

@@ -3,8 +3,17 @@ import { Linking, Platform } from 'react-native';
 import { NEVER } from '../support/fakeNativeBilling';
 import { launch, press, pressElement, setAppState, shows, wait } from '../support/phone';
 import { newPhone, setClock } from '../support/storeDriver';
-import { A_MONTH_AGO, after, cached, fail, inRound, spins } from '../support/subscriber';
-import { launchWithBilling, PLATFORMS, UNAVAILABLE } from '../support/subscriber';
+import {
+  A_MONTH_AGO,
+  after,
+  cached,
+  fail,
+  inRound,
+  spins,
+  launchWithBilling,
+  PLATFORMS,
+  UNAVAILABLE,
+} from '../support/subscriber';
 
 const NOT_SUBSCRIBED = { records: { Entitlement: { status: 'none', checkedAt: A_MONTH_AGO } } };
 const status = () => cached().status;

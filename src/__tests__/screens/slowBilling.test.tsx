@@ -1,8 +1,17 @@
 import { NEVER } from '../support/fakeNativeBilling';
 import { press, setAppState, shows, textOf, wait } from '../support/phone';
 import { setClock } from '../support/storeDriver';
-import { after, cached, fail, inRound, restart, spins } from '../support/subscriber';
-import { launchWithBilling, PLATFORMS, UNAVAILABLE } from '../support/subscriber';
+import {
+  after,
+  cached,
+  fail,
+  inRound,
+  restart,
+  spins,
+  launchWithBilling,
+  PLATFORMS,
+  UNAVAILABLE,
+} from '../support/subscriber';
 
 const PURCHASED = { code: 'purchased' };
 const WAITING = /waiting for approval/;

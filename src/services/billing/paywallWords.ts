@@ -48,6 +48,7 @@ const REFUSALS: Record<Refusal['reason'], string> = {
 const RESULTS: Record<Exclude<ErrandResult['kind'], 'refused'>, string> = {
   unavailable: 'Store unavailable, try again',
   offerChanged: 'The offer has changed. Check it, then try again.',
+  purchased: 'All set. Training is open.',
   pending: 'Your purchase is waiting for approval. Training opens after that.',
   nothingRunning: 'The store reports no running subscription. Try again, or tap Restore.',
   restored: 'Your subscription is restored.',

@@ -10,6 +10,7 @@ export type ErrandResult =
       kind:
         | 'unavailable'
         | 'offerChanged'
+        | 'purchased'
         | 'pending'
         | 'nothingRunning'
         | 'restored'
@@ -99,11 +100,11 @@ export function createPurchaseWorkflow(billing: BillingService, host: WorkflowHo
       case 'purchased':
         cache.keepPurchase(outcome.access);
         recheckSoon();
-        return null;
+        return { kind: 'purchased' };
       case 'unproven':
         recheckSoon();
         await readList();
-        return hasAccess() ? null : withoutAccess('nothingRunning');
+        return hasAccess() ? { kind: 'restored' } : withoutAccess('nothingRunning');
       case 'pending':
         void checkAccess();
         return hasAccess() ? null : outcome;
