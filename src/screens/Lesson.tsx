@@ -13,7 +13,7 @@ import { trainer } from '@/store/trainerStore';
 
 export function Lesson({ navigation, route: { params } }: ScreenProps<'Lesson'>) {
   const { trickId } = params;
-  const { title, example, idea, steps } = lessonFor(trickId);
+  const { title, example, idea, cards } = lessonFor(trickId);
   const startRound = useStartRound();
   useEffect(() => trainer().markLessonSeen(trickId), [trickId]);
 
@@ -32,7 +32,7 @@ export function Lesson({ navigation, route: { params } }: ScreenProps<'Lesson'>)
         </Group>
         <Text>{idea}</Text>
       </Card>
-      {steps.map(({ remark, step }, index) => (
+      {cards.map(([remark, step], index) => (
         <Card key={remark}>
           <Text preset="label" tone="accent">
             Step {index + 1}

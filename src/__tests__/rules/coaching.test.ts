@@ -1,155 +1,154 @@
 import { explain } from '@/services/coaching/explain';
 import { nameSlip } from '@/services/coaching/slips';
-import { writtenStep } from '@/services/coaching/steps';
-import { levelPool } from '@/services/levels/levelTable';
-import { LEVELS, OPERATIONS, problemOf, TRICK_IDS } from '@/services/tasks/task';
+import { writtenOperands, writtenStep } from '@/services/coaching/steps';
+import { stepEffort } from '@/services/coaching/workings';
+import { effortOf } from '@/services/skills/effort';
 import { writtenTask } from '@/services/tasks/taskWords';
-import { lessonFor } from '@/services/tricks/lessons';
-import { trickPool } from '@/services/tricks/trickTasks';
-import { seededRandom } from '../support/seeded';
+import { trickProblem } from '@/services/tricks/trickTasks';
+import { faultInDrawing, faultInSteps } from '../support/workingFaults';
+import { ALL_POOLS, problemFrom, problemsOf } from '../support/taskSamples';
+import { knownSlips } from '../support/wrongAnswers';
 
-/** All of a pool's problems, or a seeded sample of a large one. */
-function problemsOf(pool, most: number) {
-  const random = seededRandom(pool.size);
-  return Array.from({ length: Math.min(pool.size, most) }, (_, i) =>
-    pool.at(pool.size <= most ? i : Math.floor(random() * pool.size))
-  );
+const linesFor = (problem, typed?: number) =>
+  explain(problem, typed === undefined ? undefined : nameSlip(problem, typed))
+    .steps.map(writtenStep)
+    .join(', ');
+
+function faultIn(problem, slip?): string | undefined {
+  const { method, steps, focus, picture } = explain(problem, slip);
+  if (method === 'Work it out') return 'no method';
+  if (steps.length + Number(focus?.lines.length > 1) > 5) return 'more than five lines';
+  if (steps.some((line) => stepEffort(line) > effortOf(problem) + 1e-6)) return 'a harder step';
+  if (['carry', 'borrow'].includes(slip?.kind) && steps.length > 1 && !focus?.isSlip)
+    return 'the slip is not marked';
+  return faultInSteps(problem, steps, focus) ?? (picture && faultInDrawing(picture, steps));
 }
 
-const POOLS = [
-  ...OPERATIONS.flatMap((op) =>
-    LEVELS.map((level) => [`${op} ${level}`, levelPool(op, level)] as const)
-  ),
-  ...TRICK_IDS.map((trickId) => [trickId, trickPool(trickId)] as const),
-];
+// WORKINGS=100000 takes in every task but those of the four largest pools.
+const SAMPLE = Number(process.env.WORKINGS ?? 500);
 
-const APPLY = {
-  add: (x, y) => x + y,
-  sub: (x, y) => x - y,
-  mul: (x, y) => x * y,
-  div: (x, y) => x / y,
-};
+describe.each(ALL_POOLS)('%s', (_, pool) => {
+  const faultsIn = (cases) =>
+    cases
+      .map(([problem, slip]) => [writtenTask(problem), slip?.words, faultIn(problem, slip)])
+      .filter(([, , fault]) => fault)
+      .slice(0, 5);
 
-function faultIn(problem): string | undefined {
-  const { steps } = explain(problem);
-  if (steps.length < 1 || steps.length > 4) return 'too many or too few lines';
-  if (steps.at(-1).result !== problem.answer) return 'ends elsewhere';
-  for (const [index, { op, operands, result }] of steps.entries()) {
-    if (operands.length < 2 || operands.reduce(APPLY[op]) !== result) return 'untrue';
-    if (![...operands, result].every((n) => Number.isInteger(n) && n > 0))
-      return 'a zero or a fraction';
-    if ((op === 'mul' || op === 'div') && operands.at(-1) === 1) return 'times or divided by 1';
-    const isUsed = steps.slice(index + 1).some((later) => later.operands.includes(result));
-    if (index < steps.length - 1 && !isUsed) return 'leads nowhere';
-  }
-  const isSmallFact = Math.min(problem.a, problem.b) <= 10 || problem.answer < 10;
-  return steps.length === 1 && !isSmallFact ? 'as hard as the task' : undefined;
-}
-
-test.each(POOLS)('%s: the steps are true, follow on and end at the answer', (_, pool) => {
-  const faults = problemsOf(pool, 20_000).filter(faultIn);
-  expect(
-    faults.slice(0, 5).map((problem) => `${writtenTask(problem)}: ${faultIn(problem)}`)
-  ).toEqual([]);
-});
-
-test.each([
-  ['add', 47, 38, '47 + 40 = 87, 87 − 2 = 85'],
-  ['add', 8, 7, '8 + 2 = 10, 10 + 5 = 15'],
-  ['add', 99, 61, '61 + 100 = 161, 161 − 1 = 160'],
-  ['add', 456, 235, '456 + 200 = 656, 656 + 30 = 686, 686 + 5 = 691'],
-  ['sub', 13, 6, '13 − 3 = 10, 10 − 3 = 7'],
-  ['sub', 63, 47, '50 − 47 = 3, 63 − 50 = 13, 3 + 13 = 16'],
-  ['sub', 734, 298, '734 − 300 = 434, 434 + 2 = 436'],
-  ['add', 974, 308, '974 + 300 = 1274, 1274 + 8 = 1282'],
-  ['mul', 18, 17, '20 × 17 = 340, 2 × 17 = 34, 340 − 34 = 306'],
-  ['div', 5958, 6, '6000 ÷ 6 = 1000, 42 ÷ 6 = 7, 1000 − 7 = 993'],
-  ['mul', 7, 8, '5 × 8 = 40, 2 × 8 = 16, 40 + 16 = 56'],
-  ['mul', 49, 6, '50 × 6 = 300, 300 − 6 = 294'],
-  ['mul', 15, 15, '1 × 2 = 2, 2 × 100 = 200, 200 + 25 = 225'],
-  ['div', 376, 8, '320 ÷ 8 = 40, 56 ÷ 8 = 7, 40 + 7 = 47'],
-] as const)('%s %i, %i is worked as %s', (op, a, b, lines) => {
-  expect(
-    explain(problemOf(op, a, b))
-      .steps.map(writtenStep)
-      .join(', ')
-  ).toBe(lines);
-});
-
-test.each(TRICK_IDS)('the %s lesson has 3 to 5 cards of true arithmetic', (trickId) => {
-  const { example, steps } = lessonFor(trickId);
-  expect(faultIn(example)).toBeUndefined();
-  expect([3, 4, 5]).toContain(1 + steps.length);
-  expect(steps.filter(({ remark }) => !remark)).toEqual([]);
-});
-
-test.each([
-  ['add', 47, 38, 75, 'carry'],
-  ['add', 478, 365, 743, 'carry'],
-  ['mul', 47, 8, 326, 'carry'],
-  ['sub', 63, 47, 24, 'borrow'],
-  ['sub', 63, 47, 26, 'borrow'],
-  ['mul', 7, 8, 48, 'neighbour'],
-  ['div', 56, 7, 9, 'neighbour'],
-  ['add', 47, 38, 58, 'swap'],
-  ['mul', 7, 8, 15, 'operation'],
-  ['add', 47, 38, 86, undefined],
-  ['add', 42, 35, 67, undefined],
-  ['sub', 68, 47, 31, undefined],
-  ['mul', 7, 8, 54, undefined],
-] as const)('%s %i, %i typed %i looks like: %s', (op, a, b, typed, kind) => {
-  const slip = nameSlip(problemOf(op, a, b), typed);
-  expect(slip?.kind).toBe(kind);
-  expect(slip?.words.startsWith('Looks like') ?? false).toBe(kind !== undefined);
-});
-
-describe('a slip is named only when it produces the typed value', () => {
-  const digit = (n, place) => Math.floor(n / 10 ** place) % 10;
-  const places = (n) => [...String(n)].map((_, place) => place);
-
-  /** Written working, in which the carries out of the places in `forgotten` are lost. */
-  function written(a, b, column, forgotten: number) {
-    let [result, carry] = [0, 0];
-    const all = places(Math.max(a, b));
-    for (const place of all) {
-      const total = column(place) + carry;
-      const kept = place === all.at(-1) ? total : ((total % 10) + 10) % 10;
-      result += kept * 10 ** place;
-      carry = forgotten & (1 << place) ? 0 : (total - kept) / 10;
-    }
-    return result;
-  }
-  const withLostCarries = (a, b, column) =>
-    Array.from({ length: 16 }, (_, mask) => written(a, b, column, mask));
-
-  const PRODUCED_BY = {
-    carry: ({ op, a, b }) =>
-      withLostCarries(a, b, (p) => (op === 'add' ? digit(a, p) + digit(b, p) : digit(a, p) * b)),
-    borrow: ({ a, b }) => [
-      ...withLostCarries(a, b, (p) => digit(a, p) - digit(b, p)),
-      written(a, b, (p) => Math.abs(digit(a, p) - digit(b, p)), 0),
-    ],
-    neighbour: ({ op, a, b, answer }) =>
-      (op === 'div' ? [1] : [a, b]).flatMap((by) => [answer - by, answer + by]),
-    operation: ({ a, b }) => [a + b, a - b, a * b, a / b],
-    swap: ({ answer }) =>
-      places(answer)
-        .slice(1)
-        .map((p) => answer + 9 * 10 ** (p - 1) * (digit(answer, p - 1) - digit(answer, p))),
-  };
-
-  test.each(POOLS)('%s', (_, pool) => {
-    const unfounded = problemsOf(pool, 12).flatMap((problem) =>
-      Array.from(
-        { length: Math.min(11_000, 10 ** String(problem.answer).length) },
-        (_, typed) => typed
-      )
-        .map((typed) => ({ problem, typed, kind: nameSlip(problem, typed)?.kind }))
-        .filter(
-          ({ typed, kind }) =>
-            kind && (typed === problem.answer || !PRODUCED_BY[kind](problem).includes(typed))
-        )
-    );
-    expect(unfounded).toEqual([]);
+  test('the steps are true, follow on, end at the answer and have a legible picture', () => {
+    expect(faultsIn(problemsOf(pool, SAMPLE).map((problem) => [problem]))).toEqual([]);
   });
+
+  test('so are the steps after a slip', () => {
+    const cases = problemsOf(pool, SAMPLE / 10).flatMap((problem) =>
+      knownSlips(problem)
+        .flat()
+        .map(({ typed }) => [problem, nameSlip(problem, typed)])
+    );
+    expect(faultsIn(cases)).toEqual([]);
+  });
+});
+
+test.each([
+  ['9496 − 994', '9496 − 1000 = 8496, 8496 + 6 = 8502'],
+  ['603 − 188', '603 − 200 = 403, 403 + 12 = 415'],
+  ['706 − 87', '706 − 100 = 606, 606 + 13 = 619'],
+  ['51 + 89', '51 − 1 = 50, 89 + 1 = 90, 50 + 90 = 140'],
+  ['326 × 9', '10 × 326 = 3260, 3260 − 300 = 2960, 2960 − 20 = 2940, 2940 − 6 = 2934'],
+  ['96 × 6', '100 × 6 = 600, 4 × 6 = 24, 600 − 24 = 576'],
+  ['125 × 8', '125 × 2 = 250, 8 ÷ 2 = 4, 250 × 2 = 500, 4 ÷ 2 = 2, 500 × 2 = 1000'],
+  ['24 × 25', '24 ÷ 4 = 6, 6 × 100 = 600'],
+  ['18 × 22', '20 × 20 = 400, 2 × 2 = 4, 400 − 4 = 396'],
+  ['11 × 19', '10 × 19 = 190, 190 + 19 = 209'],
+  ['11 × 5', '11 × 5 = 55'],
+  ['172 × 2', '172 × 2 = 344'],
+  ['24 ÷ 2', '24 ÷ 2 = 12'],
+  ['90 − 1', '90 − 1 = 89'],
+  ['56 ÷ 7', '35 ÷ 7 = 5, 21 ÷ 7 = 3, 5 + 3 = 8'],
+  ['2304 ÷ 8', '1600 ÷ 8 = 200, 640 ÷ 8 = 80, 64 ÷ 8 = 8, 200 + 80 + 8 = 288'],
+  ['47 + 38', '47 + 40 = 87, 87 − 2 = 85'],
+  ['8 + 7', '8 + 2 = 10, 10 + 5 = 15'],
+  ['997 + 16', '16 + 1000 = 1016, 1016 − 3 = 1013'],
+  ['456 + 231', '456 + 200 = 656, 656 + 30 = 686, 686 + 1 = 687'],
+  ['13 − 6', '13 − 3 = 10, 10 − 3 = 7'],
+  ['906 − 62', '906 − 100 = 806, 806 + 40 = 846, 846 − 2 = 844'],
+  ['6 × 7', '5 × 7 = 35, 35 + 7 = 42'],
+  ['49 × 6', '50 × 6 = 300, 300 − 6 = 294'],
+  ['70 × 4', '7 × 4 = 28, 28 × 10 = 280'],
+  ['15 × 15', '1 × 2 = 2, 2 × 100 = 200, 200 + 25 = 225'],
+  ['376 ÷ 8', '320 ÷ 8 = 40, 56 ÷ 8 = 7, 40 + 7 = 47'],
+  ['5958 ÷ 6', '6000 ÷ 6 = 1000, 42 ÷ 6 = 7, 1000 − 7 = 993'],
+  ['56 ÷ 8', '56 ÷ 2 = 28, 28 ÷ 2 = 14, 14 ÷ 2 = 7'],
+])('%s is worked as %s', (task, lines) => {
+  expect(linesFor(problemFrom(task))).toBe(lines);
+});
+
+test('a hard step is opened under its own name', () => {
+  const { focus } = explain(problemFrom('326 × 9'));
+  expect([writtenOperands(focus.step), focus.isSlip]).toEqual(['3260 − 326', false]);
+});
+
+test('a division says where its chunks come from', () => {
+  expect(explain(problemFrom('56 ÷ 7')).method).toContain('7 × 5 = 35');
+  const { method, steps } = explain(problemFrom('2304 ÷ 8'));
+  expect(method).toBe('In the 8 times table, 16 is the nearest below 23, so start with 1600');
+  expect(steps.map(({ note }) => note)).toEqual(['leaves 704', 'leaves 64', undefined, undefined]);
+});
+
+test.each([
+  ['52 − 27', 35, '32 − 7', '32 − 2 = 30, 30 − 5 = 25'],
+  ['108 − 57', 15, '108 − 50', '108 − 100 = 8, 8 + 50 = 58'],
+  ['734 − 256', 578, '534 − 50', '534 − 100 = 434, 434 + 50 = 484'],
+  ['47 + 36', 73, '77 + 6', '77 + 3 = 80, 80 + 3 = 83'],
+  ['47 × 8', 326, '320 + 56', '320 + 50 = 370, 370 + 6 = 376'],
+  ['12 − 7', 1, '10 − 5', '10 − 5 = 5'],
+  ['47 + 38', 89, '87 − 2', '87 − 2 = 85'],
+  ['376 ÷ 8', 40, '320 ÷ 8', '320 ÷ 8 = 40'],
+])('%s typed %i marks %s as %s', (task, typed, marked, lines) => {
+  const problem = problemFrom(task);
+  const { focus } = explain(problem, nameSlip(problem, typed));
+  expect(focus.isSlip).toBe(true);
+  expect(writtenOperands(focus.step)).toBe(marked);
+  expect(focus.lines.map(writtenStep).join(', ')).toBe(lines);
+});
+
+test('a slip keeps the easy method that avoids it, and opens a one-line working', () => {
+  const problem = problemFrom('603 − 188');
+  expect(linesFor(problem, 585)).toBe(linesFor(problem));
+  expect(explain(problem, nameSlip(problem, 585)).focus.avoidsSlip).toBe(true);
+  expect(linesFor(problemFrom('172 × 2'), 244)).toContain('70 × 2 = 140');
+});
+
+test.each([
+  ['52 − 27', ['25', '30', '32', '52', '−20', '−2', '−5']],
+  ['47 + 38', ['47', '85', '87', '+40', '−2']],
+  ['47 × 8', ['8', '40', '320', '7', '56', '47 × 8 = 376']],
+  ['96 × 6', ['6', '96', '576', '4', '24', '100 × 6 = 600']],
+  ['56 ÷ 7', ['7', '5', '35', '3', '21', '8 × 7 = 56']],
+  ['24 × 25', undefined],
+])('the picture of %s has the labels %j', (task, labels) => {
+  expect(explain(problemFrom(task)).picture?.labels.map(({ text }) => text)).toEqual(labels);
+});
+
+test.each([
+  ['47 + 38', 'add-rounding'],
+  ['100 − 37', 'subtract-from-100'],
+  ['326 × 9', 'times-9'],
+  ['11 × 19', 'times-11'],
+  ['68 × 5', 'times-5'],
+  ['24 × 25', 'times-25'],
+  ['25 × 25', 'square-ending-5'],
+  ['47 × 8', undefined],
+  ['11 × 5', undefined],
+])('%s links to the lesson %s', (task, trickId) => {
+  expect(explain(problemFrom(task)).trickId).toBe(trickId);
+});
+
+test.each([
+  ['subtract-from-100', 100, 37, '90 − 30 = 60, 10 − 7 = 3, 60 + 3 = 63'],
+  ['times-11', 43, 11, '4 + 3 = 7, 7 × 10 = 70, 400 + 70 + 3 = 473'],
+  ['times-25', 36, 25, '36 ÷ 4 = 9, 9 × 100 = 900'],
+  ['square-ending-5', 45, 45, '4 × 5 = 20, 20 × 100 = 2000, 2000 + 25 = 2025'],
+  ['percent', 30, 80, '80 ÷ 10 = 8, 8 × 3 = 24'],
+] as const)('a task of %s is worked by its trick', (trickId, a, b, lines) => {
+  expect(linesFor(trickProblem(trickId, a, b))).toBe(lines);
 });

@@ -1,13 +1,32 @@
+import { StyleSheet } from 'react-native';
 import { writtenStep, type Step } from '@/services/coaching/steps';
 import { spokenMath } from '@/services/tasks/taskWords';
+import { SPACE } from '@/theme';
 import { Group } from './Group';
 import { MathText } from './Text';
 
-export function StepLine({ step, preset }: { step: Step; preset: 'strong' | 'title' }) {
+interface Props {
+  step: Step;
+  preset: 'strong' | 'title';
+  /** Tells a screen reader of the mark that is drawn around the line. */
+  isMarked?: boolean;
+}
+
+export function StepLine({ step, preset, isMarked }: Props) {
   const written = writtenStep(step);
+  const spoken = [isMarked && 'Marked step', written, step.note].filter(Boolean).join(', ');
   return (
-    <Group sentence={spokenMath(written)}>
+    <Group sentence={spokenMath(spoken)} style={styles.line}>
       <MathText preset={preset}>{written}</MathText>
+      {step.note && (
+        <MathText preset="small" tone="quietText">
+          {step.note}
+        </MathText>
+      )}
     </Group>
   );
 }
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: SPACE.sm },
+});

@@ -1,10 +1,12 @@
 import { View } from 'react-native';
-import { StepLine } from '@/components/shared/StepLine';
-import { Text } from '@/components/shared/Text';
 import { explain } from '@/services/coaching/explain';
 import { nameSlip } from '@/services/coaching/slips';
 import type { Problem } from '@/services/tasks/task';
-import { SPACE } from '@/theme';
+import { SPACE, themedStyles } from '@/theme';
+import { LessonLink } from './LessonLink';
+import { MathSentence } from './MathSentence';
+import { MethodPicture } from './MethodPicture';
+import { SIDE_BAR, StepList } from './StepList';
 
 interface Props {
   problem: Problem;
@@ -13,19 +15,27 @@ interface Props {
 }
 
 export function WorkedSteps({ problem, typed }: Props) {
-  const { method, steps } = explain(problem);
+  const styles = useStyles();
   const slip = typeof typed === 'number' ? nameSlip(problem, typed) : undefined;
+  const { method, steps, focus, picture, trickId } = explain(problem, slip);
   return (
-    <View style={{ gap: SPACE.xs }}>
-      {slip && <Text preset="small">{slip.words}</Text>}
-      <Text preset="small" tone="accent">
-        {method}
-      </Text>
-      <View testID="worked-steps">
-        {steps.map((step, index) => (
-          <StepLine key={index} step={step} preset="strong" />
-        ))}
-      </View>
+    <View style={styles.parts}>
+      {slip && (
+        <View style={focus?.isSlip && styles.linkedToMark}>
+          <MathSentence>
+            {focus?.avoidsSlip ? `${slip.words} Rounding avoids that.` : slip.words}
+          </MathSentence>
+        </View>
+      )}
+      <MathSentence tone="accent">{`${method}.`}</MathSentence>
+      <StepList steps={steps} focus={focus} />
+      {picture && <MethodPicture drawing={picture} op={problem.op} />}
+      {trickId && <LessonLink trickId={trickId} />}
     </View>
   );
 }
+
+const useStyles = themedStyles((colors) => ({
+  parts: { gap: SPACE.sm },
+  linkedToMark: { ...SIDE_BAR, borderLeftColor: colors.wrong },
+}));

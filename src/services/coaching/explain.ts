@@ -1,23 +1,53 @@
-import type { Operation, Problem, TrickId } from '@/services/tasks/task';
-import * as products from './products';
-import { workDivision } from './quotients';
-import { gapUpTo, type Working } from './steps';
-import * as sums from './sums';
+import { effortOf } from '@/services/skills/effort';
+import type { Problem, TrickId } from '@/services/tasks/task';
+import { focusOnHardest, focusOnSlip, type Focus } from './focus';
+import type { Working } from './methods/method';
+import { trickFor } from './methods/tricks';
+import type { Drawing } from './pictures/drawing';
+import { pictureOf } from './pictures/picture';
+import type { Slip } from './slips';
+import { step, type Step } from './steps';
+import { stepEffort, workingsFor } from './workings';
 
-const METHODS: Record<Operation | TrickId, (a: number, b: number) => Working> = {
-  add: sums.workAddition,
-  sub: sums.workSubtraction,
-  mul: products.workMultiplication,
-  div: workDivision,
-  'add-rounding': (a, b) => sums.roundAndCorrect('add', a, b, gapUpTo(b, 10)),
-  'subtract-from-100': (_, b) => sums.subtractFromHundred(b),
-  'times-9': products.timesNine,
-  'times-11': products.timesEleven,
-  'times-5': products.timesFive,
-  'times-25': products.timesTwentyFive,
-  'square-ending-5': products.squareEndingInFive,
-  percent: products.percentViaTen,
-};
+/** Equal efforts may differ by a rounding error. */
+const SLACK = 1e-9;
 
-/** How a good mental calculator would do it; a trick's task is worked by its trick. */
-export const explain = ({ op, a, b, trickId }: Problem): Working => METHODS[trickId ?? op](a, b);
+export interface Explanation {
+  method: string;
+  /** The lines to show, with those of the focus in its step's place. */
+  steps: Step[];
+  focus?: Focus;
+  picture?: Drawing;
+  /** A trick that fits the task. */
+  trickId?: TrickId;
+}
+
+/** Nothing, if one of the lines would be harder than the task. */
+function laidOut(problem: Problem, working: Working, focus?: Focus): Explanation | undefined {
+  const steps = working.steps.flatMap((line) => (line === focus?.step ? focus.lines : [line]));
+  if (steps.some((line) => stepEffort(line) > effortOf(problem) + SLACK)) return undefined;
+  return {
+    method: working.method,
+    steps,
+    focus,
+    picture: pictureOf(working, steps, focus?.isSlip ? [focus.step, ...focus.lines] : []),
+    trickId:
+      problem.trickId ?? working.trickId ?? (steps.length > 1 ? trickFor(problem) : undefined),
+  };
+}
+
+/** The easiest working. After a slip, the easiest that has the step where the slip happened. */
+export function explain(problem: Problem, slip?: Slip): Explanation {
+  const workings = workingsFor(problem);
+  for (const working of workings) {
+    const focus = focusOnSlip(problem, working, slip);
+    const explanation = focus && laidOut(problem, working, focus);
+    if (explanation) return explanation;
+  }
+  for (const working of workings) {
+    const explanation = laidOut(problem, working, focusOnHardest(problem, working));
+    if (explanation) return explanation;
+  }
+  // Only for numbers that no level or trick asks.
+  return { method: 'Work it out', steps: [step(problem.op, problem.a, problem.b)] };
+}

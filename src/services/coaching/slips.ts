@@ -1,103 +1,99 @@
-import { calculate, OPERATIONS, type Operation, type Problem } from '@/services/tasks/task';
-import { OPERATION_WORDS, typedDigits } from '@/services/tasks/taskWords';
+import { PAD_ROWS } from '@/services/pad/padGrid';
+import type { Problem } from '@/services/tasks/task';
+import { typedDigits } from '@/services/tasks/taskWords';
+import * as inColumns from './mistakes/inColumns';
+import * as inFacts from './mistakes/inFacts';
+import type { Mistake, Mistakes } from './mistakes/mistake';
+import { total } from './places';
 
-export interface Slip {
-  kind: 'carry' | 'borrow' | 'neighbour' | 'swap' | 'operation';
+/** How common each slip is among the wrong answers to a task that allows it. Only ratios matter. */
+const SLIPS = [
+  ['carry', 40, inColumns.droppedCarriesInSum],
+  ['carry', 40, inColumns.droppedCarriesInProduct],
+  ['borrow', 60, inColumns.missedBorrows],
+  ['remainder', 20, inColumns.droppedRemainder],
+  ['place', 3, inColumns.wrongPlace],
+  ['neighbour', 50, inFacts.tableNeighbours],
+  ['neighbour', 15, inFacts.nearbyProducts],
+  ['neighbour', 20, inFacts.neighboursInAPart],
+  ['count', 3, inFacts.oneGroupOff],
+  ['count', 25, inFacts.miscounts],
+  ['parts', 20, inFacts.missingParts],
+  ['correction', 6, inFacts.reversedCorrection],
+  ['operation', 8, inFacts.wrongOperations],
+  ['swap', 5, inFacts.swappedDigits],
+] as const satisfies [string, number, Mistakes][];
+const KEY_SLIPS = 10;
+/** Guesses and slips that we don't know, spread over every answer of that length. */
+const UNEXPLAINED = 15;
+/** A reading is named only if it is this many times as likely as the next. */
+const CLEAR_LEAD = 2;
+
+export interface Slip extends Pick<Mistake, 'stepIn'> {
+  kind: (typeof SLIPS)[number][0] | 'key';
   words: string;
 }
 
-type Detector = (problem: Problem, typed: number) => Slip | undefined;
-
-/** Every result of working in columns when any of the carries may be forgotten. */
-function columnResults(
-  column: (place: number) => number,
-  places: number,
-  place = 0,
-  carry = 0
-): number[] {
-  const total = column(place) + carry;
-  if (place === places - 1) return [total];
-  const passedOn = Math.floor(total / 10);
-  return [...new Set([passedOn, 0])]
-    .flatMap((kept) => columnResults(column, places, place + 1, kept))
-    .map((rest) => rest * 10 + total - passedOn * 10);
+interface Reading extends Slip {
+  weight: number;
 }
 
-const digitAt = (value: number, place: number) => Math.floor(value / 10 ** place) % 10;
-const widthOf = (a: number, b: number) => String(Math.max(a, b)).length;
+/** The digit keys above, below and to either side of one. */
+function keysBeside(digit: string): string[] {
+  const y = PAD_ROWS.findIndex((row) => row.some((key) => key === digit));
+  const x = PAD_ROWS[y]?.findIndex((key) => key === digit) ?? 0;
+  return [PAD_ROWS[y - 1]?.[x], PAD_ROWS[y + 1]?.[x], PAD_ROWS[y]?.[x - 1], PAD_ROWS[y]?.[x + 1]]
+    .flatMap((key) => key ?? [])
+    .filter((key) => key.length === 1);
+}
 
-const droppedCarry: Detector = ({ op, a, b }, typed) => {
-  if (op !== 'add' && !(op === 'mul' && b < 10)) return undefined;
-  const column = (place: number) =>
-    op === 'add' ? digitAt(a, place) + digitAt(b, place) : digitAt(a, place) * b;
-  return columnResults(column, widthOf(a, b)).includes(typed)
-    ? { kind: 'carry', words: 'Looks like a dropped carry.' }
-    : undefined;
-};
-
-const missedBorrow: Detector = ({ op, a, b }, typed) => {
-  if (op !== 'sub') return undefined;
-  const column = (place: number) => digitAt(a, place) - digitAt(b, place);
-  const smallerFromLarger = (place: number) => Math.abs(column(place));
-  return [column, smallerFromLarger].some((way) =>
-    columnResults(way, widthOf(a, b)).includes(typed)
-  )
-    ? { kind: 'borrow', words: 'Looks like a missed borrow.' }
-    : undefined;
-};
-
-const tableNeighbour: Detector = ({ op, a, b, answer }, typed) => {
-  const nextTo = (factor: number) => (factor < 10 ? [factor - 1, factor + 1] : []);
-  const named = (x: number, y: number): Slip => ({
-    kind: 'neighbour',
-    words: `Looks like a neighbour in the table: ${x} × ${y} is ${x * y}.`,
-  });
-  if (op === 'div') return nextTo(answer).includes(typed) ? named(b, typed) : undefined;
-  if (op !== 'mul') return undefined;
-  if (nextTo(a).includes(typed / b)) return named(typed / b, b);
-  return nextTo(b).includes(typed / a) ? named(a, typed / a) : undefined;
-};
-
-const swappedDigits: Detector = ({ answer }, typed) => {
-  const digits = String(answer);
-  const swaps = [...digits.slice(1)].map(
-    (next, at) => digits.slice(0, at) + next + digits.charAt(at) + digits.slice(at + 2)
-  );
-  return swaps.map(Number).includes(typed)
-    ? { kind: 'swap', words: 'Looks like two digits changed places.' }
-    : undefined;
-};
-
-const wrongOperation: Detector = ({ a, b }, typed) => {
-  const used = OPERATIONS.find((op: Operation) => calculate(op, a, b) === typed);
-  if (!used) return undefined;
-  const { sign } = OPERATION_WORDS[used];
+function keyReading(wanted: string, keys: string): Reading | undefined {
+  const wrong = [...wanted].flatMap((digit, at) => (digit === keys[at] ? [] : [at]));
+  const [at = 0] = wrong;
+  const beside = keysBeside(wanted.charAt(at));
+  if (wrong.length !== 1 || !beside.includes(keys.charAt(at))) return undefined;
   return {
-    kind: 'operation',
-    words: `Looks like the wrong operation: ${a} ${sign} ${b} is ${typed}.`,
+    kind: 'key',
+    words: `Perhaps just a slip of the thumb: ${keys[at]} is the key beside ${wanted[at]}.`,
+    weight: KEY_SLIPS / wanted.length / beside.length,
   };
-};
+}
 
-const DETECTORS = [droppedCarry, missedBorrow, tableNeighbour, wrongOperation, swappedDigits];
-
-/** The slip that produces exactly what was typed, if a known one does. */
-export function nameSlip(problem: Problem, typed: number): Slip | undefined {
-  if (typed === problem.answer) return undefined;
+/** The pad judges at the answer's length, so a longer mistake arrives as its first digits. */
+function mathsReadings(problem: Problem, keys: string): Reading[] {
   // A square or a percentage is not shown as `a op b`, so only its digits say anything.
   const isShownPlainly = problem.trickId !== 'percent' && problem.trickId !== 'square-ending-5';
-  return (isShownPlainly ? DETECTORS : [swappedDigits])
-    .map((detect) => detect(problem, typed))
-    .find((slip) => slip !== undefined);
+  return SLIPS.filter(([kind]) => isShownPlainly || kind === 'swap').flatMap(
+    ([kind, share, mistakesFor]) => {
+      const mistakes = mistakesFor(problem).filter(({ value }) => value !== problem.answer);
+      return mistakes.flatMap(({ value, name, reason, stepIn }) => {
+        const digits = kind === 'swap' ? typedDigits(problem, value) : String(value);
+        if (!digits.startsWith(keys)) return [];
+        const cut = digits === keys ? '' : `, on the way to ${value}`;
+        const words = `Looks like ${name}${cut}${reason ? `: ${reason}` : ''}.`;
+        return { kind, words, stepIn, weight: share / mistakes.length };
+      });
+    }
+  );
+}
+
+/** The likeliest reading of a wrong answer, unless another is nearly as likely. */
+export function nameSlip(problem: Problem, typed: number): Slip | undefined {
+  const [wanted, keys] = [String(problem.answer), typedDigits(problem, typed)];
+  if (keys === wanted) return undefined;
+  const readings = [keyReading(wanted, keys) ?? [], mathsReadings(problem, keys)].flat();
+  const weightOf = ({ kind }: Reading) =>
+    total(readings.filter((one) => one.kind === kind).map(({ weight }) => weight));
+  const [best, ...rest] = [...readings].sort(
+    (x, y) => weightOf(y) - weightOf(x) || y.weight - x.weight
+  );
+  const rivals = rest.filter(({ kind }) => kind !== best?.kind).map(weightOf);
+  const next = Math.max(UNEXPLAINED / 10 ** wanted.length, ...rivals);
+  return best && weightOf(best) >= CLEAR_LEAD * next ? best : undefined;
 }
 
 /** One digit is off by a key beside it, and no known slip gives exactly that. */
 export function isKeySlip(problem: Problem, typed: number): boolean {
-  const [keys, wanted] = [typedDigits(problem, typed), String(problem.answer)];
-  const wrong = [...wanted].flatMap((digit, at) => (digit === keys[at] ? [] : [at]));
-  const beside = ['8', '24', '135', '26', '157', '2468', '359', '48', '5790', '68'];
-  return (
-    wrong.length === 1 &&
-    wrong.every((at) => beside[Number(wanted[at])]?.includes(keys.charAt(at))) &&
-    !nameSlip(problem, typed)
-  );
+  const keys = typedDigits(problem, typed);
+  return !!keyReading(String(problem.answer), keys) && mathsReadings(problem, keys).length === 0;
 }

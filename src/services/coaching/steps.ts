@@ -6,11 +6,8 @@ export interface Step {
   op: Operation;
   operands: number[];
   result: number;
-}
-
-export interface Working {
-  method: string;
-  steps: Step[];
+  /** A few words beside the line. */
+  note?: string;
 }
 
 export const step = (op: Operation, ...operands: number[]): Step => ({
@@ -28,24 +25,10 @@ export function chain(start: number, ...moves: Move[]): Step[] {
   return steps;
 }
 
-/** The partial results, then a step that joins them and any plain numbers. */
-export function joined(op: Operation, ...parts: (Step | number)[]): Step[] {
-  const values = parts.map((part) => (typeof part === 'number' ? part : part.result));
-  return [...parts.filter((part) => typeof part !== 'number'), step(op, ...values)];
-}
+/** A step as the task of its first two operands. */
+export const askedIn = ({ op, operands: [a = 0, b = 0] }: Step) => ({ op, a, b });
 
-/** 407 is [400, 7]. */
-export const placeParts = (value: number) =>
-  [...String(value)]
-    .map((digit, index, all) => Number(digit) * 10 ** (all.length - 1 - index))
-    .filter((part) => part > 0);
+export const writtenOperands = ({ op, operands }: Step) =>
+  operands.join(` ${OPERATION_WORDS[op].sign} `);
 
-/** The largest power of ten that divides `value`: 100 for 4500. */
-export const roundUnit = (value: number): number =>
-  value > 0 && value % 10 === 0 ? 10 * roundUnit(value / 10) : 1;
-
-/** How far `value` lies below the next multiple of `unit`. */
-export const gapUpTo = (value: number, unit: number) => unit - (value % unit);
-
-export const writtenStep = ({ op, operands, result }: Step) =>
-  `${operands.join(` ${OPERATION_WORDS[op].sign} `)} = ${result}`;
+export const writtenStep = (line: Step) => `${writtenOperands(line)} = ${line.result}`;

@@ -1,5 +1,4 @@
-import { explain } from '@/services/coaching/explain';
-import type { Step } from '@/services/coaching/steps';
+import { step, type Step } from '@/services/coaching/steps';
 import type { Problem, TrickId } from '@/services/tasks/task';
 import { trickProblem } from './trickTasks';
 
@@ -8,80 +7,98 @@ interface LessonText {
   example: [a: number, b: number];
   /** Why the trick works. */
   idea: string;
-  /** One remark for each worked step of the example. */
-  remarks: string[];
+  cards: [remark: string, step: Step][];
 }
 
 const LESSON_TEXTS: Record<TrickId, LessonText> = {
   'add-rounding': {
     title: 'Adding by rounding',
     example: [47, 38],
-    idea: 'Whole tens are easy to add, because nothing carries. Add a little too much on purpose, then take the extra off.',
-    remarks: ['Round 38 up to 40, and add that.', 'That was 2 too many, so take 2 off.'],
+    idea: 'Whole tens are easy to add, because the ones stay as they are. Add a little too much on purpose, then take the extra off.',
+    cards: [
+      ['Round 38 up to the next ten, and keep in mind what you added.', step('add', 38, 2)],
+      ['Add the round number.', step('add', 47, 40)],
+      ['That was 2 too many, so take 2 off.', step('sub', 87, 2)],
+    ],
   },
   'subtract-from-100': {
     title: 'Subtracting from 100',
     example: [100, 37],
     idea: '100 is 90 and 10. Take the tens from 90 and the ones from 10, and you never have to borrow.',
-    remarks: ['Take the tens from 90.', 'Take the ones from 10.', 'Put the two together.'],
+    cards: [
+      ['Take the tens from 90.', step('sub', 90, 30)],
+      ['Take the ones from 10.', step('sub', 10, 7)],
+      ['Put the two together.', step('add', 60, 3)],
+    ],
   },
   'times-9': {
     title: 'Multiplying by 9',
     example: [47, 9],
-    idea: 'Nine of something is ten of it, less one. Multiplying by 10 only adds a zero.',
-    remarks: ['Multiply by 10.', 'That is one 47 too many, so take it off.'],
+    idea: 'Nine 47s are ten 47s with one 47 taken away. Ten of a whole number is easy: put a 0 after it.',
+    cards: [
+      ['Multiply by 10. That is one 47 too many.', step('mul', 47, 10)],
+      ['Take the 47 off in two parts: first its 40.', step('sub', 470, 40)],
+      ['Then its 7.', step('sub', 430, 7)],
+    ],
   },
   'times-11': {
     title: 'Multiplying by 11',
-    example: [43, 11],
-    idea: 'Eleven 43s are 430 and 43. Added up, the 4 and the 3 meet in the tens place, so their sum lands between them.',
-    remarks: [
-      'Add the two digits.',
-      'Their sum is the number of tens.',
-      'Put it between the 4 and the 3. A sum of 10 or more carries 1 into the hundreds.',
+    example: [78, 11],
+    idea: 'Eleven 43s are 430 and 43. The 4 and the 3 meet in the tens place, so their sum lands between them: 473. With 78 the sum is too big for one place, and it carries.',
+    cards: [
+      ['Add the two digits. The 5 of their sum goes between them.', step('add', 7, 8)],
+      ['The 1 of the 15 carries. Add it to the first digit.', step('add', 7, 1)],
+      ['That makes 8 hundreds, 5 tens, and the 8 ones of 78.', step('add', 800, 50, 8)],
     ],
   },
   'times-5': {
     title: 'Multiplying by 5',
     example: [68, 5],
-    idea: '5 is half of 10, so five of something is half of ten of it.',
-    remarks: ['Multiply by 10.', 'Halve it.'],
+    idea: '5 is half of 10, so five 68s are half of ten 68s.',
+    cards: [
+      ['Multiply by 10.', step('mul', 68, 10)],
+      ['Halve that in parts: first the 600.', step('div', 600, 2)],
+      ['Then the 80.', step('div', 80, 2)],
+      ['Put the two halves together.', step('add', 300, 40)],
+    ],
   },
   'times-25': {
     title: 'Multiplying by 25',
     example: [36, 25],
-    idea: '25 is a quarter of 100, and a quarter is half of a half.',
-    remarks: ['Multiply by 100.', 'Halve it.', 'Halve it again.'],
+    idea: '25 is a quarter of 100, and a quarter is half of a half. So halve twice and multiply by 100. If the number won’t halve twice, multiply first: 13 × 25 is a quarter of 1300.',
+    cards: [
+      ['Halve it.', step('div', 36, 2)],
+      ['Halve it again.', step('div', 18, 2)],
+      ['Multiply by 100.', step('mul', 9, 100)],
+    ],
   },
   'square-ending-5': {
     title: 'Squares ending in 5',
     example: [45, 45],
     idea: '45 lies halfway between 40 and 50. Its square is 40 × 50, plus the 5 × 5 that this leaves out. That is why every such square ends in 25.',
-    remarks: [
-      'Multiply the first digit by the next number up.',
-      'Those are the hundreds.',
-      'Append 25.',
+    cards: [
+      ['Multiply the first digit by the next number up.', step('mul', 4, 5)],
+      ['Those are the hundreds.', step('mul', 20, 100)],
+      ['Append 25.', step('add', 2000, 25)],
     ],
   },
   percent: {
     title: 'Percentages via 10%',
     example: [30, 80],
     idea: '10% is one tenth, so you find it by dividing by 10. Then 20%, 30% and so on are just several tenths.',
-    remarks: ['Find 10% of 80.', '30% is three of those.'],
+    cards: [
+      ['Find 10% of 80.', step('div', 80, 10)],
+      ['Count how many times 10% goes into 30%.', step('div', 30, 10)],
+      ['So 30% is three of those 8s.', step('mul', 3, 8)],
+    ],
   },
 };
 
-export interface Lesson {
-  title: string;
+export interface Lesson extends Omit<LessonText, 'example'> {
   example: Problem;
-  idea: string;
-  steps: { remark: string; step: Step }[];
 }
 
-/** A lesson works its example with the steps that also explain a missed task. */
 export function lessonFor(trickId: TrickId): Lesson {
-  const { title, idea, remarks, example: operands } = LESSON_TEXTS[trickId];
-  const example = trickProblem(trickId, ...operands);
-  const steps = explain(example).steps.map((step, at) => ({ step, remark: remarks[at] ?? '' }));
-  return { title, example, idea, steps };
+  const lesson = LESSON_TEXTS[trickId];
+  return { ...lesson, example: trickProblem(trickId, ...lesson.example) };
 }

@@ -28,8 +28,26 @@ export function trickProblem(trickId: TrickId, a: number, b: number): Problem {
   return trickId === 'percent' ? { ...problem, answer: (a * b) / 100 } : problem;
 }
 
+/** How many places a factor has in the × 25 pool. The trick is best for small multiples of 4. */
+function placesInPool(factor: number): number {
+  if (factor < 100) return factor % 4 === 0 ? 100 : 10;
+  return factor % 40 === 0 ? 20 : 1;
+}
+
+function timesTwentyFivePool({ min, max }: Span): Pool {
+  const factors: number[] = [];
+  for (let factor = min; factor <= max; factor++) {
+    factors.push(...Array<number>(placesInPool(factor)).fill(factor));
+  }
+  return {
+    size: factors.length,
+    at: (index) => trickProblem('times-25', factors[index] ?? min, 25),
+  };
+}
+
 export function trickPool(trickId: TrickId): Pool {
   const [, xs, ys] = TRICK_RANGES[trickId];
+  if (trickId === 'times-25') return timesTwentyFivePool(xs);
   return pairPool(xs, ys, (x, y) => {
     if (trickId === 'add-rounding') return trickProblem(trickId, nearTen(x), nearTen(y));
     return trickProblem(trickId, x, trickId === 'square-ending-5' ? x : y);

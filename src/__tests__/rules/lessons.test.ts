@@ -1,0 +1,34 @@
+import { writtenStep } from '@/services/coaching/steps';
+import { drawProblems } from '@/services/tasks/pool';
+import { TRICK_IDS } from '@/services/tasks/task';
+import { lessonFor } from '@/services/tricks/lessons';
+import { trickPool } from '@/services/tricks/trickTasks';
+import { seededRandom } from '../support/seeded';
+import { problemsOf } from '../support/taskSamples';
+import { isTrue } from '../support/workingFaults';
+
+test.each(TRICK_IDS)('the %s lesson has 3 to 5 step cards that reach the answer', (trickId) => {
+  const { example, cards } = lessonFor(trickId);
+  const steps = cards.map(([, step]) => step);
+  expect([3, 4, 5]).toContain(cards.length);
+  expect(steps.every(isTrue)).toBe(true);
+  expect(steps.at(-1).result).toBe(example.answer);
+  expect(problemsOf(trickPool(trickId), Infinity)).toContainEqual(example);
+});
+
+test('the lesson on × 11 works a carry', () => {
+  expect(lessonFor('times-11').cards.map(([, step]) => writtenStep(step))).toEqual([
+    '7 + 8 = 15',
+    '7 + 1 = 8',
+    '800 + 50 + 8 = 858',
+  ]);
+});
+
+test('× 25 mostly asks multiples of 4, and can ask every number from 10 to 999', () => {
+  const pool = trickPool('times-25');
+  const random = seededRandom(1);
+  const asked = Array.from({ length: 100 }, () => drawProblems(pool, 10, random)).flat();
+  expect(asked.filter(({ a }) => a % 4 === 0).length).toBeGreaterThan(600);
+  expect(asked.filter(({ a }) => a > 99 && a % 4 > 0).length).toBeLessThan(200);
+  expect(new Set(problemsOf(pool, Infinity).map(({ a }) => a)).size).toBe(990);
+});

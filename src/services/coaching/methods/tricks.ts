@@ -1,0 +1,78 @@
+import type { Problem, TrickId } from '@/services/tasks/task';
+import { gapUpTo } from '../places';
+import { chain, step } from '../steps';
+import type { Method } from './method';
+import { quarterOfHundreds, squareEndingInFive, timesFive, timesNine } from './products';
+import { roundAndCorrect } from './sums';
+
+const fromHundred: Method = (_, b) => {
+  const ones = b % 10;
+  if (ones === 0 || b > 90) return false;
+  const [tensLeft, onesLeft] = [step('sub', 90, b - ones), step('sub', 10, ones)];
+  return {
+    method: '100 is 90 and 10. Take the tens from 90 and the ones from 10',
+    steps: [tensLeft, onesLeft, step('add', tensLeft.result, onesLeft.result)],
+  };
+};
+
+const digitSumBetween: Method = (n) => {
+  const [tens, ones] = [Math.floor(n / 10), n % 10];
+  if (ones === 0) return false;
+  const sum = step('add', tens, ones);
+  if (sum.result < 10) {
+    return {
+      method: `Add the digits, and put their sum between the ${tens} and the ${ones}`,
+      steps: [
+        ...chain(tens, ['add', ones], ['mul', 10]),
+        step('add', 100 * tens, 10 * sum.result, ones),
+      ],
+    };
+  }
+  return {
+    method: 'The sum of the digits counts the tens. Ten of them carry into the hundreds',
+    steps: chain(tens, ['add', ones], ['mul', 10], ['add', 100 * tens], ['add', ones]),
+  };
+};
+
+const timesTwentyFive: Method = (n) =>
+  quarterOfHundreds(n, 25) || {
+    method: '25 is a quarter of 100. Multiply by 100, then halve twice',
+    steps: chain(n, ['mul', 100], ['div', 2], ['div', 2]),
+  };
+
+const percentViaTen: Method = (percent, base) =>
+  percent === 10
+    ? { method: '10% is one tenth', steps: chain(base, ['div', 10]) }
+    : {
+        method: `Find 10%, then take ${percent / 10} times that`,
+        steps: chain(base, ['div', 10], ['mul', percent / 10]),
+      };
+
+/** How each trick works its own tasks. */
+export const TRICK_METHODS: Record<TrickId, Method> = {
+  'add-rounding': (a, b) => roundAndCorrect('add', a, b, gapUpTo(b, 10)),
+  'subtract-from-100': fromHundred,
+  'times-9': timesNine,
+  'times-11': digitSumBetween,
+  'times-5': timesFive,
+  'times-25': timesTwentyFive,
+  'square-ending-5': squareEndingInFive,
+  percent: percentViaTen,
+};
+
+const FACTOR_TRICKS = [
+  [11, 'times-11'],
+  [9, 'times-9'],
+  [25, 'times-25'],
+  [5, 'times-5'],
+] as const;
+
+/** The trick that was made for numbers like these, whichever method is easiest for them. */
+export function trickFor({ op, a, b }: Problem): TrickId | undefined {
+  if (op === 'sub') return a === 100 && b > 10 ? 'subtract-from-100' : undefined;
+  if (op === 'add') {
+    return [a, b].every((n) => n > 10 && n < 100 && n % 10 >= 7) ? 'add-rounding' : undefined;
+  }
+  const fits = (factor: number) => (a === factor && b > 10) || (b === factor && a > 10);
+  return op === 'mul' ? FACTOR_TRICKS.find(([factor]) => fits(factor))?.[1] : undefined;
+}

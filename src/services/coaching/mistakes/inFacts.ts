@@ -1,0 +1,124 @@
+import { calculate, type Operation } from '@/services/tasks/task';
+import { OPERATION_WORDS } from '@/services/tasks/taskWords';
+import { gapUpTo, placeParts, roundUnit } from '../places';
+import type { Mistake, Mistakes } from './mistake';
+
+const IN_THE_TABLE = 'a neighbour in the table';
+const TABLE = [2, 3, 4, 5, 6, 7, 8, 9];
+
+const eitherSide = (value: number) => [value - 1, value + 1];
+
+const productOf = (name: string, x: number, y: number, value = x * y): Mistake => ({
+  value,
+  name,
+  reason: `${x} × ${y} is ${x * y}`,
+});
+
+/** One row or column off, where that factor has one digit. */
+export const tableNeighbours: Mistakes = ({ op, a, b, answer }) => {
+  if (op === 'div') {
+    return answer < 10 ? eitherSide(answer).map((n) => productOf(IN_THE_TABLE, b, n, n)) : [];
+  }
+  const beside = (factor: number) => (op === 'mul' && factor < 10 ? eitherSide(factor) : []);
+  return [
+    ...beside(a).map((n) => productOf(IN_THE_TABLE, n, b)),
+    ...beside(b).map((n) => productOf(IN_THE_TABLE, a, n)),
+  ];
+};
+
+/** Another fact of the upper tables whose product is close, as 6 × 9 is to 7 × 8. */
+export const nearbyProducts: Mistakes = ({ op, a, b, answer }) =>
+  op === 'mul' && a < 10 && b < 10 && answer >= 20
+    ? TABLE.flatMap((x) =>
+        TABLE.filter((y) => x > 2 && y >= x && Math.abs(x * y - answer) <= 2).map((y) =>
+          productOf('a nearby table product', x, y)
+        )
+      )
+    : [];
+
+/** A longer product in which one digit's table fact was a neighbour. */
+export const neighboursInAPart: Mistakes = ({ op, a, b, answer }) =>
+  op === 'mul' && a > 10 && b > 2 && b < 10
+    ? placeParts(a).flatMap((piece) => {
+        const unit = roundUnit(piece);
+        const digit = piece / unit;
+        return (digit > 2 ? [b, -b, digit, -digit] : []).map((off): Mistake => ({
+          value: answer + off * unit,
+          name: IN_THE_TABLE,
+          reason: `${digit} × ${b} is ${digit * b}, not ${digit * b + off}`,
+          stepIn: ({ steps }) =>
+            steps.find(
+              ({ op: sign, operands: [x, y] }) =>
+                sign === 'mul' && y === b && (x === piece || x === digit)
+            ),
+        }));
+      })
+    : [];
+
+export const oneGroupOff: Mistakes = ({ op, b, answer }) =>
+  op === 'div' && answer >= 10
+    ? eitherSide(answer).map((n) =>
+        productOf(`one ${b} too ${n > answer ? 'many' : 'few'}`, b, n, n)
+      )
+    : [];
+
+/** Only a small number is counted on or back. */
+export const miscounts: Mistakes = ({ op, a, b, answer }) =>
+  (op === 'add' || op === 'sub') && Math.min(a, b) < 10
+    ? eitherSide(answer).map((value) => ({ value, name: 'a count that is off by one' }))
+    : [];
+
+/** Tens times tens and ones times ones, and not the two products across: 13 × 14 gives 112. */
+export const missingParts: Mistakes = ({ op, a, b }) => {
+  const [x, y] = [a % 10, b % 10];
+  if (op !== 'mul' || Math.min(a, b) < 10 || Math.max(a, b) > 99 || x * y === 0) return [];
+  return [
+    {
+      value: (a - x) * (b - y) + x * y,
+      name: 'two parts left out',
+      reason: `${a - x} × ${y} and ${x} × ${b - y} count too`,
+    },
+  ];
+};
+
+/** A number was rounded up, and the gap then went the same way again. */
+export const reversedCorrection: Mistakes = ({ op, b, answer }) => {
+  const gap = gapUpTo(b, 10);
+  if ((op !== 'add' && op !== 'sub') || gap > 2 || b < 10) return [];
+  const isAdding = op === 'add';
+  return [
+    {
+      value: answer + (isAdding ? 2 : -2) * gap,
+      name: 'a correction the wrong way',
+      reason: `${b + gap} is ${gap} too many, so ${gap} has to ${isAdding ? 'come off' : 'go back on'}`,
+      stepIn: ({ steps, roundStep }) =>
+        roundStep &&
+        steps.find((line) => line.op !== op && line.operands[1] === gap && line.result === answer),
+    },
+  ];
+};
+
+const TAKEN_FOR: Record<Operation, Operation[]> = {
+  add: ['sub', 'mul'],
+  sub: ['add'],
+  mul: ['add'],
+  div: ['sub', 'mul'],
+};
+
+/** Nobody multiplies large numbers by accident. */
+export const wrongOperations: Mistakes = ({ op, a, b }) =>
+  TAKEN_FOR[op]
+    .filter((used) => used !== 'mul' || (a <= 12 && b < 10))
+    .map((used) => ({
+      value: calculate(used, a, b),
+      name: 'the wrong operation',
+      reason: `${a} ${OPERATION_WORDS[used].sign} ${b} is ${calculate(used, a, b)}`,
+    }));
+
+export const swappedDigits: Mistakes = ({ answer }) => {
+  const digits = String(answer);
+  return [...digits.slice(1)].map((next, at) => ({
+    value: Number(digits.slice(0, at) + next + digits.charAt(at) + digits.slice(at + 2)),
+    name: 'two digits that changed places',
+  }));
+};

@@ -1,0 +1,34 @@
+import type { Working } from '../methods/method';
+import { askedIn, type Step } from '../steps';
+import type { Drawing } from './drawing';
+import { drawNumberLine, type Jump } from './numberLine';
+import { drawRectangle } from './rectangle';
+
+/** Steps that walk along a number line, and turn back once at most. */
+function jumpsOf(steps: Step[], marked: Step[]): Jump[] | undefined {
+  const jumps = steps.map((line) => ({
+    from: askedIn(line).a,
+    to: line.result,
+    isMarked: marked.includes(line),
+  }));
+  const isWalk = steps.every(
+    ({ op, operands }, at) =>
+      (op === 'add' || op === 'sub') &&
+      operands.length === 2 &&
+      (at === 0 || operands[0] === steps[at - 1]?.result)
+  );
+  const turns = steps.filter(({ op }, at) => at > 0 && op !== steps[at - 1]?.op).length;
+  return steps.length > 1 && isWalk && turns <= 1 ? jumps : undefined;
+}
+
+/** The picture of a working whose lines are `shown`, if it has the shape of one. */
+export function pictureOf(working: Working, shown: Step[], marked: Step[]): Drawing | undefined {
+  const { area, stops, steps } = working;
+  const answer = steps.at(-1)?.result ?? 0;
+  if (area) return drawRectangle(area, answer);
+  const jumps =
+    stops?.slice(1).map((to, at) => ({ from: stops[at] ?? to, to, isMarked: false })) ??
+    jumpsOf(shown, marked) ??
+    jumpsOf(steps, marked);
+  return jumps && drawNumberLine(jumps, answer);
+}
