@@ -142,7 +142,9 @@ describe.each(PLATFORMS)('on %s', (platform) => {
       await wait(11_000);
       billing.reach = async () => {};
       await press('Start free trial');
-      await wait(2995);
+      // No later check may mend what the old answer does.
+      billing.reach = () => NEVER;
+      await wait(5000);
       expect([cached().status, shows(/No subscription/), seen()]).toEqual(['trial', false, CALM]);
     });
 
