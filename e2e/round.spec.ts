@@ -81,13 +81,13 @@ test('a sprint skips by key, and its summary ignores a thumb still typing', asyn
   await learner.press('Practice', '60-second sprint', 'Start');
   for (const key of ['s', 'ArrowRight']) {
     await page.keyboard.press(key);
-    await learner.wait(150);
+    await learner.wait(450);
   }
   await page.clock.fastForward(60_000);
   await expect(learner.text('Skipped').locator('..')).toHaveText('Skipped2');
   const { x, y } = await learner.button('Home').boundingBox();
   await page.touchscreen.tap(x + 20, y + 20);
-  await learner.wait(800);
+  await learner.wait(700);
   await expect(learner.id('summary-score')).toBeVisible();
   await page.touchscreen.tap(x + 20, y + 20);
   await expect(learner.id('workout-state')).toBeVisible();

@@ -96,3 +96,41 @@ for (const [operation, task] of Object.entries({
     expect(await layoutFaults(learner)).toEqual([]);
   });
 }
+
+for (const { insets, ...size } of [
+  { width: 390, height: 420 },
+  { width: 360, height: 380 },
+  { width: 320, height: 568, insets: { top: 24, bottom: 48 } },
+]) {
+  test(`${size.width} × ${size.height}${insets ? ' with insets' : ''} shows task, answer and correction above keys of 64`, async ({
+    learner,
+    page,
+    context,
+  }) => {
+    await learner.useWindow(size, 2);
+    const devtools = await context.newCDPSession(page);
+    if (insets) await devtools.send('Emulation.setSafeAreaInsetsOverride', { insets });
+    await learner.open();
+    await learner.fixRandom(1 - 1e-9);
+    await learner.press('Practice', 'Subtraction', 'Level 6', '60-second sprint', 'Start');
+    await learner.tap(...'8888');
+    await learner.settle();
+
+    const [back, firstKey, lastKey] = await Promise.all(
+      ['Back', '1', '0'].map((name) => learner.button(name).boundingBox())
+    );
+    for (const part of [
+      learner.id('task-text'),
+      learner.id('typed-answer'),
+      learner.text('Correct:'),
+    ]) {
+      const { y, height } = await part.boundingBox();
+      expect(y).toBeGreaterThanOrEqual(back.y + back.height);
+      expect(y + height).toBeLessThanOrEqual(firstKey.y);
+    }
+    expect(back.y).toBeGreaterThanOrEqual(insets?.top ?? 0);
+    expect(lastKey.y + lastKey.height).toBeLessThanOrEqual(size.height - (insets?.bottom ?? 0));
+    expect(firstKey.height).toBe(64);
+    expect(await layoutFaults(learner)).toEqual([]);
+  });
+}

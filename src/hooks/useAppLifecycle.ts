@@ -7,6 +7,9 @@ export function useAppLifecycle() {
   useEffect(() => {
     void trainer().openStorage();
 
+    // Android mounts the app again on a change of text size, and the open round lives on.
+    if (!['background', 'inactive'].includes(AppState.currentState)) trainer().resumeRound();
+
     // Not Android's `blur`: our own dialogs cause it, and "Quit round?" must stop no clock.
     const presence = AppState.addEventListener('change', (state) =>
       state === 'active' ? trainer().appReturned() : trainer().appLeft()
@@ -21,6 +24,7 @@ export function useAppLifecycle() {
     watchDate();
 
     return () => {
+      trainer().suspendRound();
       presence.remove();
       clearTimeout(timer);
     };

@@ -17,6 +17,8 @@ import { Skill } from '@/screens/Skill';
 import { Streaks } from '@/screens/Streaks';
 import { Summary } from '@/screens/Summary';
 import { Tricks } from '@/screens/Tricks';
+import { isLive } from '@/services/round/roundMachine';
+import { trainer } from '@/store/trainerStore';
 import { usePalette } from '@/theme';
 import type { Routes } from './routes';
 import { ScreenFocus } from './ScreenFocus';
@@ -29,6 +31,9 @@ const BROWSER_HISTORY: LinkingOptions<Routes> = {
   getPathFromState: () => '/',
   getStateFromPath: () => undefined,
 };
+
+/** Android mounts the app again on a change of text size, display size or language. */
+const BACK_IN_THE_ROUND = { routes: [{ name: 'Home' }, { name: 'Round' }] };
 
 function screenLayout({ route, children }: { route: { params?: object }; children: ReactElement }) {
   // A thumb may still be typing when a round ends.
@@ -47,6 +52,7 @@ export function Navigator() {
   return (
     <NavigationContainer
       theme={theme}
+      initialState={isLive(trainer().round) ? BACK_IN_THE_ROUND : undefined}
       linking={Platform.OS === 'web' ? BROWSER_HISTORY : undefined}
       documentTitle={{ enabled: false }}
     >

@@ -5,20 +5,22 @@ import { TaskPanel } from '@/components/round/TaskPanel';
 import { PageFrame } from '@/components/shared/PageFrame';
 import { useKeyboard } from '@/hooks/padInput/useKeyboard';
 import { useRoundExit } from '@/hooks/useRoundExit';
+import { useRoundLayout } from '@/hooks/useRoundLayout';
 import { trainer, useTrainer } from '@/store/trainerStore';
 
 export function Round() {
   const kind = useTrainer((state) => state.round?.kind);
   const { taskDrawn, pressKey, quitRound } = trainer();
   const { isAskingToQuit, askToQuit, keepGoing } = useRoundExit();
+  const layout = useRoundLayout();
   useKeyboard({ enabled: !isAskingToQuit, onKey: pressKey, onEscape: askToQuit });
   if (!kind) return null;
 
   return (
     <PageFrame>
-      <Keypad canSkip={kind === 'sprint'} onKey={pressKey}>
-        <RoundHeader onBack={askToQuit} />
-        <TaskPanel onTaskDrawn={taskDrawn} />
+      <Keypad layout={layout.pad} canSkip={kind === 'sprint'} onKey={pressKey}>
+        <RoundHeader isTight={layout.isTight} onBack={askToQuit} />
+        <TaskPanel layout={layout} onTaskDrawn={taskDrawn} />
       </Keypad>
       {isAskingToQuit && <QuitDialog kind={kind} onKeepGoing={keepGoing} onQuit={quitRound} />}
     </PageFrame>

@@ -1,9 +1,10 @@
+import * as fc from 'fast-check';
 import { msUntilTick, openRound, stepRound } from '@/services/round/roundMachine';
 import { problemOf } from '@/services/tasks/task';
 
 const task = (op, a, b) => ({ ...problemOf(op, a, b), level: 1 as const });
 
-/** Sends each event at its time, with the ticks that fall due before it. */
+/** Sends each event at its time, with the ticks that fall due before it and their drawing. */
 function run(kind, tasks, events: [at: number, keyOrType: string][]) {
   let round = openRound({ sessionId: 's', kind, decided: 0 }, tasks);
   let time = 0;
@@ -17,6 +18,7 @@ function run(kind, tasks, events: [at: number, keyOrType: string][]) {
     while (time + msUntilTick(round, time) <= at) {
       time += msUntilTick(round, time);
       send({ type: 'tick', at: time });
+      send({ type: 'drawn', at: time });
     }
     time = at;
     const isKey = /^(\d|skip|backspace)$/.test(name);
@@ -63,9 +65,9 @@ test.each([
 ])('after 1 and %s, the pause is %i ms', (digit, pause, outcome) => {
   const phaseAfter = (ms) =>
     run('daily', SUMS, [
-      [0, '1'],
-      [10, digit],
-      [10 + ms, 'tick'],
+      [500, '1'],
+      [510, digit],
+      [510 + ms, 'tick'],
     ]).round.phase;
   expect([phaseAfter(pause - 1), phaseAfter(pause)]).toEqual([outcome, 'asking']);
 });
@@ -73,28 +75,28 @@ test.each([
 test('a leading 0 counts as a digit, and Backspace takes one back', () => {
   expect(
     run('daily', SUMS, [
-      [1, '0'],
-      [2, '1'],
+      [501, '0'],
+      [502, '1'],
     ]).decisions
   ).toMatchObject([{ outcome: 'wrong' }]);
   const { decisions } = run('daily', SUMS, [
-    [1, 'backspace'],
-    [2, '9'],
-    [3, 'backspace'],
-    [4, '1'],
-    [5, '5'],
+    [501, 'backspace'],
+    [502, '9'],
+    [503, 'backspace'],
+    [504, '1'],
+    [505, '5'],
   ]);
   expect(decisions).toMatchObject([{ outcome: 'right' }]);
 });
 
-test('a task is timed from when it is drawn, less the time in the background', () => {
+test('a task is timed from when it is first drawn, less the time in the background', () => {
   const events = [
     [40, 'drawn'],
     [1000, 'left'],
     [2000, 'left'],
     [91_000, 'returned'],
     [91_500, '1'],
-    [92_040, '5'],
+    [92_000, '5'],
   ];
   expect(run('daily', SUMS, events).decisions).toMatchObject([{ ms: 2000 }]);
 });
@@ -126,4 +128,60 @@ test('a short answer stalls after 3 s without a key, background time aside', () 
   expect(stalledAfter([3500, 'tick'])).toBe(true);
   expect(stalledAfter([3500, 'tick'], [3600, 'backspace'], [9000, 'tick'])).toBe(false);
   expect(stalledAfter([600, 'left'], [9000, 'returned'], [9100, 'tick'])).toBe(false);
+});
+
+test.each([
+  ['in the pause', { 1149: '1' }, ''],
+  ['in the next task’s first 250 ms', { 1399: '1' }, ''],
+  ['after them', { 1400: '1' }, '1'],
+  ['within 300 ms of an ignored key', { 1300: '1', 1599: '2' }, ''],
+  ['that goes on a run of ignored keys', { 1300: '1', 1550: '2', 1800: '3' }, ''],
+  ['300 ms after an ignored key', { 1300: '1', 1600: '2', 1601: '3' }, '23'],
+  ['after a tap on the empty Skip cell', { 1399: 'skip', 1400: '1' }, '1'],
+])('20 ÷ 5 answered at 1,000 ms, then a key %s: %j types "%s"', (_, keys, typed) => {
+  const events = Object.entries({ 1000: '4', ...keys, 2000: 'tick' }).map(([at, key]) => [
+    +at,
+    key,
+  ]);
+  const tasks = [task('div', 20, 5), task('add', 500, 500)];
+  expect(run('daily', tasks, events).round).toMatchObject({ decided: 1, typed });
+});
+
+test('a learner who reads each task for 250 ms loses no key, however fast they type', () => {
+  const pace = fc.record({
+    reading: fc.integer({ min: 250, max: 900 }),
+    between: fc.integer({ min: 0, max: 400 }),
+  });
+  fc.assert(
+    fc.property(fc.array(pace, { minLength: 1, maxLength: 20 }), (paces) => {
+      let time = -150;
+      const keys = paces.flatMap(({ reading, between }) => [
+        [(time += 150 + reading), '9'],
+        [(time += between), '9'],
+      ]);
+      const { decisions } = run(
+        'daily',
+        paces.map(() => task('mul', 11, 9)),
+        keys
+      );
+      expect(decisions).toMatchObject(
+        paces.map(({ reading, between }) => ({ outcome: 'right', ms: reading + between }))
+      );
+    })
+  );
+});
+
+test('whatever is pressed, no task is decided in its first 250 ms', () => {
+  const press = fc.tuple(fc.nat(700), fc.constantFrom(...'1456', 'backspace', 'skip'));
+  fc.assert(
+    fc.property(fc.array(press, { maxLength: 40 }), (presses) => {
+      let time = 0;
+      const { decisions } = run(
+        'sprint',
+        SUMS,
+        presses.map(([gap, key]) => [(time += gap), key])
+      );
+      expect(decisions.filter(({ ms }) => ms < 250)).toEqual([]);
+    })
+  );
 });

@@ -1,6 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, I18nManager, StyleSheet } from 'react-native';
+import { OPERATIONS } from '@/services/tasks/task';
 import { trainer } from '@/store/trainerStore';
+import { solve } from '../support/arithmetic';
 import { device } from '../support/fakeDevice';
 import { disk } from '../support/fakeDisk';
 import * as phone from '../support/phone';
@@ -8,13 +10,11 @@ import { newPhone } from '../support/storeDriver';
 
 const { answerOnPad, fingerOn, launch, press, shows, tap, textOf, touch, wait } = phone;
 
-/** Opens a workout whose first task is the one drawn by `random`, at `level`. */
-async function openWorkout({ level = 6, random = 0.5 } = {}) {
-  newPhone({
-    records: { OperationLevel: [{ op: 'add', level, updatedAt: '2027-01-01T00:00:00.000Z' }] },
-  });
+/** Opens a workout whose answers have three digits or more. */
+async function openWorkout() {
+  const updatedAt = '2027-01-01T00:00:00.000Z';
+  newPhone({ records: { OperationLevel: OPERATIONS.map((op) => ({ op, level: 6, updatedAt })) } });
   await launch();
-  Math.random = () => random;
   await press('Daily workout');
   await wait(250);
 }
@@ -70,15 +70,23 @@ describe('the pad on a phone', () => {
 
 test('a screen reader hears each task and result, and works the keys without touches', async () => {
   const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibilityWithOptions').mockClear();
-  await openWorkout({ level: 3, random: (37 * 90 + 28.5) / 8100 });
-  fireEvent(screen.getByTestId('key-7'), 'accessibilityTap');
-  fireEvent(screen.getByTestId('key-5'), 'accessibilityAction', {
-    nativeEvent: { actionName: 'activate' },
-  });
+  newPhone();
+  await launch();
+  await press('Practice', 'Level 6', 'Start');
+  const spoken = () => textOf('task-text').slice(1).replace('+', 'plus');
+  const [first, answer] = [spoken(), solve(textOf('task-text'))];
+  await wait(250);
+  fireEvent(screen.getByTestId('key-0'), 'accessibilityTap');
+  for (const digit of String(answer).slice(1)) {
+    fireEvent(screen.getByTestId(`key-${digit}`), 'accessibilityAction', {
+      nativeEvent: { actionName: 'activate' },
+    });
+  }
   await wait(600);
+  const second = spoken();
   await answerOnPad();
   const heard = announce.mock.calls.map(([words]) => words);
-  expect(heard).toEqual(['47 plus 38', 'Wrong, it is 85', '47 plus 39', 'Right', '47 plus 40']);
+  expect(heard).toEqual([first, `Wrong, it is ${answer}`, second, 'Right', spoken()]);
 });
 
 test('on a Hebrew or Arabic phone, the pad reads 1 2 3 from the left and 83 − 27 is not reversed', async () => {

@@ -21,6 +21,7 @@ export const device = {
   /** What the device was asked to play or to do with its vibrator. */
   calls: [] as string[],
   audioMode: undefined,
+  isSilent: false,
   uuid: () => `11111111-1111-4111-8111-${String(++uuids).padStart(12, '0')}`,
 
   nativeModule: (name: string) =>
@@ -34,13 +35,25 @@ export const device = {
     },
     createAudioPlayer() {
       device.calls.push('load');
-      return { seekTo: async () => {}, play: () => device.calls.push('play') };
+      // As on Android: once started, a player sounds on a seek, and only `play` checks the ringer.
+      let isStarted = false;
+      return {
+        pause: () => (isStarted = false),
+        seekTo: async () => isStarted && device.calls.push('play'),
+        play() {
+          if (device.isSilent || isStarted) return;
+          isStarted = true;
+          device.calls.push('play');
+        },
+      };
     },
   },
 
   haptics: {
     ImpactFeedbackStyle: { Light: 'light' },
     NotificationFeedbackType: { Error: 'error' },
+    AndroidHaptics: { Keyboard_Tap: 'keyboard-tap', Reject: 'reject', Long_Press: 'long-press' },
+    performAndroidHapticsAsync: async (type) => device.calls.push(type),
     impactAsync: async (style) => device.calls.push(style),
     notificationAsync: async (type) => device.calls.push(type),
   },

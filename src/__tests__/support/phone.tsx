@@ -26,13 +26,23 @@ export async function launch() {
     .mockImplementation((tell) => tell(0, 0, PAD.width, PAD.height, PAD.x, PAD.y));
   jest.spyOn(AppState, 'addEventListener').mockImplementation((_, listener) => {
     appStateListeners.push(listener);
-    return { remove() {} };
+    return { remove: () => (appStateListeners = appStateListeners.filter((l) => l !== listener)) };
   });
+  AppState.currentState = 'active';
   render(<App />);
   await wait(1);
 }
 
-export async function setAppState(state: string) {
+/** As Android does when it rebuilds its activity: the store lives on. */
+export async function mountAgain(meanwhile = async () => {}) {
+  screen.unmount();
+  await meanwhile();
+  render(<App />);
+  await wait(1);
+}
+
+export async function setAppState(state) {
+  AppState.currentState = state;
   act(() => appStateListeners.forEach((listener) => listener(state)));
   await wait(1);
 }

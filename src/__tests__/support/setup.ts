@@ -12,7 +12,6 @@ jest.mock('expo', () => ({
   ...jest.requireActual('expo'),
   requireOptionalNativeModule: (name) => mockDevice.nativeModule(name),
 }));
-jest.mock('@/services/device/afterPaint', () => ({ afterPaint: (work) => work() }));
 jest.mock('expo-audio', () => mockDevice.audio);
 jest.mock('expo-haptics', () => mockDevice.haptics);
 jest.mock('expo-crypto', () => ({ randomUUID: () => mockDevice.uuid() }));

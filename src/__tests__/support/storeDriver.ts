@@ -36,7 +36,7 @@ export function newPhone({
   setClock(time, timeZone);
   Math.random = seededRandom(seed);
   disk.reset(Object.entries(asStored({ Entitlement: SUBSCRIBED, ...records })));
-  Object.assign(device, { store: null, calls: [] });
+  Object.assign(device, { store: null, calls: [], isSilent: false });
   kill();
 }
 

@@ -1,19 +1,20 @@
+import { useMemo } from 'react';
 import { View } from 'react-native';
 import { Icon } from '@/components/shared/Icon';
 import { Text } from '@/components/shared/Text';
 import { useRound } from '@/hooks/useRound';
+import { SLOT_EMS } from '@/services/pad/roundLayout';
 import { RADIUS, SPACE, themedStyles } from '@/theme';
 import { TypedDigits } from './KeyEcho';
 
-// The check is always there, since to show it is quicker than to build it.
-const CHECK = <Icon name="check" tone="right" />;
-const CROSS = <Icon name="cross" tone="wrong" />;
-
-/** `size` is the font size of the task above. */
+/** `size` is the font size of the task. */
 export function AnswerSlot({ size }: { size: number }) {
   const styles = useStyles();
   const verdict = useRound(({ phase }) => (phase === 'right' || phase === 'wrong' ? phase : null));
-  const slotSize = { width: size * 4.75, height: Math.round(size * 1.35) };
+  const slotSize = { width: size * SLOT_EMS.width, height: Math.floor(size * SLOT_EMS.height) };
+  const signSize = Math.min(24, Math.round(size * 0.55));
+  // The check is always there, since to show it is quicker than to build it.
+  const check = useMemo(() => <Icon name="check" tone="right" size={signSize} />, [signSize]);
   return (
     <View style={[styles.slot, slotSize, verdict && styles[verdict]]}>
       <Text
@@ -26,7 +27,7 @@ export function AnswerSlot({ size }: { size: number }) {
         <TypedDigits />
       </Text>
       <View style={[styles.sign, !verdict && styles.unseen]}>
-        {verdict === 'wrong' ? CROSS : CHECK}
+        {verdict === 'wrong' ? <Icon name="cross" tone="wrong" size={signSize} /> : check}
       </View>
     </View>
   );

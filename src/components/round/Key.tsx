@@ -9,8 +9,6 @@ import type { PadKey } from '@/services/round/roundMachine';
 import { RADIUS, themedStyles } from '@/theme';
 import { KeyHighlight } from './KeyEcho';
 
-export const KEY_GAP = 8;
-
 const LABELS: Partial<Record<PadKey, string>> = { backspace: 'Backspace', skip: 'Skip' };
 
 interface Props {
@@ -45,7 +43,6 @@ export const Key = memo(function Key({ name, fingers, onKey }: Props) {
 const useStyles = themedStyles((colors) => ({
   key: {
     flex: 1,
-    margin: KEY_GAP / 2,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADIUS.card,

@@ -1,39 +1,41 @@
 import { useRef, type ReactNode } from 'react';
-import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { usePadTouches } from '@/hooks/padInput/usePadTouches';
 import { PAD_ROWS } from '@/services/pad/padGrid';
+import type { PadLayout } from '@/services/pad/roundLayout';
 import type { PadKey } from '@/services/round/roundMachine';
-import { SIZE, SPACE } from '@/theme';
-import { Key, KEY_GAP } from './Key';
+import { SIZE } from '@/theme';
+import { Key } from './Key';
 
-const KEY_HEIGHT = { least: 64, most: 80 };
 /** The strip at each side where a system back swipe begins. */
 const GESTURE_ZONE = Platform.OS === 'android' ? 30 : 22;
-/** Below this, the task and the pad cannot stand one above the other. */
-const LEAST_STACKED_HEIGHT = 500;
 
 interface Props {
+  layout: PadLayout;
   canSkip: boolean;
   onKey(key: PadKey, at: number): void;
   /** The rest of the screen: a finger resting there must not swallow the other thumb's taps. */
   children: ReactNode;
 }
 
-export function Keypad({ canSkip, onKey, children }: Props) {
+export function Keypad({ layout, canSkip, onKey, children }: Props) {
   const pad = useRef<View>(null);
   const { touchProps, fingers } = usePadTouches(pad, onKey);
-  const { width, height } = useWindowDimensions();
-  const keyHeight = Math.max(KEY_HEIGHT.least, Math.min(KEY_HEIGHT.most, Math.round(height / 10)));
-  const sideBySide = height < LEAST_STACKED_HEIGHT && width > height;
+  const { isBeside, keyHeight, keyGap, marginBelow } = layout;
+  const cell = { flex: 1, height: keyHeight + keyGap, padding: keyGap / 2 };
 
   return (
-    <View style={[styles.surface, sideBySide ? styles.sideBySide : styles.stacked]} {...touchProps}>
+    <View style={[styles.surface, isBeside ? styles.sideBySide : styles.stacked]} {...touchProps}>
       <View style={styles.rest}>{children}</View>
-      <View ref={pad} collapsable={false} style={[styles.pad, sideBySide && styles.padBeside]}>
+      <View
+        ref={pad}
+        collapsable={false}
+        style={[styles.pad, isBeside ? styles.padBeside : { marginBottom: marginBelow }]}
+      >
         {PAD_ROWS.map((row) => (
-          <View key={row[0]} style={[styles.row, { height: keyHeight + KEY_GAP }]}>
+          <View key={row[0]} style={styles.row}>
             {row.map((name) => (
-              <View key={name} style={styles.cell}>
+              <View key={name} style={cell}>
                 {(name !== 'skip' || canSkip) && (
                   <Key name={name} fingers={fingers} onKey={onKey} />
                 )}
@@ -53,11 +55,9 @@ const styles = StyleSheet.create({
   rest: { flex: 1 },
   pad: {
     marginHorizontal: GESTURE_ZONE,
-    marginBottom: SPACE.md - KEY_GAP / 2,
     // A browser must neither zoom on two thumbs nor select the digits.
     ...Platform.select({ web: { touchAction: 'none', userSelect: 'none' } as object }),
   },
-  padBeside: { width: '40%', alignSelf: 'center', marginBottom: 0 },
+  padBeside: { width: '40%', alignSelf: 'center' },
   row: { flexDirection: 'row' },
-  cell: { flex: 1 },
 });

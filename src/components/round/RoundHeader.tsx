@@ -21,9 +21,10 @@ const countsOf = (round: Round): Counts =>
     ? { count: round.secondsLeft, outOf: SPRINT_MS / 1000, score: round.score }
     : { count: round.decided, outOf: round.length };
 
-function Meter() {
+function Meter({ isTight }: { isTight: boolean }) {
   const { count, outOf, score } = useRound(useShallow(countsOf));
   const isSprint = score !== undefined;
+  const held = (size: number) => (isTight ? size : undefined);
   return (
     <>
       <View style={styles.bar}>
@@ -35,11 +36,15 @@ function Meter() {
           isSprint ? `${count} seconds left, ${score} right` : `${count} of ${outOf} answered`
         }
       >
-        <Text preset={isSprint ? 'heading' : 'strong'} testID="round-progress">
+        <Text
+          preset={isSprint ? 'heading' : 'strong'}
+          fixedSize={held(isSprint ? 20 : 16)}
+          testID="round-progress"
+        >
           {isSprint ? `${count} s` : `${count}/${outOf}`}
         </Text>
         {isSprint && (
-          <Text preset="caption" tone="quietText">
+          <Text preset="caption" fixedSize={held(12)} tone="quietText">
             {score} right
           </Text>
         )}
@@ -48,10 +53,10 @@ function Meter() {
   );
 }
 
-export const RoundHeader = ({ onBack }: { onBack(): void }) => (
+export const RoundHeader = ({ isTight, onBack }: { isTight: boolean; onBack(): void }) => (
   <View style={styles.header}>
     <BackButton onPress={onBack} />
-    <Meter />
+    <Meter isTight={isTight} />
   </View>
 );
 

@@ -1,9 +1,10 @@
 import { useLayoutEffect } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Announcer } from '@/components/shared/Announcer';
 import { SaveWarning } from '@/components/shared/SaveWarning';
 import { MathText } from '@/components/shared/Text';
 import { useRound } from '@/hooks/useRound';
+import { TASK_EMS, type RoundLayout } from '@/services/pad/roundLayout';
 import { roundAnnouncement } from '@/services/round/roundWords';
 import { spokenTask, writtenTask } from '@/services/tasks/taskWords';
 import { SPACE } from '@/theme';
@@ -11,14 +12,12 @@ import { AnswerNote } from './AnswerNote';
 import { AnswerSlot } from './AnswerSlot';
 import { WrongFlash } from './WrongFlash';
 
-/** The width of the longest task, 10998 − 999, in font sizes. */
-const LONGEST_TASK_EMS = 6.4;
-
 interface Props {
+  layout: RoundLayout;
   onTaskDrawn(): void;
 }
 
-function TaskText({ size, onTaskDrawn }: Props & { size: number }) {
+function TaskText({ size, onTaskDrawn }: Pick<Props, 'onTaskDrawn'> & { size: number }) {
   const task = useRound((round) => round.task);
   useLayoutEffect(onTaskDrawn, [onTaskDrawn, task]);
   return (
@@ -40,34 +39,37 @@ function Commentary() {
   return <Announcer words={roundAnnouncement({ phase, task })} />;
 }
 
-export function TaskPanel({ onTaskDrawn }: Props) {
-  const { width, height } = useWindowDimensions();
-  const room = (width > height ? width / 2 : width) - 2 * SPACE.md;
-  const size = Math.floor(Math.min(64, room / LONGEST_TASK_EMS));
+export function TaskPanel({ layout: { isTight, panel }, onTaskDrawn }: Props) {
+  const { size, isOneLine, noteHeight } = panel;
   return (
-    <View style={styles.panel}>
+    <View style={[styles.panel, !isTight && styles.roomy]}>
       <WrongFlash />
-      <TaskText size={size} onTaskDrawn={onTaskDrawn} />
-      <AnswerSlot size={size} />
-      <View style={styles.note}>
-        <AnswerNote />
+      <View style={isOneLine ? styles.oneLine : styles.stacked}>
+        {/* As wide as the widest task, so that the answer stays in its place. */}
+        <View style={[styles.task, { minWidth: size * TASK_EMS.width }]}>
+          <TaskText size={size} onTaskDrawn={onTaskDrawn} />
+        </View>
+        <AnswerSlot size={size} />
       </View>
-      <View style={styles.warning}>
-        <SaveWarning />
+      <View style={[styles.note, { height: noteHeight }]}>
+        <AnswerNote height={noteHeight} isTight={isTight} />
       </View>
+      {!isTight && (
+        <View style={styles.warning}>
+          <SaveWarning />
+        </View>
+      )}
       <Commentary />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  panel: {
-    flex: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: SPACE.xs,
-    paddingTop: SPACE.md,
-  },
-  note: { height: 44, alignSelf: 'stretch', alignItems: 'center', justifyContent: 'center' },
+  panel: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  roomy: { paddingTop: SPACE.md },
+  stacked: { alignItems: 'center', gap: SPACE.xs, marginBottom: SPACE.xs },
+  oneLine: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
+  task: { alignItems: 'center' },
+  note: { alignSelf: 'stretch', alignItems: 'center', justifyContent: 'center' },
   warning: { position: 'absolute', top: -SPACE.xs },
 });

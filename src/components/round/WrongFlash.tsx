@@ -21,7 +21,7 @@ const useStyles = themedStyles((colors) => ({
   flash: {
     position: 'absolute',
     top: 0,
-    bottom: SPACE.xs,
+    bottom: 0,
     left: SPACE.sm,
     right: SPACE.sm,
     borderRadius: RADIUS.dialog,

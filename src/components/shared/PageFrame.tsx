@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeArea } from '@/hooks/useSafeArea';
 import { themedStyles } from '@/theme';
 
 export interface FrameProps {
@@ -11,7 +11,7 @@ export interface FrameProps {
 /** The page colour behind everything, and the safe area around it. */
 export function PageFrame({ children, testID }: FrameProps) {
   const styles = useStyles();
-  const { top, bottom, left, right } = useSafeAreaInsets();
+  const { top, bottom, left, right } = useSafeArea();
   const safeArea = {
     paddingTop: top,
     paddingBottom: bottom,

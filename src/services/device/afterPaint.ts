@@ -1,4 +1,4 @@
-/** Runs `work` in the frame after the one that shows the current change. */
+/** Runs `work` once React has handed over the current change: phones paint on another thread. */
 export function afterPaint(work: () => void) {
-  requestAnimationFrame(() => requestAnimationFrame(work));
+  setTimeout(work, 0);
 }

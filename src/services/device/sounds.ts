@@ -19,6 +19,8 @@ export function loadTones(): Record<Tone, AudioPlayer> {
 
 export async function playTone(tone: Tone) {
   const player = loadTones()[tone];
+  // On Android a finished player would restart on the seek alone, and only `play` obeys silent mode.
+  player.pause();
   await player.seekTo(0);
   player.play();
 }

@@ -1,0 +1,237 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { monotonicMs } from '@/services/device/clock';
+import { trainer } from '@/store/trainerStore';
+import { solve, wrongFor } from '../support/arithmetic';
+import { device } from '../support/fakeDevice';
+import * as phone from '../support/phone';
+import { newPhone } from '../support/storeDriver';
+
+const { answerOnPad, fingerOn, launch, newSpot, press, shows } = phone;
+const { tap, tapBlindly, tapElement, textOf, touch, wait } = phone;
+
+const STREAK = { current: 4, longest: 4, lastDay: '2027-01-05' };
+const button = (name) => screen.getByRole('button', { name });
+const has = (testID) => screen.queryByTestId(testID) !== null;
+const typedAndDecided = () => [textOf('typed-answer'), trainer().round.decided];
+const summariesInStack = () =>
+  screen.queryAllByTestId('summary-score', { includeHiddenElements: true }).length;
+
+async function open(...path) {
+  newPhone({ records: { Streak: STREAK } });
+  await launch();
+  await press(...path);
+}
+
+async function answerMany(count: number, right = true) {
+  for (let done = 0; done < count; done++) await answerOnPad(right);
+}
+
+/** Taps one button and, `ms` later and a little to the side, whatever `second` names by then. */
+async function doubleTap(first, second, ms = 350) {
+  const spot = newSpot();
+  await wait(700);
+  tapElement(button(first), spot);
+  await wait(ms);
+  tapElement(button(second), { pageX: spot.pageX + 12, pageY: spot.pageY + 9 });
+  await wait(1);
+}
+
+describe('the pad ignores', () => {
+  const ONE_DIGIT_ANSWERS = ['Practice', 'Division', 'Start'];
+
+  test('a digit too many, without a tick', async () => {
+    await open(...ONE_DIGIT_ANSWERS);
+    await answerOnPad();
+    await wait(100);
+    device.calls = [];
+    tapBlindly('1');
+    expect([...typedAndDecided(), device.calls]).toEqual(['', 1, []]);
+  });
+
+  test('Backspace and the right digit, typed by reflex after a miss', async () => {
+    await open(...ONE_DIGIT_ANSWERS);
+    const answer = solve(textOf('task-text'));
+    tap(String(wrongFor(answer)));
+    await wait(700);
+    tapBlindly('backspace');
+    await wait(250);
+    tapBlindly(String(answer));
+    expect(typedAndDecided()).toEqual(['', 1]);
+  });
+
+  test('a touch that came down in the pause, however late it is handled', async () => {
+    await open(...ONE_DIGIT_ANSWERS);
+    tap(String(solve(textOf('task-text'))));
+    await wait(100);
+    const finger = fingerOn('7');
+    await wait(50);
+    await wait(1000);
+    touch('touchStart', 'key-7', finger);
+    expect(typedAndDecided()).toEqual(['', 1]);
+  });
+
+  test('a screen reader’s key in a task’s first moment', async () => {
+    await open(...ONE_DIGIT_ANSWERS);
+    fireEvent(screen.getByTestId('key-7'), 'accessibilityTap');
+    expect(typedAndDecided()).toEqual(['', 0]);
+  });
+
+  test.each([
+    [350, '5', 0],
+    [499, '5', 0],
+    [500, '5', 1],
+    [350, '6', 1],
+  ])(
+    'the second half of a double tap on Start: %i ms later on %s decides %i',
+    async (ms, key, decided) => {
+      await open('Practice', 'Division');
+      tapElement(button('Start'), fingerOn('5'));
+      await wait(ms);
+      tapBlindly(key);
+      expect(trainer().round.decided).toBe(decided);
+    }
+  );
+
+  test('one key hammered through a sprint', async () => {
+    await open('Practice', 'Division', '60-second sprint', 'Start');
+    await wait(1000);
+    while (has('task-text')) {
+      tapBlindly('3');
+      await wait(167);
+    }
+    expect(trainer().round.decided).toBe(1);
+  });
+});
+
+test('a task is timed to the touch-down of its key, not to when that is handled', async () => {
+  await open('Practice', 'Division', 'Start');
+  await wait(999);
+  const finger = fingerOn('7');
+  await wait(400);
+  touch('touchStart', 'key-7', finger);
+  expect(trainer().records.Attempt[0].ms).toBe(1000);
+});
+
+describe('a summary', () => {
+  async function endWithAMiss() {
+    await open('Daily workout');
+    await answerMany(19);
+    await answerOnPad(false);
+  }
+
+  test('takes no press that began in its first 700 ms, or before them', async () => {
+    await endWithAMiss();
+    const shownAt = monotonicMs();
+    await wait(100);
+    tapElement(button('Practise these'), fingerOn('backspace'));
+    fireEvent.press(button('Home'));
+    await wait(1000);
+    tapElement(button('Home'), newSpot(), shownAt - 150);
+    tapElement(button('Home'), newSpot(), shownAt + 699);
+    await wait(1);
+    expect(has('summary-score')).toBe(true);
+    tapElement(button('Home'), newSpot(), shownAt + 700);
+    await wait(1);
+    expect(has('workout-state')).toBe(true);
+  });
+
+  test('that is reopened from Home does not wait', async () => {
+    await endWithAMiss();
+    await press('Home', /summary/i);
+    tapElement(button('Practise these'), newSpot());
+    await wait(1);
+    expect(has('task-text')).toBe(true);
+  });
+
+  test('is where quitting its round leads, and finishing that round replaces it', async () => {
+    await endWithAMiss();
+    await press('Practise these', 'Back', 'Quit');
+    expect(textOf('summary-score')).toBe('19/20');
+    await press('Practise these');
+    await answerOnPad();
+    expect([textOf('summary-score'), summariesInStack()]).toEqual(['1/1', 1]);
+  });
+
+  test('passes no double tap on to Home', async () => {
+    await endWithAMiss();
+    await doubleTap('Home', 'Practice');
+    expect(has('workout-state')).toBe(true);
+  });
+});
+
+describe('a dialog', () => {
+  const isIntact = () => trainer().records.Streak.current === STREAK.current;
+
+  test.each(['Reset', 'Cancel'])('waits when a double tap lands on %s', async (choice) => {
+    await open('Settings');
+    await doubleTap('Reset all progress', choice, 150);
+    expect([shows('Reset all progress?'), isIntact()]).toEqual([true, true]);
+  });
+
+  test('destroys nothing in its first 700 ms, by touch or by screen reader', async () => {
+    await open('Settings', 'Reset all progress');
+    await wait(690);
+    tapElement(button('Reset'), newSpot());
+    fireEvent.press(button('Reset'));
+    expect(isIntact()).toBe(true);
+    await wait(10);
+    fireEvent.press(button('Reset'));
+    await wait(1);
+    expect(isIntact()).toBe(false);
+  });
+
+  test('can be dismissed at once', async () => {
+    await open('Settings', 'Reset all progress');
+    tapElement(button('Cancel'), newSpot());
+    expect(shows('Reset all progress?')).toBe(false);
+  });
+});
+
+describe('the second half of a double tap', () => {
+  test('on Quit starts no round', async () => {
+    await open('Daily workout', 'Back');
+    await doubleTap('Quit', 'Daily workout');
+    expect(has('task-text')).toBe(false);
+  });
+
+  test('on Daily workout, without access, orders nothing', async () => {
+    newPhone({ records: { Entitlement: { status: 'none', checkedAt: '2027-01-01T00:00:00Z' } } });
+    await launch();
+    await doubleTap('Daily workout', 'Start free trial');
+    await wait(2000);
+    expect([has('paywall'), trainer().records.Entitlement.status]).toEqual([true, 'none']);
+  });
+
+  test('by a screen reader presses nothing on the next screen', async () => {
+    await open();
+    fireEvent.press(button('Practice'));
+    await wait(300);
+    fireEvent.press(button('Start'));
+    await wait(200);
+    expect(has('task-text')).toBe(false);
+    fireEvent.press(button('Start'));
+    expect(has('task-text')).toBe(true);
+  });
+
+  test('moves no switch, though a switch itself takes two quick taps', async () => {
+    await open();
+    const spot = newSpot();
+    function flipSound() {
+      const sound = screen.getByRole('switch', { name: 'Sound' });
+      fireEvent(sound, 'touchStart', { nativeEvent: { ...spot, timestamp: monotonicMs() } });
+      fireEvent(sound, 'valueChange', !sound.props.value);
+      return trainer().records.Settings.sound;
+    }
+    tapElement(button('Settings'), spot);
+    await wait(300);
+    expect(flipSound()).toBe(true);
+    await wait(200);
+    expect([flipSound(), flipSound()]).toEqual([false, true]);
+  });
+
+  test('on Back goes back again', async () => {
+    await open('Tricks', /^Squares/);
+    await doubleTap('Back', 'Back', 150);
+    expect(has('workout-state')).toBe(true);
+  });
+});
