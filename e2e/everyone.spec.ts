@@ -112,5 +112,5 @@ test('a screen reader hears each task and result of a whole workout', async ({ l
     await learner.wait(right ? 90 : 540);
   }
   await expect(focused(learner)).toHaveText('Daily workout');
-  await expect(page.getByRole('img', { name: '19 of 20 right.' })).toBeVisible();
+  await expect(page.getByRole('img', { name: '19 of 20 right' })).toBeVisible();
 });

@@ -53,6 +53,16 @@ const layoutFaults = (learner: Learner) =>
     return faults;
   });
 
+/** Starts a level 6 sprint on the last task of its range, which is the widest. */
+async function startWidestSprint(learner: Learner, operation: string) {
+  await learner.press('Practice', operation, 'Level 6', '60-second sprint');
+  await learner.page.evaluate(() => {
+    const { random } = Math;
+    Math.random = () => ((Math.random = random), 1 - 1e-9);
+  });
+  await learner.press('Start');
+}
+
 const WINDOWS = {
   'a small phone': { width: 320, height: 568 },
   'a small phone with 200% text': { width: 320, height: 568, textScale: 2 },
@@ -87,8 +97,7 @@ for (const [operation, task] of Object.entries({
   test(`${task} fits one line at 320 × 568, whatever the text size`, async ({ learner }) => {
     await learner.useWindow({ width: 320, height: 568 }, 2);
     await learner.open();
-    await learner.fixRandom(1 - 1e-9);
-    await learner.press('Practice', operation, 'Level 6', '60-second sprint', 'Start');
+    await startWidestSprint(learner, operation);
     await expect(learner.id('task-text')).toHaveText(task);
     const { x, height } = await learner.id('task-text').boundingBox();
     expect(x).toBeGreaterThanOrEqual(16);
@@ -111,8 +120,7 @@ for (const { insets, ...size } of [
     const devtools = await context.newCDPSession(page);
     if (insets) await devtools.send('Emulation.setSafeAreaInsetsOverride', { insets });
     await learner.open();
-    await learner.fixRandom(1 - 1e-9);
-    await learner.press('Practice', 'Subtraction', 'Level 6', '60-second sprint', 'Start');
+    await startWidestSprint(learner, 'Subtraction');
     await learner.tap(...'8888');
     await learner.settle();
 

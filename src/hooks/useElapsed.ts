@@ -1,10 +1,9 @@
 import { useEffect, useState } from 'react';
 
-/** Whether `ms` have passed since the first render. With null, they never do. */
-export function useElapsed(ms: number | null): boolean {
+/** Whether `ms` have passed since the first render. */
+export function useElapsed(ms: number): boolean {
   const [hasElapsed, setHasElapsed] = useState(false);
   useEffect(() => {
-    if (ms === null) return;
     const timer = setTimeout(setHasElapsed, ms, true);
     return () => clearTimeout(timer);
   }, [ms]);

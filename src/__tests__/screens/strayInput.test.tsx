@@ -152,11 +152,29 @@ describe('a summary', () => {
     expect([textOf('summary-score'), summariesInStack()]).toEqual(['1/1', 1]);
   });
 
+  test('leads back to where the first of several rounds began', async () => {
+    await open('Tricks', /^Squares/, 'Try it');
+    await answerMany(10, false);
+    await press('Practise these');
+    while (has('task-text')) await answerOnPad();
+    await press('Back');
+    expect([shows('Try it'), summariesInStack()]).toEqual([true, 0]);
+  });
+
   test('passes no double tap on to Home', async () => {
     await endWithAMiss();
     await doubleTap('Home', 'Practice');
     expect(has('workout-state')).toBe(true);
   });
+});
+
+test('a round begun on a skill’s page leads back past it, to the operation’s page', async () => {
+  await open(/^Addition/);
+  const skills = () => screen.queryAllByRole('button', { name: /carr/i });
+  phone.pressElement(skills()[0]);
+  await wait(1);
+  await press('Practise this', 'Back', 'Quit');
+  expect([shows('Practise this'), skills().length > 0]).toEqual([false, true]);
 });
 
 describe('a dialog', () => {

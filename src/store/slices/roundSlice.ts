@@ -60,7 +60,7 @@ export const roundSlice: Slice<RoundSlice> = (set, get) => {
     if (isKeyTaken) giveKeyFeedback(get().records.Settings, decision?.outcome);
     if (ending) get().followDate();
     if (ending === 'lapsed') {
-      set({ notice: { about: round.kind === 'sprint' ? 'sprintLapsed' : 'workoutClosed' } });
+      get().tell({ about: round.kind === 'sprint' ? 'sprintLapsed' : 'workoutClosed' });
     }
   }
 
