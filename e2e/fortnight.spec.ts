@@ -36,6 +36,8 @@ test('a new learner’s fortnight adds up, with one day off', async ({ learner, 
       return answers.at(-1);
     });
 
+    const folded = learner.button(/stays? (at|the same)/);
+    if (await folded.count()) await learner.press(await folded.getAttribute('aria-label'));
     for (const [sign, from] of Object.entries(levels)) {
       const own = answers.filter((answer) => answer.sign === sign);
       const right = own.filter((answer) => answer.right).length;

@@ -1,3 +1,4 @@
+import { course, evenPace } from '../src/__tests__/support/courses';
 import { expect, test, type Learner } from './learner';
 
 const day = (date, rightCount, totalCount, dailyDone) => ({
@@ -34,7 +35,7 @@ test('on 3 January the chart runs from 21 December, each bar a sentence', async 
     'Sunday 3 January: 20 right of 20, workout done',
   ]);
   await expect(learner.text('438 right answers')).toBeVisible();
-  await expect(learner.text('Up from 15 the two weeks before')).toBeVisible();
+  await expect(learner.text('Trained on 3 of the last 14 days')).toBeVisible();
 });
 
 test('touching a day, or dragging over it, shows its result', async ({
@@ -77,4 +78,59 @@ test('Home reopens today’s summary, whose other misses open on a tap', async (
     await last.getByRole('button').getAttribute('aria-label')
   );
   await expect(last.getByTestId('worked-steps')).toHaveText(new RegExp(`= ${answer}$`));
+});
+
+test('at 320 wide, with 400 on a day, the chart keeps its scale and the chosen value', async ({
+  learner,
+  page,
+}) => {
+  await learner.useWindow({ width: 320, height: 568 });
+  await openChart(learner);
+  await learner.id('day-bar-2026-12-24').focus();
+  const labels = await page.locator('svg text').allTextContents();
+  expect(labels.filter((label) => /\d/.test(label))).toEqual(['0', '200', '400', '400']);
+});
+
+test('the streak tiles open a calendar, month by month', async ({ learner, page }) => {
+  await openChart(learner);
+  await learner.press(/^Longest streak/);
+  await expect(page.getByLabel('Sunday 3 January, today. Workout done')).toBeVisible();
+  await expect(learner.button('Later month')).toHaveCount(0);
+  await learner.press('Earlier month');
+  await expect(learner.text('December 2026')).toBeVisible();
+  await expect(learner.text('2 days with a workout')).toBeVisible();
+  await expect(page.getByLabel('Thursday 24 December. Other training')).toBeVisible();
+  await expect(learner.button('Earlier month')).toHaveCount(0);
+});
+
+test('a card opens its operation, whose chart is read by touch and whose Practice is preset', async ({
+  learner,
+  page,
+}) => {
+  const answer = (task, day) => evenPace(task, day < 6 ? 6300 : 5100);
+  await learner.open({ records: course({ days: 12, heldAt: 4, answer }).records });
+  await learner.press('Progress');
+  await expect(learner.id('op-trend-div')).toHaveText('Faster at level 4: 5.1 s, was 6.3 s');
+  await learner.press(/^Division\. Level 4/);
+  await expect(learner.id('timeline-reading')).toHaveText('6 JanLevel 4, 5.1 s a task, target 6 s');
+  await page.getByLabel(/^27 Dec 2026:/).tap();
+  await expect(learner.id('timeline-reading')).toContainText('Level 4, 6.3 s a task');
+  await learner.press('Practice');
+  for (const choice of ['Division', 'Level 4']) {
+    await expect(learner.button(choice)).toHaveAttribute('aria-pressed', 'true');
+  }
+});
+
+test('Practice remembers its choices, and its summary leads back to it', async ({ learner }) => {
+  await learner.open();
+  await learner.press('Practice', 'Subtraction', 'Level 3', 'Start');
+  await learner.answerMany(20);
+  await learner.press('Back');
+  await expect(learner.id('sprint-best')).toBeVisible();
+  await learner.press('60-second sprint');
+  await learner.reopen();
+  await learner.press('Practice');
+  for (const choice of ['Subtraction', 'Level 3', '60-second sprint']) {
+    await expect(learner.button(choice)).toHaveAttribute('aria-pressed', 'true');
+  }
 });

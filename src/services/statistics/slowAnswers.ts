@@ -3,7 +3,7 @@ import { effortOf } from '@/services/skills/effort';
 import { medianMs, TIME_CAP_MS } from './times';
 
 const MOST_SHOWN = 3;
-const SLOW = { times: 1.5, leastMs: 1000 };
+const SLOW = { times: 1.5, leastMs: 1000, overQuickest: 1.2 };
 
 /** The right answers that took longest for their effort, against the rest of their round. */
 export function slowAnswers(attempts: readonly Attempt[]): Attempt[] {
@@ -15,7 +15,8 @@ export function slowAnswers(attempts: readonly Attempt[]): Attempt[] {
     .filter(
       ({ attempt: { op, ms }, dueMs }) =>
         ms >= Math.max(dueMs * SLOW.times, dueMs + SLOW.leastMs) &&
-        ms > (medianMs(right.filter((other) => other.op === op)) ?? 0)
+        // Effort is an estimate, so an operation's quickest answer is never called slow.
+        right.some((other) => other.op === op && other.ms * SLOW.overQuickest < ms)
     )
     .sort((x, y) => y.attempt.ms / y.dueMs - x.attempt.ms / x.dueMs)
     .slice(0, MOST_SHOWN)

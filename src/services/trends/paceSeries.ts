@@ -8,7 +8,7 @@ import { MAX_DAYS_AHEAD } from '@/services/workout/streak';
 /** Comparisons look back over this many days with a workout. */
 const RECENT_DAYS = 60;
 /** How far one workout's pace usually strays, until a learner's own workouts say. */
-const ASSUMED_SCATTER = { share: 0.15, weight: 4 };
+const ASSUMED_SCATTER = { share: 0.17, weight: 4 };
 
 export type Paced = Result & { paceMs: number };
 

@@ -6,9 +6,10 @@ import { changeOf, meanPace, pacedAt, recentResults, runsOf, scatter, sumOf } fr
 import type { Change, Paced } from './paceSeries';
 
 export const WORKOUTS_FOR_A_TREND = 6;
-const SURE = { faster: 1.5, slower: 2.3 };
+/** In standard errors. A few days must agree better than many, since little can change in them. */
+const sureAfter = (days: number) => ({ faster: 1.05 + 5 / days, slower: 2.6 });
 /** A change that is told must also show in the two times that are told with it. */
-const LEAST_CHANGE = { share: 0.05, ms: 100 };
+const LEAST_CHANGE = { share: 0.075, ms: 100 };
 /** For how many days with a workout one new level is news, and a climb of several. */
 const NEWS_DAYS = { level: 14, climb: 30 };
 const LINE_POINTS = 10;
@@ -52,7 +53,7 @@ function paceTrend(results: readonly Result[], level: Level): Trend {
   const third = Math.ceil(days.length / 3);
   const earlierMs = meanPace(days.slice(0, third).flat());
   const paceMs = meanPace(days.slice(-third).flat());
-  const change = changeOf(slopeShift(days), SURE);
+  const change = changeOf(slopeShift(days), sureAfter(days.length));
   const gainMs = change === 'faster' ? earlierMs - paceMs : paceMs - earlierMs;
   const shows = gainMs >= Math.max(LEAST_CHANGE.ms, LEAST_CHANGE.share * earlierMs);
   return { kind: shows ? change : 'steady', level, line, paceMs, earlierMs };

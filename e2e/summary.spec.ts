@@ -1,0 +1,70 @@
+import { course, evenPace } from '../src/__tests__/support/courses';
+import { expect, levelsAt, test } from './learner';
+
+test('a first launch says what a workout is, and a quick adult reaches level 6 that day', async ({
+  learner,
+  page,
+}) => {
+  await learner.open();
+  await expect(learner.text(/20 tasks .* about two minutes/)).toBeVisible();
+  for (let level = 1; level < 6; level++) {
+    await learner.doWorkout(() => ({ thinkMs: 2000 }));
+    await expect(learner.text(`Multiplication ${level} → ${level + 1}`)).toBeVisible();
+  }
+  await learner.press('Home');
+  await expect(page.getByLabel(/: level 6$/)).toHaveCount(4);
+});
+
+test('slow right answers show their time and steps, and can be practised', async ({ learner }) => {
+  await learner.open({ records: { OperationLevel: levelsAt({ add: 6, sub: 6, mul: 6, div: 6 }) } });
+  const tasks = await learner.doWorkout((_, index) => ({ thinkMs: index === 7 ? 24_000 : 4000 }));
+  await expect(learner.id('slow-task')).toHaveCount(1);
+  await expect(learner.id('slow-task')).toContainText(`${tasks[7]}24.0 s`);
+  await expect(learner.id('slow-task').getByTestId('worked-steps')).toBeVisible();
+  await learner.press('Top level: now beat your best');
+  await expect(learner.text('Division stays at 6')).toBeVisible();
+  await learner.press('Practise these');
+  expect(await learner.answerMany(1)).toEqual([tasks[7]]);
+  await expect(learner.id('summary-score')).toHaveText('1/1');
+});
+
+test('a learner held back by the clock alone is offered the next level', async ({ learner }) => {
+  const answer = (task) => evenPace(task, 12_000);
+  await learner.open({ records: course({ days: 2, from: 3, answer }).records });
+  await learner.doWorkout(() => ({ thinkMs: 9000 }));
+  await learner.press('Practise level 4');
+  await expect(learner.id('task-text')).toHaveText(/^\d{3} \+ \d{2}$/);
+});
+
+for (const missed of [1, 3]) {
+  test(`at 320 × 568 the first miss starts on the first screen, with ${missed} and three rises`, async ({
+    learner,
+  }) => {
+    await learner.useWindow({ width: 320, height: 568 });
+    const answer = (task) => evenPace(task, 5000);
+    await learner.open({ records: course({ days: 6, heldAt: 5, answer }).records });
+    let quotients = 0;
+    await learner.doWorkout((task) => ({
+      right: !task.includes('÷') || quotients++ >= missed,
+      thinkMs: 2000,
+    }));
+    await expect(learner.button('Train again')).toBeInViewport({ ratio: 1 });
+    await expect(learner.id('missed-task').first().getByRole('button').first()).toBeInViewport({
+      ratio: 0.6,
+    });
+  });
+}
+
+test('a workout finished just after midnight says that it counted for yesterday', async ({
+  learner,
+}) => {
+  const Streak = { current: 12, longest: 12, lastDay: '2027-01-05' };
+  await learner.open({ records: { Streak }, now: '2027-01-06T23:59:30+01:00' });
+  await learner.doWorkout(() => ({ thinkMs: 2900 }));
+  await expect(learner.text('This workout counted for yesterday')).toBeVisible();
+  await learner.reopen();
+  await expect(learner.id('streak-count')).toHaveText('13');
+  await expect(learner.id('workout-state')).toHaveText('not started');
+  await learner.press('20 of 20 right, counted for yesterday, see summary');
+  await expect(learner.id('summary-score')).toHaveText('20/20');
+});
