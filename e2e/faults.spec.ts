@@ -15,12 +15,20 @@ test('damaged data is reported once, and the intact records are kept', async ({ 
   await expect(learner.page.getByRole('dialog')).toHaveCount(0);
 });
 
-test('data of a newer version is left untouched', async ({ learner, page }) => {
-  const newer = '{"version":2,"data":{"days":4}}';
+test('data of a newer version is left untouched, unless the learner starts afresh', async ({
+  learner,
+  page,
+}) => {
+  const newer = '{"version":99,"data":{"days":4}}';
   await learner.open({ raw: { 'mental-math/Streak': newer } });
   await learner.press('Try again');
+  await expect(learner.text('It still does not open')).toBeVisible();
+  await learner.press('OK');
   await expect(learner.text('Update the app')).toBeVisible();
   expect(await page.evaluate(() => localStorage['mental-math/Streak'])).toBe(newer);
+  await learner.press('Start afresh', 'Delete');
+  await learner.reopen();
+  await expect(learner.id('workout-state')).toHaveText('not started');
 });
 
 test('a failed read says so, and a retry opens the progress', async ({ learner, page }) => {
@@ -58,6 +66,50 @@ test('a full disk stops no round, and all is saved once there is room', async ({
   await expect(page.getByRole('alert')).toHaveCount(0);
   await learner.reopen();
   await expect(learner.id('streak-count')).toHaveText('1');
+});
+
+test('answers are saved in a window that gets no animation frames', async ({ learner, page }) => {
+  await learner.open();
+  await learner.press('Daily workout');
+  await page.evaluate(() => (window.requestAnimationFrame = () => 0));
+  await learner.answer();
+  expect(await learner.stored('Attempt')).toHaveLength(1);
+});
+
+test('at 200% text, a reset says in view whether it worked', async ({ learner, page }) => {
+  await learner.useWindow({ width: 320, height: 568 }, 2);
+  await learner.open({ records: { Streak: STREAK } });
+  await page.evaluate(() => {
+    Storage.prototype.setItem = Storage.prototype.removeItem = () => {
+      throw new Error('Cannot write');
+    };
+  });
+  await learner.press('Settings', 'Reset all progress', 'Reset');
+  await expect(learner.text('Could not reset')).toBeInViewport({ ratio: 1 });
+  await learner.reopen();
+  await expect(learner.id('streak-count')).toHaveText('4');
+  await learner.press('Settings', 'Reset all progress', 'Reset');
+  await expect(learner.text('All progress was reset')).toBeInViewport({ ratio: 1 });
+});
+
+test('Santiago: a workout quit as clocks jump at midnight still saves the streak', async ({
+  browser,
+  baseURL,
+}) => {
+  const context = await browser.newContext({ baseURL, timezoneId: 'America/Santiago' });
+  const learner = new Learner(await context.newPage());
+  const Streak = { current: 30, longest: 30, lastDay: '2027-09-03' };
+  await learner.open({ records: { Streak }, now: '2027-09-04T23:59:00-04:00' });
+  await learner.press('Daily workout');
+  await learner.answerMany(18);
+  const task = await learner.task();
+  await learner.reopen('2027-09-05T01:10:00-03:00');
+  await expect(learner.id('streak-count')).toHaveText('30');
+  await learner.press('Daily workout');
+  expect(await learner.answerMany(2)).toContain(task);
+  await learner.reopen();
+  await expect(learner.id('streak-count')).toHaveText('31');
+  await context.close();
 });
 
 test.describe('a second tab', () => {

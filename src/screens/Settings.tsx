@@ -10,20 +10,30 @@ import type { ScreenProps } from '@/navigation/routes';
 import { accessWords } from '@/services/billing/accessWords';
 import { trainer } from '@/store/trainerStore';
 
-const RESULTS = {
-  done: { title: 'All progress was reset', message: 'Your next workout starts at level 1.' },
+const RESET_WORDS = {
+  asking: {
+    title: 'Reset all progress?',
+    message:
+      'Levels, streak, history, sprint bests and tricks are deleted for good. Your subscription and settings stay.',
+    dismissLabel: 'Cancel',
+  },
+  done: {
+    title: 'All progress was reset',
+    message: 'Your next workout starts at level 1.',
+    dismissLabel: 'OK',
+  },
   failed: {
     title: 'Could not reset',
     message: 'Nothing was deleted. Free some storage on this device, then try again.',
+    dismissLabel: 'OK',
   },
 };
 
 export function Settings({ navigation }: ScreenProps<'Settings'>) {
   const { records, now } = useRecords();
   const { changeSettings, resetProgress } = trainer();
-  const [dialog, setDialog] = useState<'confirm' | keyof typeof RESULTS | null>(null);
-  const close = () => setDialog(null);
-  const confirmReset = async () => setDialog((await resetProgress()) ? 'done' : 'failed');
+  const [reset, setReset] = useState<keyof typeof RESET_WORDS | null>(null);
+  const confirmReset = async () => setReset((await resetProgress()) ? 'done' : 'failed');
 
   return (
     <Page title="Settings" onBack={navigation.goBack}>
@@ -44,21 +54,16 @@ export function Settings({ navigation }: ScreenProps<'Settings'>) {
         detail={accessWords(records.Entitlement, now)}
         onPress={() => navigation.navigate('Paywall', {})}
       />
-      <Button label="Reset all progress" look="danger" onPress={() => setDialog('confirm')} />
+      <Button label="Reset all progress" look="danger" onPress={() => setReset('asking')} />
       <Text preset="small" tone="quietText" centered>
         Your progress is stored on this device only.
       </Text>
-      {dialog === 'confirm' && (
+      {reset && (
         <Dialog
-          title="Reset all progress?"
-          message="Levels, streak, history, sprint bests and tricks are deleted for good. Your subscription and settings stay."
-          dismissLabel="Cancel"
-          onDismiss={close}
-          confirm={{ label: 'Reset', onPress: confirmReset }}
+          {...RESET_WORDS[reset]}
+          onDismiss={() => setReset(null)}
+          confirm={reset === 'asking' ? { label: 'Reset', onPress: confirmReset } : undefined}
         />
-      )}
-      {dialog && dialog !== 'confirm' && (
-        <Dialog {...RESULTS[dialog]} dismissLabel="OK" onDismiss={close} />
       )}
     </Page>
   );

@@ -11,24 +11,9 @@ const someWrong = (_task, index) => ({ right: index % 6 !== 2 });
 
 /** What a start must make of a state that was saved whole. */
 function outcomeOf(records) {
-  const { Attempt, DayStat, OperationLevel, Streak, SprintBest, TrickProgress, Session, Settings } =
-    withLeftRoundsClosed(records, currentMoment());
-  const sessions = Session.map(({ id, status, rightCount, totalCount }) => [
-    id,
-    status,
-    rightCount,
-    totalCount,
-  ]);
-  return JSON.stringify({
-    Attempt,
-    DayStat,
-    OperationLevel,
-    Streak,
-    SprintBest,
-    TrickProgress,
-    sessions,
-    Settings,
-  });
+  const { Session, Entitlement, ...others } = withLeftRoundsClosed(records, currentMoment());
+  const sessions = Session.map(({ endedAt, ...session }) => session);
+  return JSON.stringify({ ...others, sessions });
 }
 
 /** Runs `scene`, and returns the disk after each single write with the states it may reopen in. */
@@ -73,7 +58,6 @@ const SCENES = {
     await answerMany(3);
     trainer().quitRound();
   },
-  'a reset': () => trainer().resetProgress(),
 };
 
 test.each(Object.keys(SCENES))(
@@ -94,6 +78,19 @@ test.each(Object.keys(SCENES))(
   }
 );
 
+test('killed after any write of a reset, it reopens without progress', async () => {
+  await install({ records: past });
+  const points = await killPoints(trainer().resetProgress);
+  const expected = outcomeOf(trainer().records);
+  // The first write only removes the copies of damaged values.
+  expect(points.length).toBeGreaterThanOrEqual(7);
+  for (const { values } of points.slice(1)) {
+    disk.reset(values);
+    await reopen();
+    expect([outcomeOf(trainer().records), figures().hasTrained]).toEqual([expected, false]);
+  }
+});
+
 test('killed again at any write of the recovery, the workout still counts exactly once', async () => {
   await install();
   const points = await killPoints(() => doWorkout());
@@ -110,6 +107,9 @@ test('killed again at any write of the recovery, the workout still counts exactl
       levels: { add: 2, sub: 2, mul: 2, div: 2 },
       fortnight: { rightCount: 20 },
     });
+    expect(disk.data('WorkoutLog')).toEqual([
+      { date: '2027-01-06', workouts: expect.stringMatching(/^(15\d{4}){4}$/) },
+    ]);
     expect(Object.keys(JSON.parse(disk.values.get('mental-math/Session')))).toEqual([
       'version',
       'data',

@@ -5,6 +5,7 @@ import {
   withRoundFinished,
   withSession,
 } from '@/services/history/bookkeeping';
+import { levelAfter } from '@/services/levels/levelRule';
 import { targetMsOf } from '@/services/levels/levelTable';
 import { EMPTY_RECORDS, type Records } from '@/services/records/records';
 import { planRound, type RoundRequest } from '@/services/round/roundPlan';
@@ -24,7 +25,7 @@ export const SUBSCRIBED = { status: 'active', checkedAt: '2027-01-01T00:00:00.00
 
 let idsMade = 0;
 /** As long as a uuid, so that sizes are true to life. */
-const newId = () => `00000000-0000-4000-8000-${String(++idsMade).padStart(12, '0')}`;
+export const newId = () => `00000000-0000-4000-8000-${String(++idsMade).padStart(12, '0')}`;
 
 interface Play {
   random?: () => number;
@@ -64,8 +65,7 @@ function loggedDays(dates: string[], workoutsPerDay: number, random: () => numbe
       const right = [1, 2, 3, 4, 5].filter(() => random() < 0.88).length;
       const skill = 0.5 + 0.12 * level * (0.3 + 1 / (1 + day / 300));
       const ms = targetMsOf(level) * skill * (0.8 + 0.4 * random());
-      const move = right <= 2 ? -1 : Number(right === 5 && ms <= targetMsOf(level));
-      levels[op] = Math.min(6, Math.max(1, level + move));
+      levels[op] = levelAfter(level, right, ms);
       return `${level}${right}${String(right && Math.round(ms / 10)).padStart(4, '0')}`;
     };
     const workouts = Array.from({ length: workoutsPerDay }, () => OPERATIONS.map(result).join(''));

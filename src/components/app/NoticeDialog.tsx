@@ -43,7 +43,5 @@ export function NoticeDialog() {
   const notice = useTrainer((state) => state.notice);
   if (!notice) return null;
   const words = notice.about === 'damage' ? damageWords(notice) : WORDS[notice.about];
-  return (
-    <Dialog key={notice.about} {...words} dismissLabel="OK" onDismiss={trainer().dismissNotice} />
-  );
+  return <Dialog {...words} dismissLabel="OK" onDismiss={trainer().dismissNotice} />;
 }

@@ -24,14 +24,21 @@ const PROBLEMS = {
   },
 };
 
-const FAILURES = {
-  retry: {
+const DIALOGS = {
+  retryFailed: {
     title: 'It still does not open',
     message: 'Nothing has been changed. You can try again later, or start afresh.',
+    dismissLabel: 'OK',
   },
-  freshStart: {
+  asking: {
+    title: 'Start afresh?',
+    message: 'The progress that does not open is deleted for good. Your subscription stays.',
+    dismissLabel: 'Cancel',
+  },
+  freshStartFailed: {
     title: 'Could not start afresh',
     message: 'The device’s storage does not respond. Restart the device, then try again.',
+    dismissLabel: 'OK',
   },
 };
 
@@ -42,33 +49,27 @@ interface Props {
 
 export function StorageProblem({ problem, onRetry }: Props) {
   const { label, ...words } = PROBLEMS[problem];
-  const [dialog, setDialog] = useState<'confirm' | keyof typeof FAILURES | null>(null);
-  const close = () => setDialog(null);
+  const [dialog, setDialog] = useState<keyof typeof DIALOGS | null>(null);
 
-  async function attempt(what: keyof typeof FAILURES, action: () => Promise<void>) {
-    close();
+  const trying = (action: () => Promise<void>, failure: keyof typeof DIALOGS) => async () => {
     await action();
-    if (trainer().storage === problem) setDialog(what);
-  }
+    setDialog(trainer().storage === problem ? failure : null);
+  };
+  const startAfresh = trying(trainer().startAfresh, 'freshStartFailed');
 
   return (
     <Page title="Mental Math">
-      <Message {...words} action={{ label, onPress: () => attempt('retry', onRetry) }}>
+      <Message {...words} action={{ label, onPress: trying(onRetry, 'retryFailed') }}>
         {problem !== 'inOtherTab' && (
-          <Button label="Start afresh" look="danger" onPress={() => setDialog('confirm')} />
+          <Button label="Start afresh" look="danger" onPress={() => setDialog('asking')} />
         )}
       </Message>
-      {dialog === 'confirm' && (
+      {dialog && (
         <Dialog
-          title="Start afresh?"
-          message="The progress that does not open is deleted for good. Your subscription is not affected."
-          dismissLabel="Cancel"
-          onDismiss={close}
-          confirm={{ label: 'Delete', onPress: () => attempt('freshStart', trainer().startAfresh) }}
+          {...DIALOGS[dialog]}
+          onDismiss={() => setDialog(null)}
+          confirm={dialog === 'asking' ? { label: 'Delete', onPress: startAfresh } : undefined}
         />
-      )}
-      {dialog && dialog !== 'confirm' && (
-        <Dialog {...FAILURES[dialog]} dismissLabel="OK" onDismiss={close} />
       )}
     </Page>
   );

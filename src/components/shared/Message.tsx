@@ -27,13 +27,16 @@ export function Message({ icon, title, message, action, children }: Props) {
           {message}
         </Text>
       </View>
-      <Button {...action} />
-      {children}
+      <View style={styles.actions}>
+        <Button {...action} />
+        {children}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   message: { flexGrow: 1, justifyContent: 'center', gap: SPACE.lg, paddingBottom: SPACE.xxl },
+  actions: { gap: SPACE.sm },
   words: { alignItems: 'center', gap: SPACE.sm },
 });

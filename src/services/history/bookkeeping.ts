@@ -1,7 +1,7 @@
 import { dayOf, timestampOf, type Moment } from '@/services/calendar/days';
 import { judgeWorkout } from '@/services/levels/levelRule';
 import type { Attempt, Records, Session } from '@/services/records/records';
-import { attemptDay, attemptsIn, findSession, withRow } from '@/services/records/rows';
+import { attemptDay, attemptsIn, findSession, tallied, withRow } from '@/services/records/rows';
 import type { Decision } from '@/services/round/roundMachine';
 import { withSprintScore } from '@/services/round/sprintBest';
 import { withDayChanged } from '@/services/statistics/dayFigures';
@@ -26,15 +26,6 @@ const ended = ({ plan, ...session }: Session, status: Session['status'], now: Mo
   ...session,
   status,
   endedAt: timestampOf(now),
-});
-
-export const tallied = <Row extends { rightCount: number; totalCount: number }>(
-  row: Row,
-  { correct, skipped }: Attempt
-): Row => ({
-  ...row,
-  rightCount: row.rightCount + Number(correct),
-  totalCount: row.totalCount + Number(!skipped),
 });
 
 function withDayCounts(records: Records, attempts: readonly Attempt[], now: Moment): Records {

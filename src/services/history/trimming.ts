@@ -64,7 +64,11 @@ function boundedLog(log: Records['WorkoutLog']): Records['WorkoutLog'] {
     excess -= cut;
     return cut ? { ...row, workouts: row.workouts.slice(cut) } : row;
   });
-  return excess > 0 ? boundedLog(thinned.slice(1)) : thinned;
+  return thinned.filter(({ workouts }) => {
+    const isKept = excess <= 0;
+    excess -= LOG_ROW_LENGTH + workouts.length;
+    return isKept;
+  });
 }
 
 /** Drops what no figure needs, since Android cannot read back a value of 2 MB. */

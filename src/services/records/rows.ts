@@ -10,6 +10,9 @@ export function withRow<Row>(rows: readonly Row[], field: keyof Row, row: Row): 
 export const findSession = (records: Records, id: string) =>
   records.Session.findLast((session) => session.id === id);
 
+export const finishedRounds = (records: Records, kind: Session['kind']) =>
+  records.Session.filter((session) => session.kind === kind && session.status === 'finished');
+
 export const attemptsIn = (records: Records, sessionId: string) =>
   records.Attempt.filter((attempt) => attempt.sessionId === sessionId);
 
@@ -21,11 +24,22 @@ export function workoutAnswers(records: Records): Attempt[] {
 
 export const isMiss = (attempt: Attempt) => !attempt.correct && !attempt.skipped;
 
+export const tallied = <Row extends { rightCount: number; totalCount: number }>(
+  row: Row,
+  { correct, skipped }: Attempt
+): Row => ({
+  ...row,
+  rightCount: row.rightCount + Number(correct),
+  totalCount: row.totalCount + Number(!skipped),
+});
+
 export const attemptDay = (attempt: Attempt, now: Moment): Day =>
   attempt.day ?? dayOfTimestamp(attempt.createdAt, now);
 
+export const endOf = (session: Session) => session.endedAt ?? session.startedAt;
+
 export const sessionDay = (session: Session, now: Moment): Day =>
-  session.day ?? dayOfTimestamp(session.endedAt ?? session.startedAt, now);
+  session.day ?? dayOfTimestamp(endOf(session), now);
 
 export const hasTrained = ({ DayStat, Attempt, Streak }: Records) =>
   Streak.longest > 0 ||

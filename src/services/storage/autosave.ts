@@ -2,8 +2,9 @@ const RETRY_MS = 3000;
 
 export interface Autosave {
   after(ms: number): void;
-  /** Resolves once the save has been tried, whatever came of it. */
-  now(): Promise<void>;
+  now(): void;
+  /** Runs `job`, which must not reject, between two saves. */
+  inTurn<Result>(job: () => Promise<Result>): Promise<Result>;
   stop(): void;
 }
 
@@ -13,7 +14,7 @@ export function createAutosave(
   report: (failed: boolean) => void
 ): Autosave {
   let timer: ReturnType<typeof setTimeout> | undefined;
-  let queue = Promise.resolve();
+  let queue: Promise<unknown> = Promise.resolve();
   let stopped = false;
 
   async function attempt() {
@@ -27,9 +28,15 @@ export function createAutosave(
     }
   }
 
+  function inTurn<Result>(job: () => Promise<Result>) {
+    const result = queue.then(job);
+    queue = result;
+    return result;
+  }
+
   function now() {
     clearTimeout(timer);
-    return (queue = queue.then(attempt));
+    void inTurn(attempt);
   }
 
   function after(ms: number) {
@@ -40,6 +47,7 @@ export function createAutosave(
   return {
     after,
     now,
+    inTurn,
     stop() {
       stopped = true;
     },

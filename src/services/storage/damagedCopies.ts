@@ -40,6 +40,9 @@ export function createDamagedCopies(damaged: Texts) {
       waiting = [];
     },
 
-    remove: () => AsyncStorage.removeItem(KEY),
+    remove() {
+      waiting = [];
+      return AsyncStorage.removeItem(KEY);
+    },
   };
 }

@@ -1,15 +1,22 @@
-import { daysEnding, type Moment } from '@/services/calendar/days';
-import { tallied } from '@/services/history/bookkeeping';
+import type { Moment } from '@/services/calendar/days';
 import { withWorkoutLogged } from '@/services/history/workoutLog';
-import { judgeWorkout } from '@/services/levels/levelRule';
 import { inDateOrder, rowOn } from '@/services/records/datedRows';
-import type { DayStat, Records, RecordType, Session } from '@/services/records/records';
-import { attemptDay, attemptsIn, sessionDay, withRow } from '@/services/records/rows';
+import type { Records, RecordType } from '@/services/records/records';
+import {
+  attemptsIn,
+  endOf,
+  finishedRounds,
+  sessionDay,
+  tallied,
+  withRow,
+} from '@/services/records/rows';
 import { withSprintScore } from '@/services/round/sprintBest';
-import { OPERATIONS, type Level, type Operation } from '@/services/tasks/task';
+import { OPERATIONS } from '@/services/tasks/task';
 import { withLessonSeen, withTrickScore } from '@/services/tricks/trickProgress';
 import { streakFromDays } from '@/services/workout/streak';
 import { unfinishedWorkout } from '@/services/workout/workoutDay';
+import { impliedDays } from './impliedDays';
+import { impliedLevel } from './impliedLevel';
 
 /** The damaged record types, by whether the intact records gave anything back. */
 export interface Damage {
@@ -17,59 +24,16 @@ export interface Damage {
   lost: RecordType[];
 }
 
-const finished = (records: Records, kind: Session['kind']) =>
-  records.Session.filter((session) => session.kind === kind && session.status === 'finished');
-
-const endOf = (session: Session) => session.endedAt ?? session.startedAt;
-
 /** Logs the finished workouts of each date that the log lacks. */
 export function filledLog(records: Records, now: Moment): Records['WorkoutLog'] {
-  return finished(records, 'daily').reduce((log, workout) => {
+  return finishedRounds(records, 'daily').reduce((log, workout) => {
     const day = sessionDay(workout, now);
     if (rowOn(records.WorkoutLog, day)) return log;
     return withWorkoutLogged(log, day, attemptsIn(records, workout.id));
   }, records.WorkoutLog);
 }
 
-/** Each date that the other records speak of. Its counts fall short where answers were trimmed. */
-function impliedDays(records: Records, now: Moment): DayStat[] {
-  const days = new Map<string, DayStat>();
-  const on = (date: string) =>
-    days.get(date) ?? { date, rightCount: 0, totalCount: 0, dailyDone: false };
-
-  const underWay = records.Session.filter((s) => s.status === 'active' && s.kind !== 'daily');
-  for (const attempt of records.Attempt) {
-    if (attempt.skipped || underWay.some(({ id }) => id === attempt.sessionId)) continue;
-    const date = attemptDay(attempt, now);
-    days.set(date, tallied(on(date), attempt));
-  }
-
-  const { lastDay, current } = records.Streak;
-  const doneDays = [
-    ...finished(records, 'daily').map((workout) => sessionDay(workout, now)),
-    ...records.WorkoutLog.map((row) => row.date),
-    ...(lastDay ? daysEnding(lastDay, current) : []),
-  ];
-  for (const date of doneDays) days.set(date, { ...on(date), dailyDone: true });
-  return [...days.values()];
-}
-
-/** Workouts, tricks and rounds without a chosen level are set at the learner's own. */
-const showsOwnLevel = ({ kind, level, skill }: Session) =>
-  kind === 'daily' || (kind !== 'review' && !level && !skill);
-
-function impliedLevel(records: Records, op: Operation): { level: Level; updatedAt: string } | null {
-  for (const session of records.Session.filter(showsOwnLevel).reverse()) {
-    const own = attemptsIn(records, session.id).filter((attempt) => attempt.op === op);
-    const movedLevels = session.kind === 'daily' && session.status === 'finished';
-    const level = movedLevels ? judgeWorkout(own)[0]?.to : own[0]?.level;
-    if (level) return { level, updatedAt: endOf(session) };
-    if (movedLevels) break;
-  }
-  return null;
-}
-
-/** In this order, since the streak is read from the days. Intact rows always stand. */
+/** Each may read what those before it have rebuilt. */
 const REBUILDERS: { [Type in RecordType]?: (records: Records, now: Moment) => Records[Type] } = {
   WorkoutLog: filledLog,
 
@@ -88,17 +52,17 @@ const REBUILDERS: { [Type in RecordType]?: (records: Records, now: Moment) => Re
   OperationLevel: (records) =>
     OPERATIONS.reduce((rows, op) => {
       const implied = rows.some((row) => row.op === op) ? null : impliedLevel(records, op);
-      return implied ? [...rows, { op, ...implied }] : rows;
+      return implied ? [...rows, implied] : rows;
     }, records.OperationLevel),
 
   SprintBest: (records) =>
-    finished(records, 'sprint').reduce(
+    finishedRounds(records, 'sprint').reduce(
       (next, sprint) => withSprintScore(next, sprint, endOf(sprint)),
       records
     ).SprintBest,
 
   TrickProgress: (records) =>
-    finished(records, 'trick').reduce(
+    finishedRounds(records, 'trick').reduce(
       (next, { trickId, rightCount }) =>
         trickId ? withTrickScore(withLessonSeen(next, trickId), trickId, rightCount) : next,
       records

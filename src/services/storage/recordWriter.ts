@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { EMPTY_RECORDS, NOT_PROGRESS, RECORD_TYPES } from '@/services/records/records';
+import { EMPTY_RECORDS, RECORD_TYPES } from '@/services/records/records';
 import type { Records, RecordType } from '@/services/records/records';
 import { createDamagedCopies } from './damagedCopies';
 import { storageKey } from './format';
@@ -10,10 +10,8 @@ import { patchBetween } from './redo';
 export interface RecordWriter {
   /** Stores what changed, all or nothing. Calls must not overlap; a failed one may be repeated. */
   write(records: Records): Promise<void>;
-  /** Makes the next write delete the copies of damaged values too. */
-  forgetDamage(): void;
-  /** Whether a start now would find any progress. */
-  holdsProgress(): boolean;
+  /** Like `write`, and deletes the copies of damaged values. True if a start would now find `records`. */
+  reset(records: Records): Promise<boolean>;
 }
 
 const isDefault = (type: RecordType, data: unknown) =>
@@ -36,7 +34,6 @@ export function createRecordWriter(stored: StoredRecords): RecordWriter {
   const stale = new Set(stored.stale);
   const copies = createDamagedCopies(stored.damagedTexts);
   let committed = stored.records;
-  let forgetsDamage = false;
 
   async function writeChanges(records: Records) {
     let changed = RECORD_TYPES.filter((type) => records[type] !== onDisk[type] || stale.has(type));
@@ -58,8 +55,6 @@ export function createRecordWriter(stored: StoredRecords): RecordWriter {
 
   return {
     async write(records) {
-      if (forgetsDamage) await copies.remove();
-      forgetsDamage = false;
       await copies.storeIfRoom();
       try {
         await writeChanges(records);
@@ -70,14 +65,14 @@ export function createRecordWriter(stored: StoredRecords): RecordWriter {
       copies.dropWaiting();
     },
 
-    forgetDamage() {
-      forgetsDamage = true;
-      copies.dropWaiting();
+    async reset(records) {
+      try {
+        await copies.remove();
+        await writeChanges(records);
+      } catch {
+        // The write that commits it may still have gone through.
+      }
+      return committed === records;
     },
-
-    holdsProgress: () =>
-      RECORD_TYPES.some(
-        (type) => !NOT_PROGRESS.includes(type) && !isDefault(type, committed[type])
-      ),
   };
 }

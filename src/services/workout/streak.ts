@@ -43,13 +43,13 @@ function recordedRunBy(calendar: Calendar, today: Day): number {
 }
 
 /** A lapsed streak shows 0, while its record waits for the next workout. */
-export const shownStreak = (streak: Streak, today: Day) =>
+const recordedStreak = (streak: Streak, today: Day) =>
   daysAhead(streak, today) < -1 ? 0 : streak.current;
 
 /** Never less than the run of done days, which a wrong clock cannot reset. */
 export function streakOn(calendar: Calendar, today: Day): StreakFigures {
   const run = runEnding(calendar, today) || runEnding(calendar, shiftDay(today, -1));
-  const current = Math.max(shownStreak(calendar.Streak, today), run);
+  const current = Math.max(recordedStreak(calendar.Streak, today), run);
   const longest = Math.max(calendar.Streak.longest, current, recordedRunBy(calendar, today));
   return { current, longest };
 }

@@ -98,17 +98,17 @@ export const recordsSlice: Slice<RecordsSlice> = (set, get) => {
 
     markLessonSeen: (trickId) => get().changeRecords((records) => withLessonSeen(records, trickId)),
 
+    // Storage goes first, so that the screens never show a reset that a restart would undo.
     async resetProgress() {
-      const before = get().records;
-      writer?.forgetDamage();
-      set({ round: null });
-      get().changeRecords(withoutProgress);
-      await autosave?.now();
-      if (!writer?.holdsProgress()) return true;
-      get().changeRecords(({ Entitlement, Settings }) => ({ ...before, Entitlement, Settings }));
-      return false;
+      const isReset = await autosave?.inTurn(async () => {
+        if (!(await writer?.reset(withoutProgress(get().records)))) return false;
+        set({ round: null });
+        get().changeRecords(withoutProgress);
+        return true;
+      });
+      return isReset ?? false;
     },
 
-    saveNow: () => void autosave?.now(),
+    saveNow: () => autosave?.now(),
   };
 };
