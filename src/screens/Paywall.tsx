@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useEffect, useLayoutEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { OfferCard } from '@/components/paywall/OfferCard';
 import { PaywallFooter } from '@/components/paywall/PaywallFooter';
@@ -20,13 +20,18 @@ import { trainer, useTrainer } from '@/store/trainerStore';
 export function Paywall({ navigation, route: { params } }: ScreenProps<'Paywall'>) {
   const { records, now } = useRecords();
   const billing = useTrainer((state) => state.billing);
-  const { loadOffer, buySubscription, restorePurchases, manageSubscription } = trainer();
+  const { loadOffer, forgetResult, buySubscription, restorePurchases, manageSubscription } =
+    trainer();
   const startRound = useStartRound();
   const inView = useIsFocused();
   const { offer, isBusy, isDemo } = billing;
   const hasAccess = grantsAccess(records.Entitlement);
 
-  useEffect(() => void loadOffer(), [loadOffer]);
+  // Before the first paint, so that nothing of an earlier visit shows.
+  useLayoutEffect(() => {
+    void loadOffer();
+    return forgetResult;
+  }, [loadOffer, forgetResult]);
   useEffect(() => {
     if (hasAccess && inView && params.wanted) startRound(params.wanted);
   }, [hasAccess, inView, params.wanted, startRound]);

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { Linking, Platform } from 'react-native';
+import { AccessibilityInfo, Linking, Platform } from 'react-native';
 import { NEVER } from '../support/fakeNativeBilling';
 import { launch, press, pressElement, setAppState, shows, wait } from '../support/phone';
 import { newPhone, setClock } from '../support/storeDriver';
@@ -93,6 +93,16 @@ describe.each(PLATFORMS)('on %s', (platform) => {
     billing.sync = async () => billing.own();
     await press('Restore');
     expect([shows('Your subscription is restored.'), status()]).toEqual([true, 'active']);
+  });
+
+  test('a screen reader hears a result once, and not again on the next visit', async () => {
+    const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibilityWithOptions');
+    announce.mockClear();
+    await open('none');
+    await press('Subscription needed', 'Restore', 'Back', 'Subscription needed');
+    expect(announce.mock.calls.map(([words]) => words)).toEqual([
+      'No subscription found to restore.',
+    ]);
   });
 
   test('during a trial, the paywall says when charging begins and how to cancel before', async () => {

@@ -8,6 +8,7 @@ export interface BillingSlice {
   connectStore(): void;
   checkAccess(): Promise<void>;
   loadOffer(): Promise<void>;
+  forgetResult(): void;
   buySubscription(): Promise<void>;
   restorePurchases(): Promise<void>;
   manageSubscription(): Promise<void>;
@@ -39,6 +40,7 @@ export const billingSlice: Slice<BillingSlice> = (set, get) => {
       if (get().storage === 'ready') await workflow().checkAccess();
     },
     loadOffer: () => workflow().loadOffer(),
+    forgetResult: () => show({ result: null }),
     buySubscription: () => workflow().buy(),
     restorePurchases: () => workflow().restore(),
     manageSubscription: () => workflow().manage(),
