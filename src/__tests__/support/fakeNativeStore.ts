@@ -1,1 +1,0 @@
-export { fakeNativeBilling as fakeNativeStore, NEVER } from './fakeNativeBilling';
