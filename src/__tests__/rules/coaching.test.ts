@@ -19,7 +19,12 @@ function faultIn(problem, slip?): string | undefined {
   if (method === 'Work it out') return 'no method';
   if (steps.length + Number(focus?.lines.length > 1) > 5) return 'more than five lines';
   if (steps.some((line) => stepEffort(line) > effortOf(problem) + 1e-6)) return 'a harder step';
-  if (['carry', 'borrow'].includes(slip?.kind) && steps.length > 1 && !focus?.isSlip)
+  if (
+    ['carry', 'borrow'].includes(slip?.kind) &&
+    steps.length > 1 &&
+    !focus?.isSlip &&
+    !focus?.avoidsSlip
+  )
     return 'the slip is not marked';
   return faultInSteps(problem, steps, focus) ?? (picture && faultInDrawing(picture, steps));
 }
@@ -67,6 +72,12 @@ test.each([
   ['2304 ÷ 8', '1600 ÷ 8 = 200, 640 ÷ 8 = 80, 64 ÷ 8 = 8, 200 + 80 + 8 = 288'],
   ['47 + 38', '47 + 40 = 87, 87 − 2 = 85'],
   ['8 + 7', '8 + 2 = 10, 10 + 5 = 15'],
+  ['52 + 8', '2 + 8 = 10, 50 + 10 = 60'],
+  ['80 − 8', '10 − 8 = 2, 70 + 2 = 72'],
+  ['420 − 10', '420 − 10 = 410'],
+  ['90 + 90', '9 + 9 = 18, 18 × 10 = 180'],
+  ['3599 + 326', '326 + 3600 = 3926, 3926 − 1 = 3925'],
+  ['508 − 48', '508 − 8 = 500, 500 − 40 = 460'],
   ['997 + 16', '16 + 1000 = 1016, 1016 − 3 = 1013'],
   ['456 + 231', '456 + 200 = 656, 656 + 30 = 686, 686 + 1 = 687'],
   ['13 − 6', '13 − 3 = 10, 10 − 3 = 7'],
@@ -98,10 +109,12 @@ test.each([
   ['52 − 27', 35, '32 − 7', '32 − 2 = 30, 30 − 5 = 25'],
   ['108 − 57', 15, '108 − 50', '108 − 100 = 8, 8 + 50 = 58'],
   ['734 − 256', 578, '534 − 50', '534 − 100 = 434, 434 + 50 = 484'],
+  ['610 + 95', 605, '610 + 90', '610 + 90 = 700'],
   ['47 + 36', 73, '77 + 6', '77 + 3 = 80, 80 + 3 = 83'],
   ['47 × 8', 326, '320 + 56', '320 + 50 = 370, 370 + 6 = 376'],
   ['12 − 7', 1, '10 − 5', '10 − 5 = 5'],
   ['47 + 38', 89, '87 − 2', '87 − 2 = 85'],
+  ['2510 ÷ 5', 500, '2500 ÷ 5', '2500 ÷ 5 = 500'],
   ['376 ÷ 8', 40, '320 ÷ 8', '320 ÷ 8 = 40'],
 ])('%s typed %i marks %s as %s', (task, typed, marked, lines) => {
   const problem = problemFrom(task);
@@ -115,6 +128,7 @@ test('a slip keeps the easy method that avoids it, and opens a one-line working'
   const problem = problemFrom('603 − 188');
   expect(linesFor(problem, 585)).toBe(linesFor(problem));
   expect(explain(problem, nameSlip(problem, 585)).focus.avoidsSlip).toBe(true);
+  expect(linesFor(problemFrom('699 × 5'), 3490)).toBe('700 × 5 = 3500, 3500 − 5 = 3495');
   expect(linesFor(problemFrom('172 × 2'), 244)).toContain('70 × 2 = 140');
 });
 
@@ -124,6 +138,8 @@ test.each([
   ['47 × 8', ['8', '40', '320', '7', '56', '47 × 8 = 376']],
   ['96 × 6', ['6', '96', '576', '4', '24', '100 × 6 = 600']],
   ['56 ÷ 7', ['7', '5', '35', '3', '21', '8 × 7 = 56']],
+  ['4299 + 798', ['4299', '5097', '5099', '+800', '−2']],
+  ['15 + 5', undefined],
   ['24 × 25', undefined],
 ])('the picture of %s has the labels %j', (task, labels) => {
   expect(explain(problemFrom(task)).picture?.labels.map(({ text }) => text)).toEqual(labels);

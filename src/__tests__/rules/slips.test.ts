@@ -5,7 +5,7 @@ import { slipFigures } from '../support/slipFigures';
 import { LEVEL_POOLS, problemFrom, problemsOf } from '../support/taskSamples';
 
 test.each([
-  ['12 − 7', 1, 'borrow', 'a missed borrow, on the way to 15'],
+  ['12 − 7', 1, 'borrow', 'Looks like a missed borrow, on the way to 15'],
   ['108 − 57', 15, 'borrow', 'a missed borrow, on the way to 151'],
   ['3 × 3', 1, 'neighbour', 'on the way to 12'],
   ['7 − 1', 7, 'count', 'off by one'],
@@ -26,7 +26,8 @@ test.each([
   ['13 × 14', 112, 'parts', '10 × 4 and 3 × 10'],
   ['52 − 28', 20, 'correction', '2 has to go back on'],
   ['42 + 3', 72, 'place', 'belongs with the ones'],
-  ['7 × 8', 15, 'operation', '7 + 8 is 15'],
+  ['7 × 8', 15, 'operation', 'Looks like the wrong operation: 7 + 8 is 15.'],
+  ['28 ÷ 7', 2, 'operation', 'Perhaps the wrong operation, on the way to 21'],
   ['47 + 38', 58, 'swap', 'changed places'],
   ['25 + 15', 4, 'swap', 'changed places'],
 ])('%s typed %i is read as %s', (task, typed, kind, words) => {
@@ -40,6 +41,7 @@ test.each([
   ['42 + 35', 67, 'there was nothing to carry'],
   ['79 − 47', 42, 'there was nothing to borrow'],
   ['376 ÷ 8', 48, 'one 8 too many and the key beside 7 are about as likely'],
+  ['10 − 8', 1, 'a miscount and the start of 10 + 8 are about as likely'],
   ['47 + 38', 85, 'it is right'],
 ])('%s typed %i gets no name: %s', (task, typed) => {
   expect(nameSlip(problemFrom(task), typed)).toBeUndefined();

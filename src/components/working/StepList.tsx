@@ -2,19 +2,16 @@ import { View } from 'react-native';
 import { StepLine } from '@/components/shared/StepLine';
 import type { Explanation } from '@/services/coaching/explain';
 import type { Focus } from '@/services/coaching/focus';
-import { writtenOperands } from '@/services/coaching/steps';
 import { SPACE, themedStyles } from '@/theme';
 import { MathSentence } from './MathSentence';
 
 export const SIDE_BAR = { paddingLeft: SPACE.sm, borderLeftWidth: 3 };
 
-function FocusedLines({ focus: { step, lines, isSlip } }: { focus: Focus }) {
+function FocusedLines({ focus: { caption, lines, isSlip } }: { focus: Focus }) {
   const styles = useStyles();
   return (
     <View style={[styles.focus, isSlip && styles.slip]} testID={isSlip ? 'slip-step' : undefined}>
-      {lines.length > 1 && (
-        <MathSentence tone="quietText">{`${writtenOperands(step)} in small steps:`}</MathSentence>
-      )}
+      {caption && <MathSentence tone="quietText">{`${caption}:`}</MathSentence>}
       {lines.map((line, index) => (
         <StepLine key={index} step={line} preset="strong" isMarked={isSlip} />
       ))}

@@ -23,7 +23,7 @@ export function WorkedSteps({ problem, typed }: Props) {
       {slip && (
         <View style={focus?.isSlip && styles.linkedToMark}>
           <MathSentence>
-            {focus?.avoidsSlip ? `${slip.words} Rounding avoids that.` : slip.words}
+            {focus?.avoidsSlip ? `${slip.words} This way avoids that.` : slip.words}
           </MathSentence>
         </View>
       )}

@@ -1,9 +1,9 @@
 import { effortOf } from '@/services/skills/effort';
 import type { Operation, Problem } from '@/services/tasks/task';
 import type { Working } from './methods/method';
-import { crossesAwkwardly, crossingPlaces, isOnePlace } from './places';
+import { crossingPlaces, isOnePlace } from './places';
 import type { Slip } from './slips';
-import { askedIn, type Step } from './steps';
+import { askedIn, isAwkward, writtenOperands, writtenStep, type Step } from './steps';
 import { stepEffort, workingsFor } from './workings';
 
 const MOST_LINES = 5;
@@ -15,8 +15,10 @@ export interface Focus {
   step: Step;
   /** The smaller steps that it was opened into, or the step itself. */
   lines: Step[];
+  /** Names an opened step, and how it is done. */
+  caption?: string;
   isSlip: boolean;
-  /** It has a round number where the slip had a carry or a borrow. */
+  /** The working has a round number where the slip had a carry or a borrow. */
   avoidsSlip?: boolean;
 }
 
@@ -25,42 +27,48 @@ const isSum = (op: Operation) => op === 'add' || op === 'sub';
 /** The working of a task such as 32 − 7 is already that one step, opened. */
 const isOneJump = ({ op, a, b }: Problem) => isSum(op) && isOnePlace(Math.min(a, b));
 
+const shut = (step: Step) => ({ step, lines: [step] });
+
 /** The step worked in easier ones, if there is room for them under its name. */
-function opened(step: Step, { steps }: Working): Step[] {
+function opened(step: Step, { steps, roundStep }: Working): Omit<Focus, 'isSlip'> {
   const limit = Math.min(stepEffort(step), HARD);
+  const shown = steps.map(writtenStep);
   const fits = (inner: Working) =>
     inner.steps.length > 1 &&
     steps.length + inner.steps.length <= MOST_LINES &&
-    inner.steps.every((part) => stepEffort(part) < limit);
+    !(inner.roundStep && step === roundStep) &&
+    inner.steps.every((part) => stepEffort(part) < limit && !shown.includes(writtenStep(part)));
   const canOpen = steps.length > 1 && step.operands.length === 2 && !step.note;
-  return (canOpen && workingsFor(askedIn(step)).find(fits)?.steps) || [step];
-}
-
-export function focusOnSlip(task: Problem, working: Working, slip?: Slip): Focus | undefined {
-  const step = working.steps.length > 1 ? slip?.stepIn?.(working) : undefined;
-  if (!step) return undefined;
-  const { op, a, b } = askedIn(step);
-  const crossesNothing = isSum(op) && crossingPlaces(op, a, b).length === 0;
-  const staysShut = isOneJump(task) || (crossesNothing && isOnePlace(b));
-  return {
-    step,
-    lines: staysShut ? [step] : opened(step, working),
-    isSlip: true,
-    avoidsSlip: crossesNothing && step === working.roundStep,
-  };
+  const inner = canOpen && workingsFor(askedIn(step)).find(fits);
+  if (!inner) return shut(step);
+  const caption = `${writtenOperands(step)}, ${inner.hint ?? 'step by step'}`;
+  return { step, lines: inner.steps, caption };
 }
 
 /** The hardest step that needs opening, and can be opened. */
 export function focusOnHardest(task: Problem, working: Working): Focus | undefined {
   const limit = Math.min(effortOf(task), HARD);
   const goesByPlace = isSum(task.op) && !isOneJump(task) && !working.roundStep;
-  const needsOpening = (step: Step) => {
-    const { op, a, b } = askedIn(step);
-    return stepEffort(step) > limit || (goesByPlace && isSum(op) && crossesAwkwardly(op, a, b));
-  };
+  const needsOpening = (step: Step) =>
+    stepEffort(step) > limit || (goesByPlace && isAwkward(step) && askedIn(step).b > 2);
   return working.steps
     .filter(needsOpening)
     .sort((x, y) => stepEffort(y) - stepEffort(x))
-    .map((step) => ({ step, lines: opened(step, working), isSlip: false }))
-    .find(({ lines }) => lines.length > 1);
+    .map((step) => ({ ...opened(step, working), isSlip: false }))
+    .find(({ caption }) => caption);
+}
+
+/** The step where the slip happened, or else the round number that avoids it. */
+export function focusOnSlip(task: Problem, working: Working, slip?: Slip): Focus | undefined {
+  if (!slip || working.steps.length === 1) return undefined;
+  const step = slip.stepIn?.(working);
+  if (step) {
+    const { op, a, b } = askedIn(step);
+    const isPlain =
+      isSum(op) && (b === 1 || (isOnePlace(b) && crossingPlaces(op, a, b).length === 0));
+    return { ...(isPlain || isOneJump(task) ? shut(step) : opened(step, working)), isSlip: true };
+  }
+  if (!slip.isAvoidable || !working.roundStep) return undefined;
+  const focus = focusOnHardest(task, working) ?? { ...shut(working.roundStep), isSlip: true };
+  return { ...focus, avoidsSlip: true };
 }

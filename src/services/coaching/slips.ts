@@ -28,12 +28,15 @@ const KEY_SLIPS = 10;
 const UNEXPLAINED = 15;
 /** A reading is named only if it is this many times as likely as the next. */
 const CLEAR_LEAD = 2;
+/** Below this lead it is worded as a possibility. */
+const STRONG_LEAD = 6;
 
-export interface Slip extends Pick<Mistake, 'stepIn'> {
+export interface Slip extends Pick<Mistake, 'stepIn' | 'isAvoidable'> {
   kind: (typeof SLIPS)[number][0] | 'key';
   words: string;
 }
 
+/** Its words follow "Looks like" or "Perhaps". */
 interface Reading extends Slip {
   weight: number;
 }
@@ -54,7 +57,7 @@ function keyReading(wanted: string, keys: string): Reading | undefined {
   if (wrong.length !== 1 || !beside.includes(keys.charAt(at))) return undefined;
   return {
     kind: 'key',
-    words: `Perhaps just a slip of the thumb: ${keys[at]} is the key beside ${wanted[at]}.`,
+    words: `just a slip of the thumb: ${keys[at]} is the key beside ${wanted[at]}.`,
     weight: KEY_SLIPS / wanted.length / beside.length,
   };
 }
@@ -66,12 +69,12 @@ function mathsReadings(problem: Problem, keys: string): Reading[] {
   return SLIPS.filter(([kind]) => isShownPlainly || kind === 'swap').flatMap(
     ([kind, share, mistakesFor]) => {
       const mistakes = mistakesFor(problem).filter(({ value }) => value !== problem.answer);
-      return mistakes.flatMap(({ value, name, reason, stepIn }) => {
+      return mistakes.flatMap(({ value, name, reason, ...where }) => {
         const digits = kind === 'swap' ? typedDigits(problem, value) : String(value);
         if (!digits.startsWith(keys)) return [];
         const cut = digits === keys ? '' : `, on the way to ${value}`;
-        const words = `Looks like ${name}${cut}${reason ? `: ${reason}` : ''}.`;
-        return { kind, words, stepIn, weight: share / mistakes.length };
+        const words = `${name}${cut}${reason ? `: ${reason}` : ''}.`;
+        return { kind, words, ...where, weight: share / mistakes.length };
       });
     }
   );
@@ -89,7 +92,9 @@ export function nameSlip(problem: Problem, typed: number): Slip | undefined {
   );
   const rivals = rest.filter(({ kind }) => kind !== best?.kind).map(weightOf);
   const next = Math.max(UNEXPLAINED / 10 ** wanted.length, ...rivals);
-  return best && weightOf(best) >= CLEAR_LEAD * next ? best : undefined;
+  if (!best || weightOf(best) < CLEAR_LEAD * next) return undefined;
+  const isSure = best.kind !== 'key' && weightOf(best) >= STRONG_LEAD * next;
+  return { ...best, words: `${isSure ? 'Looks like' : 'Perhaps'} ${best.words}` };
 }
 
 /** One digit is off by a key beside it, and no known slip gives exactly that. */

@@ -1,5 +1,6 @@
 import { calculate, type Operation } from '@/services/tasks/task';
 import { OPERATION_WORDS } from '@/services/tasks/taskWords';
+import { crossesAwkwardly } from './places';
 
 /** One line of working: the operands joined by one operation. */
 export interface Step {
@@ -27,6 +28,11 @@ export function chain(start: number, ...moves: Move[]): Step[] {
 
 /** A step as the task of its first two operands. */
 export const askedIn = ({ op, operands: [a = 0, b = 0] }: Step) => ({ op, a, b });
+
+export function isAwkward(line: Step): boolean {
+  const { op, a, b } = askedIn(line);
+  return (op === 'add' || op === 'sub') && crossesAwkwardly(op, a, b);
+}
 
 export const writtenOperands = ({ op, operands }: Step) =>
   operands.join(` ${OPERATION_WORDS[op].sign} `);

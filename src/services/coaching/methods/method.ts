@@ -11,11 +11,15 @@ export interface Area {
 export interface Working {
   /** What to do, in a sentence. */
   method: string;
+  /** The same in a few words, for when it opens one step of another working. */
+  hint?: string;
   steps: Step[];
   /** The steps that only rewrite the task. They are seen at a glance, and cost no effort. */
   rewrites?: Step[];
   /** The step with a round number, which stands in for a carry or a borrow. */
   roundStep?: Step;
+  /** The steps are jumps along a number line. */
+  isOnLine?: boolean;
   area?: Area;
   /** The numbers passed when counting. */
   stops?: number[];

@@ -45,7 +45,9 @@ function fromNearby(side: number, pieces: number[]): Working {
   const lots = Math.abs(rest) === 1 ? `one ${side}` : `${Math.abs(rest)} × ${side}`;
   const then = rest < 0 ? `take ${lots} off` : `add ${lots}`;
   const start = `${total(pieces)} is ${near} ${rest < 0 ? '−' : '+'} ${Math.abs(rest)}`;
-  return inPieces(`${start}. Find ${near} × ${side}, then ${then}`, side, pieces);
+  const working = inPieces(`${start}. Find ${near} × ${side}, then ${then}`, side, pieces);
+  const roundStep = rest < 0 && rest > -5 ? working.steps[0] : undefined;
+  return { ...working, hint: `from ${near} × ${side}`, roundStep };
 }
 
 export const timesNine = (n: number): Working => ({
@@ -55,6 +57,7 @@ export const timesNine = (n: number): Working => ({
 
 export const timesFive = (n: number): Working => ({
   method: '5 is half of 10. Multiply by 10, then halve',
+  hint: 'as half of ten times',
   steps: chain(n, ['mul', 10], ['div', 2]),
   trickId: 'times-5',
 });
@@ -111,6 +114,7 @@ const zerosLast: Method = (n, by) => {
   if (unit === 1 || n === unit || !isOnePlace(n)) return false;
   return {
     method: `${n} is ${n / unit} × ${unit}. Leave the ${unit} for last`,
+    hint: `with the ${unit} left for last`,
     steps: chain(n / unit, ['mul', by], ['mul', unit]),
   };
 };
@@ -121,6 +125,7 @@ const keepDoubling: Method = (n, by) => {
   return (
     total(steps.map(({ result }) => doublingCarries(result / 2))) <= 1 && {
       method: by === 4 ? 'Times 4 is doubling twice' : 'Times 8 is doubling three times',
+      hint: 'by doubling',
       steps,
     }
   );
@@ -144,7 +149,7 @@ const doubleAndHalve: Method = (n, by) => {
 
 const eitherSideOfRound: Method = (a, b) => {
   const [middle, off] = [(a + b) / 2, Math.abs(a - b) / 2];
-  if (middle % 10 > 0 || off === 0 || off > 4 || middle < 20) return false;
+  if (middle % 10 > 0 || off === 0 || off > 2 || middle < 20) return false;
   const offSquared = off > 1 ? [step('mul', off, off)] : [];
   return {
     method: `Both are ${off} away from ${middle}. Square ${middle}, then take off ${off} × ${off}`,
@@ -171,6 +176,15 @@ const byPlace: Method = (n, by) => {
   return inPieces(`Split ${n} into ${pieces.join(' + ')}, and multiply each by ${by}`, by, pieces);
 };
 
+/** 70 × 9 is best done as 7 × 9, so the tricks leave round numbers alone. */
+const nineTimes: Method = (n, by) => by === 9 && n % 10 > 0 && timesNine(n);
+
+const fiveTimes: Method = (n, by) =>
+  by === 5 && (n < 10 || !isOnePlace(n)) && doublingCarries(5 * n) <= 1 && timesFive(n);
+
+const squareOfAFive: Method = (n, by) =>
+  n === by && n > 10 && n % 10 === 5 && squareEndingInFive(n);
+
 export const MULTIPLICATION: Method[] = [
   shiftPlaces,
   double,
@@ -180,9 +194,9 @@ export const MULTIPLICATION: Method[] = [
   quarterOfHundreds,
   doubleAndHalve,
   keepDoubling,
-  (n: number, by: number) => by === 9 && timesNine(n),
-  (n: number, by: number) => by === 5 && doublingCarries(5 * n) <= 1 && timesFive(n),
-  (n: number, by: number) => n === by && n > 10 && n % 10 === 5 && squareEndingInFive(n),
+  nineTimes,
+  fiveTimes,
+  squareOfAFive,
   eitherSideOfRound,
   ...FACT_ANCHORS.map(fromAnEasierFact),
   byPlace,

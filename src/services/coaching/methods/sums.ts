@@ -6,7 +6,7 @@ import {
   placeParts,
   roundUnit,
 } from '../places';
-import { chain, step, type Move, type Step } from '../steps';
+import { chain, isAwkward, step, type Move, type Step } from '../steps';
 import { bothWays, countFrom, counting, type Method, type Working } from './method';
 
 type SumOperation = 'add' | 'sub';
@@ -16,17 +16,19 @@ const VERB = { add: 'Add', sub: 'Take away' };
 const COUNTS = ['none', 'one', 'two', 'three', 'four'];
 const UNIT_NAMES: Record<number, string> = { 10: 'tens', 100: 'hundreds', 1000: 'thousands' };
 
-const movesByPlace = (op: SumOperation, amount: number) =>
-  placeParts(amount).map((part): Move => [op, part]);
-
-const listed = (parts: number[]) => parts.join(', then ');
-
 const count: SumMethod = (op, a, b) => {
   if (b > 2 && (op === 'sub' || a + b >= 10)) return false;
   const way = `${op === 'add' ? 'on' : 'back'} ${COUNTS[b]}`;
   const stops = countFrom(a, op === 'add' ? 1 : -1, b);
   return counting(`Start at ${a} and count ${way}`, step(op, a, b), stops);
 };
+
+const oneTen: SumMethod = (op, a, b) =>
+  b === 10 &&
+  crossingPlaces(op, a, b).length === 0 && {
+    method: `One ten ${op === 'add' ? 'more' : 'less'}: only the tens digit changes`,
+    steps: [step(op, a, b)],
+  };
 
 const pairOfTen: Method = (a, b) =>
   a + b === 10 && { method: `${a} and ${b} are a pair that makes 10`, steps: [step('add', a, b)] };
@@ -38,16 +40,18 @@ const fillTheZero: Method = (a, b) =>
   b < 10 &&
   a % 10 === 0 && { method: `The ${b} takes the place of the last 0`, steps: [step('add', a, b)] };
 
-const countUp: Method = (a, b) =>
-  a - b <= 3 &&
-  a - b < b &&
-  b < 10 &&
-  counting(`Count the steps from ${b} up to ${a}`, step('sub', a, b), countFrom(b, 1, a - b));
+const countUp: Method = (a, b) => {
+  if (b >= 10 || a - b > 3 || a - b >= b) return false;
+  const count = counting(`Count up from ${b}`, step('sub', a, b), countFrom(b, 1, a - b));
+  return { ...count, method: `${count.method}. That is ${COUNTS[a - b]} more` };
+};
 
 const undoASum: Method = (a, b) =>
   a <= 10 && { method: `Think of adding: ${b} and ${a - b} make ${a}`, steps: [step('sub', a, b)] };
 
 const onesCancel: Method = (a, b) =>
+  b > 1 &&
+  a > 10 &&
   a % 10 === b && {
     method: `Take away all ${b} ones, and ${a - b} stays`,
     steps: [step('sub', a, b)],
@@ -63,6 +67,7 @@ const onesAlone: SumMethod = (op, a, b) => {
       tail === 10
         ? `${a} is ${a - 10} and 10. Take the ${b} from the 10`
         : `Keep the ${a - tail}, and work on the ones`,
+    hint: tail === 10 ? 'from the last ten' : 'ones first',
     steps: [ones, step('add', a - tail, ones.result)],
   };
 };
@@ -77,7 +82,9 @@ const bridge: SumMethod = (op, a, b) => {
   const through = step(op, a, first).result;
   return {
     method: `Start at ${a}. Split ${b} into ${first} and ${b - first}, to go through ${through}`,
+    hint: `through ${through}`,
     steps: chain(a, [op, first], [op, b - first]),
+    isOnLine: true,
   };
 };
 
@@ -86,6 +93,7 @@ const wholeUnits: SumMethod = (op, a, b) => {
   if (b < 10 || !isOnePlace(b) || a % unit > 0) return false;
   return {
     method: `Count in ${UNIT_NAMES[unit]}, then put the ${unit > 10 ? 'zeros' : 'zero'} back`,
+    hint: `in ${UNIT_NAMES[unit]}`,
     steps: chain(a / unit, [op, b / unit], ['mul', unit]),
   };
 };
@@ -96,44 +104,74 @@ const setAside: SumMethod = (op, a, b) => {
   if (crossesAwkwardly(op, a - rest, b)) return false;
   return {
     method: `Set the ${rest} aside, and put it back at the end`,
+    hint: `with the ${rest} set aside`,
     steps: chain(a - rest, [op, b], ['add', rest]),
   };
 };
 
-const byPlace: SumMethod = (op, a, b) =>
-  !isOnePlace(b) && {
-    method: `${VERB[op]} ${b} in parts: ${listed(placeParts(b))}`,
-    steps: chain(a, ...movesByPlace(op, b)),
+/** The largest part goes first, unless the ones cancel. */
+const byPlace: SumMethod = (op, a, b) => {
+  const parts = placeParts(b);
+  if (parts.length === 1) return false;
+  if (op === 'sub' && b % 10 > 0 && a % 10 === b % 10) parts.unshift(...parts.splice(-1));
+  return {
+    method: `${VERB[op]} ${b} in parts: ${parts.join(', then ')}`,
+    steps: chain(a, ...parts.map((part): Move => [op, part])),
+    isOnLine: true,
   };
+};
 
 export function roundAndCorrect(op: SumOperation, a: number, b: number, gap: number): Working {
-  const steps = chain(a, ...movesByPlace(op, b + gap), [op === 'add' ? 'sub' : 'add', gap]);
+  const isOneJump = crossingPlaces(op, a, b + gap).length === 0;
+  const moves = (isOneJump ? [b + gap] : placeParts(b + gap)).map((part): Move => [op, part]);
+  const steps = chain(a, ...moves, [op === 'add' ? 'sub' : 'add', gap]);
   const correct = op === 'add' ? `take ${gap} off` : `give ${gap} back`;
   return {
     method: `${b} is ${gap} short of ${b + gap}. ${VERB[op]} ${b + gap}, then ${correct}`,
+    hint: `${op === 'add' ? 'adding' : 'taking'} ${b + gap} instead`,
     steps,
     roundStep: steps.at(-2),
+    isOnLine: true,
     ...(op === 'add' && { trickId: 'add-rounding' }),
   };
 }
 
-/** Worth it when the gap is plain to see, and it saves a carry or a borrow. */
+/** The gap to the round number is plain to see, and small beside `a`. */
+function isNearRound(op: SumOperation, a: number, b: number, unit: number): boolean {
+  const gap = gapUpTo(b, unit);
+  // Taking 60 as 100 less 40 is the borrow itself, done in the open.
+  const isBorrow =
+    op === 'sub' && b > 10 && 2 * b >= unit && b < unit && isOnePlace(b) && isOnePlace(gap);
+  return isBorrow || (gap <= unit / 5 && (gap <= 15 || isOnePlace(gap)) && 3 * gap < a);
+}
+
+/** A fact in tens such as 90 + 90, or a pair of ten such as 52 + 8, 610 + 90 and 80 − 8. */
+function isBasicFact(op: SumOperation, a: number, b: number): boolean {
+  if (!isOnePlace(b)) return false;
+  const unit = roundUnit(b);
+  const isPair = op === 'add' ? (a + b) % (10 * unit) < unit : b < 10 && a % 10 === 0;
+  return isPair || isOnePlace(a);
+}
+
+/** Worth it when it saves a carry or a borrow, and brings no awkward one of its own. */
 const roundUpTo =
   (unit: number): SumMethod =>
   (op, a, b) => {
     const gap = gapUpTo(b, unit);
-    const round = b + gap;
-    const isNear = gap <= Math.min(unit / 5, 15) || (gap <= unit / 5 && isOnePlace(gap));
-    // Taking 60 as 100 less 40 is the borrow itself, done in the open.
-    const isBorrow = op === 'sub' && round === unit && b >= 50 && isOnePlace(b) && isOnePlace(gap);
     const saves = crossingPlaces(op, a, b).some((place) => 10 ** place < unit);
-    const fits =
-      op === 'sub' ? round < a : a > 10 && (isOnePlace(round) || round < 10 ** String(a).length);
-    if (!(isNear || isBorrow) || !saves || !fits) return false;
+    const isInRange = op === 'sub' ? b + gap < a : a > 10;
+    if (!saves || isBasicFact(op, a, b) || !isInRange || !isNearRound(op, a, b, unit)) return false;
     const working = roundAndCorrect(op, a, b, gap);
-    const [back, from] =
-      op === 'add' ? (['sub', a + round] as const) : (['add', a - round] as const);
-    return (gap < 10 || !crossesAwkwardly(back, from, gap)) && working;
+    const jumps = working.steps.slice(0, -1);
+    const toCheck = [
+      ...(jumps.length > 1 ? jumps : []),
+      ...(gap < 10 ? [] : working.steps.slice(-1)),
+    ];
+    return (
+      (jumps.length === 1 || String(b).length <= String(a).length) &&
+      !toCheck.some(isAwkward) &&
+      working
+    );
   };
 
 const moveAcross: Method = (a, b) => {
@@ -151,7 +189,7 @@ const moveAcross: Method = (a, b) => {
 };
 
 const ROUNDINGS = [10, 100, 1000].map(roundUpTo);
-const EITHER_OPERATION = [count, onesAlone, bridge, wholeUnits, byPlace];
+const EITHER_OPERATION = [count, oneTen, onesAlone, bridge, wholeUnits, byPlace];
 
 const adding = (method: SumMethod) => (a: number, b: number) => method('add', a, b);
 const fromLarger = (method: Method) => (a: number, b: number) =>

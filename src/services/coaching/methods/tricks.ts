@@ -1,9 +1,12 @@
 import type { Problem, TrickId } from '@/services/tasks/task';
-import { gapUpTo } from '../places';
+import { gapUpTo, isOnePlace } from '../places';
 import { chain, step } from '../steps';
 import type { Method } from './method';
 import { quarterOfHundreds, squareEndingInFive, timesFive, timesNine } from './products';
 import { roundAndCorrect } from './sums';
+
+const roundTheNearer: Method = (a, b) =>
+  a % 10 > b % 10 ? roundTheNearer(b, a) : roundAndCorrect('add', a, b, gapUpTo(b, 10));
 
 const fromHundred: Method = (_, b) => {
   const ones = b % 10;
@@ -50,11 +53,11 @@ const percentViaTen: Method = (percent, base) =>
 
 /** How each trick works its own tasks. */
 export const TRICK_METHODS: Record<TrickId, Method> = {
-  'add-rounding': (a, b) => roundAndCorrect('add', a, b, gapUpTo(b, 10)),
+  'add-rounding': roundTheNearer,
   'subtract-from-100': fromHundred,
   'times-9': timesNine,
   'times-11': digitSumBetween,
-  'times-5': timesFive,
+  'times-5': (n) => !isOnePlace(n) && timesFive(n),
   'times-25': timesTwentyFive,
   'square-ending-5': squareEndingInFive,
   percent: percentViaTen,

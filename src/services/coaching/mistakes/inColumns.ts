@@ -33,11 +33,9 @@ function crossingIn(op: 'add' | 'sub', place: number) {
     const crossings = steps
       .filter((line) => line.op === op && !rewrites?.includes(line))
       .map((line) => ({ line, places: crossingPlaces(op, askedIn(line).a, askedIn(line).b) }));
-    return (
-      crossings.find(({ places }) => places.includes(place))?.line ??
-      roundStep ??
-      crossings.find(({ places }) => places.length > 0)?.line
-    );
+    // Left to right, a carry that runs on can turn up in another place.
+    const elsewhere = roundStep ? undefined : crossings.find(({ places }) => places.length > 0);
+    return (crossings.find(({ places }) => places.includes(place)) ?? elsewhere)?.line;
   };
 }
 
@@ -52,11 +50,12 @@ export const droppedCarriesInSum: Mistakes = ({ op, a, b }) => {
     name: 'a dropped carry',
     reason: `the ${PLACE_NAMES[place]}s add up to more than 9, so a ${PLACE_NAMES[place + 1]} carries`,
     stepIn: crossingIn(op, place),
+    isAvoidable: true,
   }));
 };
 
 export const missedBorrows: Mistakes = ({ op, a, b }) => {
-  if (op !== 'sub') return [];
+  if (op !== 'sub' || a <= 10) return [];
   const columns = placesOf(a).map((place) => digitAt(a, place) - digitAt(b, place));
   const first = columns.findIndex((difference) => difference < 0);
   const smallerFromLarger = { value: sideBySide(columns.map(Math.abs)), place: first };
@@ -66,6 +65,7 @@ export const missedBorrows: Mistakes = ({ op, a, b }) => {
       name: 'a missed borrow',
       reason: `there are too few ${PLACE_NAMES[place]}s, so a ${PLACE_NAMES[place + 1]} has to be broken up`,
       stepIn: crossingIn(op, place),
+      isAvoidable: true,
     })
   );
 };
@@ -91,6 +91,7 @@ export const droppedCarriesInProduct: Mistakes = ({ op, a, b }) => {
         area?.pieces.includes(piece)
           ? steps.find((line) => line.op === 'add' && line.operands.includes(part))
           : undefined,
+      isAvoidable: true,
     };
   });
 };
@@ -108,7 +109,7 @@ export const droppedRemainder: Mistakes = ({ op, a, b, answer }) => {
       reason: 'what one chunk leaves over goes into the next',
       stepIn: ({ steps, area }) =>
         area?.pieces.every((piece) => piece > 0)
-          ? steps.find(({ result, note }) => note && result < 10 ** (top - first + 1))
+          ? steps.findLast(({ result, note }) => note && result >= 10 ** (top - first))
           : undefined,
     },
   ];

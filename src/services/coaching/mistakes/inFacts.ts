@@ -1,6 +1,6 @@
 import { calculate, type Operation } from '@/services/tasks/task';
 import { OPERATION_WORDS } from '@/services/tasks/taskWords';
-import { gapUpTo, placeParts, roundUnit } from '../places';
+import { crossingPlaces, gapUpTo, placeParts, roundUnit } from '../places';
 import type { Mistake, Mistakes } from './mistake';
 
 const IN_THE_TABLE = 'a neighbour in the table';
@@ -28,9 +28,9 @@ export const tableNeighbours: Mistakes = ({ op, a, b, answer }) => {
 
 /** Another fact of the upper tables whose product is close, as 6 × 9 is to 7 × 8. */
 export const nearbyProducts: Mistakes = ({ op, a, b, answer }) =>
-  op === 'mul' && a < 10 && b < 10 && answer >= 20
+  op === 'mul' && a < 10 && b < 10 && answer >= 27
     ? TABLE.flatMap((x) =>
-        TABLE.filter((y) => x > 2 && y >= x && Math.abs(x * y - answer) <= 2).map((y) =>
+        TABLE.filter((y) => y >= x && x * y >= 27 && Math.abs(x * y - answer) <= 2).map((y) =>
           productOf('a nearby table product', x, y)
         )
       )
@@ -46,6 +46,7 @@ export const neighboursInAPart: Mistakes = ({ op, a, b, answer }) =>
           value: answer + off * unit,
           name: IN_THE_TABLE,
           reason: `${digit} × ${b} is ${digit * b}, not ${digit * b + off}`,
+          isAvoidable: true,
           stepIn: ({ steps }) =>
             steps.find(
               ({ op: sign, operands: [x, y] }) =>
@@ -82,9 +83,10 @@ export const missingParts: Mistakes = ({ op, a, b }) => {
 };
 
 /** A number was rounded up, and the gap then went the same way again. */
-export const reversedCorrection: Mistakes = ({ op, b, answer }) => {
+export const reversedCorrection: Mistakes = ({ op, a, b, answer }) => {
   const gap = gapUpTo(b, 10);
   if ((op !== 'add' && op !== 'sub') || gap > 2 || b < 10) return [];
+  if (!crossingPlaces(op, a, b).includes(0)) return [];
   const isAdding = op === 'add';
   return [
     {
@@ -107,13 +109,12 @@ const TAKEN_FOR: Record<Operation, Operation[]> = {
 
 /** Nobody multiplies large numbers by accident. */
 export const wrongOperations: Mistakes = ({ op, a, b }) =>
-  TAKEN_FOR[op]
-    .filter((used) => used !== 'mul' || (a <= 12 && b < 10))
-    .map((used) => ({
-      value: calculate(used, a, b),
-      name: 'the wrong operation',
-      reason: `${a} ${OPERATION_WORDS[used].sign} ${b} is ${calculate(used, a, b)}`,
-    }));
+  TAKEN_FOR[op].flatMap((used) => {
+    const value = calculate(used, a, b);
+    if (used === 'mul' && Math.max(a, b) > 12) return [];
+    const reason = `${a} ${OPERATION_WORDS[used].sign} ${b} is ${value}`;
+    return { value, name: 'the wrong operation', reason };
+  });
 
 export const swappedDigits: Mistakes = ({ answer }) => {
   const digits = String(answer);

@@ -11,6 +11,8 @@ export interface Mistake {
   reason?: string;
   /** The step of a working where it happens, if the working has one. */
   stepIn?(working: Working): Step | undefined;
+  /** A working with a round number gives it no chance to happen. */
+  isAvoidable?: boolean;
 }
 
 export type Mistakes = (problem: Problem) => Mistake[];
