@@ -1,5 +1,4 @@
 import { requireOptionalNativeModule } from 'expo';
-import { Platform } from 'react-native';
 import type { Entitlement } from '@/services/records/records';
 import type { BillingService } from './billingService';
 import { createLocalBilling } from './localBilling';
@@ -9,7 +8,5 @@ import { createPhoneBilling } from './phoneBilling';
 /** A release build for a phone never gets the demo store. */
 export function chooseBilling(cached: () => Entitlement): BillingService {
   const native = requireOptionalNativeModule<NativeBilling>('NativeBilling');
-  return Platform.OS === 'web' || (__DEV__ && !native)
-    ? createLocalBilling(cached)
-    : createPhoneBilling(native, cached);
+  return __DEV__ && !native ? createLocalBilling(cached) : createPhoneBilling(native, cached);
 }

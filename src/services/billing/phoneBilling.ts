@@ -51,7 +51,7 @@ export function createPhoneBilling(
       return access;
     },
 
-    openManagement: () => Linking.openURL(managementUrl),
+    openManagement: async () => Linking.openURL(managementUrl),
     onChange: (listener) => void nativeModule?.addListener('onPurchasesChanged', listener),
   };
 }

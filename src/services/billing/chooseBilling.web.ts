@@ -1,0 +1,1 @@
+export { createLocalBilling as chooseBilling } from './localBilling';
