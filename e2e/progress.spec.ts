@@ -75,7 +75,7 @@ test('Home reopens today’s summary, whose other misses open on a tap', async (
   const last = learner.id('missed-task').last();
   await last.getByRole('button').tap();
   const [, answer] = /correct (\d+)/.exec(
-    await last.getByRole('button').getAttribute('aria-label')
+    await last.getByRole('button').first().getAttribute('aria-label')
   );
   await expect(last.getByTestId('worked-steps')).toHaveText(new RegExp(`= ${answer}$`));
 });

@@ -1,11 +1,20 @@
-import { at, history, played } from '../src/__tests__/support/histories';
+import { course, evenPace } from '../src/__tests__/support/courses';
+import { at, played } from '../src/__tests__/support/histories';
 import { solve, wrongFor } from '../src/__tests__/support/arithmetic';
 import { seededRandom } from '../src/__tests__/support/seeded';
-import { levelsAt, NOW, type Learner } from './learner';
+import { usesSkill } from '../src/services/skills/skills';
+import { NOW, type Learner } from './learner';
 
-/** A month of workouts, with practice on some days. */
+/** A month of workouts in which borrowing is weak and the rest gets quicker, and some practice. */
 function aMonthOfTraining() {
-  let records = history({ days: 30, answersPerDay: 20, now: at(NOW), seed: 5 });
+  const random = seededRandom(5);
+  function answer(task, day) {
+    const isHard = usesSkill(task, 'borrowing');
+    const paceMs = (isHard ? 8000 : 6200 - 60 * day) * (0.8 + 0.4 * random());
+    const isMissed = random() < (isHard ? 0.3 : 0.06);
+    return { ...evenPace(task, paceMs), ...(isMissed && { outcome: 'wrong' }) };
+  }
+  let { records } = course({ days: 31, heldAt: 3, answer, workoutsOn: (day) => Number(day < 30) });
   for (const [day, rounds] of Object.entries({
     '2026-12-26': 1,
     '2026-12-29': 2,
@@ -21,7 +30,6 @@ function aMonthOfTraining() {
   }
   return {
     ...records,
-    OperationLevel: levelsAt({ add: 3, sub: 3, mul: 4, div: 3 }),
     Entitlement: { status: 'none', checkedAt: NOW },
   };
 }
@@ -48,18 +56,31 @@ export async function tour(learner: Learner, look: (name: string) => Promise<voi
   await learner.wait(600);
   await learner.answerMany(13, (task, index) => ({
     right: index !== 5,
-    thinkMs: task.includes('÷') ? 5800 : 3100,
+    thinkMs: index === 2 ? 12_000 : /[−÷]/.test(task) ? 6800 : 3100,
   }));
   await look('summary');
   await learner.id('missed-task').last().scrollIntoViewIfNeeded();
   await look('summary-misses');
+  await learner.press(/stays? (at|the same)/);
+  await look('summary-levels');
   await learner.press('Home');
   await look('home');
   await learner.press('Progress');
   await look('progress');
   await learner.id('op-card-mul').scrollIntoViewIfNeeded();
   await look('progress-operations');
-  await learner.press('Back', 'Practice', '60-second sprint');
+  await learner.press(/^Multiplication\. Level/);
+  await look('operation');
+  await learner.text('Your bests').scrollIntoViewIfNeeded();
+  await look('operation-skills');
+  await learner.press('Back', /^Current streak/, 'Earlier month');
+  await look('streaks');
+  await learner.press('Back', /^Work on this/);
+  await look('skill');
+  await learner.press('Practise this');
+  await learner.answerMany(20, (_, index) => ({ right: index !== 15, thinkMs: 3000 }));
+  await look('skill-summary');
+  await learner.press('Home', 'Practice', '60-second sprint');
   await look('practice');
   await learner.press('Start');
   await learner.answerMany(3, () => ({ thinkMs: 2000 }));
@@ -75,7 +96,9 @@ export async function tour(learner: Learner, look: (name: string) => Promise<voi
   await look('settings');
   await learner.press('Reset all progress');
   await look('reset');
-  await learner.press('Reset', 'Back');
+  await learner.press('Reset');
+  await look('reset-done');
+  await learner.press('OK', 'Back');
   await look('home-fresh');
   await learner.press('Progress');
   await look('progress-empty');

@@ -4,6 +4,7 @@ import { Card } from '@/components/shared/Card';
 import { Group } from '@/components/shared/Group';
 import { Icon } from '@/components/shared/Icon';
 import { OperationBadge } from '@/components/shared/OperationBadge';
+import { Spread } from '@/components/shared/Spread';
 import { Tappable } from '@/components/shared/Tappable';
 import { Text } from '@/components/shared/Text';
 import type { LevelResult } from '@/services/overviews/roundSummary';
@@ -21,15 +22,16 @@ function ResultRow({ result }: { result: LevelResult }) {
     <Group sentence={`${spokenHeadline}. ${spokenMath(reason)}`} style={styles.row}>
       <OperationBadge op={op} size={isNews(result) ? 32 : 24} />
       <View style={styles.words}>
-        <Text preset="label" tone={isGain(result) ? 'right' : 'text'}>
-          {headline}
-        </Text>
+        <Spread style={styles.headline}>
+          <Text preset="label" tone={isGain(result) ? 'right' : 'text'}>
+            {headline}
+          </Text>
+          {to > from && <Icon name="up" size={16} tone="right" />}
+        </Spread>
         <Text preset="caption" tone="quietText">
           {reason}
         </Text>
       </View>
-      {to > from && <Icon name="up" size={20} tone="right" />}
-      {to < from && <Icon name="down" size={20} tone="quietText" />}
     </Group>
   );
 }
@@ -78,6 +80,7 @@ export function LevelResults({ results, children }: Props) {
 const styles = StyleSheet.create({
   card: { paddingVertical: SPACE.md - SPACE.xs, gap: 6 },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
+  headline: { justifyContent: 'flex-start', columnGap: SPACE.xs },
   words: { flex: 1 },
   fold: {
     flexDirection: 'row',
