@@ -3,6 +3,7 @@ import { at, played } from '../src/__tests__/support/histories';
 import { solve, wrongFor } from '../src/__tests__/support/arithmetic';
 import { seededRandom } from '../src/__tests__/support/seeded';
 import { usesSkill } from '../src/services/skills/skills';
+import { problemOf } from '../src/services/tasks/task';
 import { NOW, type Learner } from './learner';
 
 /** A month of workouts in which borrowing is weak and the rest gets quicker, and some practice. */
@@ -34,6 +35,12 @@ function aMonthOfTraining() {
   };
 }
 
+function thinkMsFor(task: string) {
+  const [a, b] = task.match(/\d+/g).map(Number);
+  if (task.includes('−')) return usesSkill(problemOf('sub', a, b), 'borrowing') ? 9500 : 2900;
+  return task.includes('÷') ? 5800 : 3400;
+}
+
 /** Visits every screen and dialog, and calls `look` at each. */
 export async function tour(learner: Learner, look: (name: string) => Promise<void>) {
   const { page } = learner;
@@ -44,7 +51,7 @@ export async function tour(learner: Learner, look: (name: string) => Promise<voi
   await learner.press('Terms of use');
   await look('terms');
   await learner.press('Back', 'Start free trial');
-  await learner.answerMany(6, (task) => ({ thinkMs: task.includes('÷') ? 5800 : 2600 }));
+  await learner.answerMany(6, (task) => ({ thinkMs: thinkMsFor(task) }));
   await learner.tap(String(solve(await learner.task()))[0]);
   await look('round');
   await learner.press('Back');
@@ -56,7 +63,7 @@ export async function tour(learner: Learner, look: (name: string) => Promise<voi
   await learner.wait(600);
   await learner.answerMany(13, (task, index) => ({
     right: index !== 5,
-    thinkMs: index === 2 ? 12_000 : /[−÷]/.test(task) ? 6800 : 3100,
+    thinkMs: index === 2 ? 14_000 : thinkMsFor(task),
   }));
   await look('summary');
   await learner.id('missed-task').last().scrollIntoViewIfNeeded();

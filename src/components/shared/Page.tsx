@@ -52,7 +52,8 @@ const useStyles = themedStyles((colors) => ({
     minHeight: SIZE.button,
     paddingHorizontal: SPACE.xs,
   },
-  title: { flex: 1 },
+  // Tight enough for "Multiplication" beside Back on the narrowest phone, at twice the size.
+  title: { flex: 1, letterSpacing: -0.5 },
   titleAlone: { paddingLeft: SPACE.md - SPACE.xs },
   content: { flexGrow: 1, padding: SPACE.md, paddingTop: SPACE.xs, gap: SPACE.md },
   footerEdge: { borderTopWidth: 1, borderTopColor: colors.hairline },
