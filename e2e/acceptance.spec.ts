@@ -41,7 +41,7 @@ test('check 2: a right answer needs no submit key', async ({ learner }) => {
   const answered = await openSevenPlusEight(learner);
   await learner.tap('1', '5');
   await learner.wait(150);
-  await expect(learner.text('7 + 8')).toHaveCount(0);
+  await expect(learner.id('task-text').filter({ hasText: '7 + 8' })).toHaveCount(0);
   expect((await learner.stored('DayStat')).at(-1)).toMatchObject({ rightCount: answered + 1 });
 });
 

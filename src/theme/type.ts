@@ -25,6 +25,8 @@ export const TEXT_PRESETS = {
   label: preset(FONT.strong, 14, 20),
   body: preset(FONT.regular, 16, 24),
   strong: preset(FONT.strong, 16, 24),
+  // At twice this size, "Multiplication" still fits beside Back on the narrowest phone.
+  pageTitle: preset(FONT.strong, 18, 24),
   heading: preset(FONT.strong, 20, 26),
   title: preset(FONT.strong, 24, 30),
   figure: preset(FONT.strong, 32, 40),

@@ -19,19 +19,13 @@ function Example({ op, level, isNext }: Props & { isNext?: boolean }) {
   const title = isNext ? `Next, level ${level}` : `Level ${level} of ${TOP_LEVEL}`;
   const example = levelExample(op, level);
   return (
-    <Group
-      style={styles.example}
-      sentence={`${title}: ${levelMeaning(op, level)}, like ${spokenTask(example)}`}
-    >
+    <Group style={styles.example} sentence={`${title}: tasks like ${spokenTask(example)}`}>
       <Text preset="label" tone={isNext ? 'quietText' : op}>
         {title}
       </Text>
       <MathText preset="heading" tone={isNext ? 'quietText' : 'text'}>
         {writtenTask(example)}
       </MathText>
-      <Text preset="caption" tone="quietText">
-        {levelMeaning(op, level)}
-      </Text>
     </Group>
   );
 }
@@ -46,7 +40,7 @@ export function LevelCard({ op, level }: Props) {
       </View>
       <LevelLadder op={op} level={level} />
       <Text preset="small" tone="quietText">
-        {nextLevelWords(level)}
+        {levelMeaning(op, level)}. {nextLevelWords(level)}
       </Text>
     </Card>
   );

@@ -7,10 +7,10 @@ import { trendWords } from '@/services/trends/trendWords';
 import { SPACE } from '@/theme';
 
 const LOOKS = {
-  faster: { preset: 'strong', tone: 'right' },
-  climb: { preset: 'strong', tone: 'right' },
-  steady: { preset: 'strong' },
-  slower: { preset: 'strong' },
+  faster: { preset: 'label', tone: 'right' },
+  climb: { preset: 'label', tone: 'right' },
+  steady: { preset: 'label' },
+  slower: { preset: 'label' },
   early: { preset: 'small', tone: 'quietText' },
 } as const;
 

@@ -20,7 +20,7 @@ export function Page({ title, onBack, action, footer, children, ...frame }: Prop
     <PageFrame {...frame}>
       <View style={[styles.column, styles.header]}>
         {onBack && <BackButton onPress={onBack} />}
-        <Heading level={1} style={[styles.title, !onBack && styles.titleAlone]}>
+        <Heading level={1} preset="pageTitle" style={[styles.title, !onBack && styles.titleAlone]}>
           {title}
         </Heading>
         {action}
@@ -52,8 +52,7 @@ const useStyles = themedStyles((colors) => ({
     minHeight: SIZE.button,
     paddingHorizontal: SPACE.xs,
   },
-  // Tight enough for "Multiplication" beside Back on the narrowest phone, at twice the size.
-  title: { flex: 1, letterSpacing: -0.5 },
+  title: { flex: 1 },
   titleAlone: { paddingLeft: SPACE.md - SPACE.xs },
   content: { flexGrow: 1, padding: SPACE.md, paddingTop: SPACE.xs, gap: SPACE.md },
   footerEdge: { borderTopWidth: 1, borderTopColor: colors.hairline },
