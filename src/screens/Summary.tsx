@@ -36,6 +36,7 @@ export function Summary({ navigation, route: { params } }: ScreenProps<'Summary'
   const nextStep = suggestion && (
     <NextStep
       suggestion={suggestion}
+      isMain={toPractise.length === 0}
       onStart={startRound}
       onOpenSkill={(skill) => navigation.navigate('Skill', { skill })}
     />
@@ -59,7 +60,7 @@ export function Summary({ navigation, route: { params } }: ScreenProps<'Summary'
           <Button
             wide
             label="Home"
-            look={toPractise.length ? 'secondary' : 'primary'}
+            look={toPractise.length || followsRise ? 'secondary' : 'primary'}
             onPress={navigation.popToTop}
           />
           {toPractise.length > 0 && (

@@ -7,6 +7,7 @@ import { OperationBadge } from '@/components/shared/OperationBadge';
 import { Spread } from '@/components/shared/Spread';
 import { Tappable } from '@/components/shared/Tappable';
 import { Text } from '@/components/shared/Text';
+import { useIsTall } from '@/hooks/useIsTall';
 import type { LevelResult } from '@/services/overviews/roundSummary';
 import { levelResultWords, unchangedWords } from '@/services/overviews/summaryWords';
 import { spokenMath } from '@/services/tasks/taskWords';
@@ -18,17 +19,21 @@ const isNews = (result: LevelResult) => isGain(result) || result.to < result.fro
 function ResultRow({ result }: { result: LevelResult }) {
   const { headline, spokenHeadline, reason } = levelResultWords(result);
   const { op, from, to } = result;
+  const isLarge = useIsTall() && isNews(result);
   return (
-    <Group sentence={`${spokenHeadline}. ${spokenMath(reason)}`} style={styles.row}>
-      <OperationBadge op={op} size={isNews(result) ? 32 : 24} />
+    <Group
+      sentence={`${spokenHeadline}. ${spokenMath(reason)}`}
+      style={[styles.row, isLarge && styles.large]}
+    >
+      <OperationBadge op={op} size={isLarge ? 40 : isNews(result) ? 32 : 24} />
       <View style={styles.words}>
         <Spread style={styles.headline}>
-          <Text preset="label" tone={isGain(result) ? 'right' : 'text'}>
+          <Text preset={isLarge ? 'strong' : 'label'} tone={isGain(result) ? 'right' : 'text'}>
             {headline}
           </Text>
           {to > from && <Icon name="up" size={16} tone="right" />}
         </Spread>
-        <Text preset="caption" tone="quietText">
+        <Text preset={isLarge ? 'small' : 'caption'} tone="quietText">
           {reason}
         </Text>
       </View>
@@ -80,6 +85,7 @@ export function LevelResults({ results, children }: Props) {
 const styles = StyleSheet.create({
   card: { paddingVertical: SPACE.md - SPACE.xs, gap: 6 },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
+  large: { gap: SPACE.md - SPACE.xs, paddingVertical: SPACE.xs },
   headline: { justifyContent: 'flex-start', columnGap: SPACE.xs },
   words: { flex: 1 },
   fold: {

@@ -10,11 +10,13 @@ import { OPERATION_WORDS } from '@/services/tasks/taskWords';
 
 interface Props {
   suggestion: Suggestion;
+  /** Nothing else on the summary asks to be done. */
+  isMain: boolean;
   onStart(request: RoundRequest): void;
   onOpenSkill(skill: SkillId): void;
 }
 
-export function NextStep({ suggestion, onStart, onOpenSkill }: Props) {
+export function NextStep({ suggestion, isMain, onStart, onOpenSkill }: Props) {
   switch (suggestion.kind) {
     case 'weakSkill': {
       const { finding } = suggestion;
@@ -22,7 +24,11 @@ export function NextStep({ suggestion, onStart, onOpenSkill }: Props) {
     }
     case 'anotherWorkout':
       return (
-        <Button label="Train again" look="tinted" onPress={() => onStart({ kind: 'daily' })} />
+        <Button
+          label="Train again"
+          look={isMain ? 'primary' : 'tinted'}
+          onPress={() => onStart({ kind: 'daily' })}
+        />
       );
     case 'again':
       return (
