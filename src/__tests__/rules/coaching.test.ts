@@ -29,7 +29,7 @@ function faultIn(problem, slip?): string | undefined {
   return faultInSteps(problem, steps, focus) ?? (picture && faultInDrawing(picture, steps));
 }
 
-// WORKINGS=100000 takes in every task but those of the four largest pools.
+// WORKINGS=100000 takes in every task, but for sums and differences of levels 5 and 6.
 const SAMPLE = Number(process.env.WORKINGS ?? 500);
 
 describe.each(ALL_POOLS)('%s', (_, pool) => {

@@ -44,7 +44,7 @@ const LESSON_TEXTS: Record<TrickId, LessonText> = {
   'times-11': {
     title: 'Multiplying by 11',
     example: [78, 11],
-    idea: 'Eleven 43s are 430 and 43. The 4 and the 3 meet in the tens place, so their sum lands between them: 473. With 78 the sum is too big for one place, and it carries.',
+    idea: 'Eleven 78s are 780 and 78. The 7 and the 8 meet in the tens place, so their sum lands between them. That makes 43 × 11 simply 473. Here the sum is too big for one place, so it carries.',
     cards: [
       ['Add the two digits. The 5 of their sum goes between them.', step('add', 7, 8)],
       ['The 1 of the 15 carries. Add it to the first digit.', step('add', 7, 1)],

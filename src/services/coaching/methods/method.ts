@@ -29,6 +29,10 @@ export interface Working {
 /** Offers a working for `a` and `b`, if it suits them. */
 export type Method = (a: number, b: number) => Working | false;
 
+export type SumOperation = 'add' | 'sub';
+/** A method that serves for adding and for taking away. */
+export type SumMethod = (op: SumOperation, a: number, b: number) => Working | false;
+
 /** For a sum or product, where either number can play either part. */
 export const bothWays = (method: Method): Method[] => [method, (a, b) => method(b, a)];
 

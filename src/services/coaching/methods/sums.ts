@@ -6,13 +6,10 @@ import {
   placeParts,
   roundUnit,
 } from '../places';
-import { chain, isAwkward, step, type Move, type Step } from '../steps';
-import { bothWays, countFrom, counting, type Method, type Working } from './method';
+import { chain, step, type Move } from '../steps';
+import { bothWays, countFrom, counting, type Method, type SumMethod } from './method';
+import { moveAcross, ROUNDINGS } from './rounding';
 
-type SumOperation = 'add' | 'sub';
-type SumMethod = (op: SumOperation, a: number, b: number) => Working | false;
-
-const VERB = { add: 'Add', sub: 'Take away' };
 const COUNTS = ['none', 'one', 'two', 'three', 'four'];
 const UNIT_NAMES: Record<number, string> = { 10: 'tens', 100: 'hundreds', 1000: 'thousands' };
 
@@ -42,8 +39,8 @@ const fillTheZero: Method = (a, b) =>
 
 const countUp: Method = (a, b) => {
   if (b >= 10 || a - b > 3 || a - b >= b) return false;
-  const count = counting(`Count up from ${b}`, step('sub', a, b), countFrom(b, 1, a - b));
-  return { ...count, method: `${count.method}. That is ${COUNTS[a - b]} more` };
+  const working = counting(`Count up from ${b}`, step('sub', a, b), countFrom(b, 1, a - b));
+  return { ...working, method: `${working.method}. That is ${COUNTS[a - b]} more` };
 };
 
 const undoASum: Method = (a, b) =>
@@ -115,80 +112,12 @@ const byPlace: SumMethod = (op, a, b) => {
   if (parts.length === 1) return false;
   if (op === 'sub' && b % 10 > 0 && a % 10 === b % 10) parts.unshift(...parts.splice(-1));
   return {
-    method: `${VERB[op]} ${b} in parts: ${parts.join(', then ')}`,
+    method: `${op === 'add' ? 'Add' : 'Take away'} ${b} in parts: ${parts.join(', then ')}`,
     steps: chain(a, ...parts.map((part): Move => [op, part])),
     isOnLine: true,
   };
 };
 
-export function roundAndCorrect(op: SumOperation, a: number, b: number, gap: number): Working {
-  const isOneJump = crossingPlaces(op, a, b + gap).length === 0;
-  const moves = (isOneJump ? [b + gap] : placeParts(b + gap)).map((part): Move => [op, part]);
-  const steps = chain(a, ...moves, [op === 'add' ? 'sub' : 'add', gap]);
-  const correct = op === 'add' ? `take ${gap} off` : `give ${gap} back`;
-  return {
-    method: `${b} is ${gap} short of ${b + gap}. ${VERB[op]} ${b + gap}, then ${correct}`,
-    hint: `${op === 'add' ? 'adding' : 'taking'} ${b + gap} instead`,
-    steps,
-    roundStep: steps.at(-2),
-    isOnLine: true,
-    ...(op === 'add' && { trickId: 'add-rounding' }),
-  };
-}
-
-/** The gap to the round number is plain to see, and small beside `a`. */
-function isNearRound(op: SumOperation, a: number, b: number, unit: number): boolean {
-  const gap = gapUpTo(b, unit);
-  // Taking 60 as 100 less 40 is the borrow itself, done in the open.
-  const isBorrow =
-    op === 'sub' && b > 10 && 2 * b >= unit && b < unit && isOnePlace(b) && isOnePlace(gap);
-  return isBorrow || (gap <= unit / 5 && (gap <= 15 || isOnePlace(gap)) && 3 * gap < a);
-}
-
-/** A fact in tens such as 90 + 90, or a pair of ten such as 52 + 8, 610 + 90 and 80 − 8. */
-function isBasicFact(op: SumOperation, a: number, b: number): boolean {
-  if (!isOnePlace(b)) return false;
-  const unit = roundUnit(b);
-  const isPair = op === 'add' ? (a + b) % (10 * unit) < unit : b < 10 && a % 10 === 0;
-  return isPair || isOnePlace(a);
-}
-
-/** Worth it when it saves a carry or a borrow, and brings no awkward one of its own. */
-const roundUpTo =
-  (unit: number): SumMethod =>
-  (op, a, b) => {
-    const gap = gapUpTo(b, unit);
-    const saves = crossingPlaces(op, a, b).some((place) => 10 ** place < unit);
-    const isInRange = op === 'sub' ? b + gap < a : a > 10;
-    if (!saves || isBasicFact(op, a, b) || !isInRange || !isNearRound(op, a, b, unit)) return false;
-    const working = roundAndCorrect(op, a, b, gap);
-    const jumps = working.steps.slice(0, -1);
-    const toCheck = [
-      ...(jumps.length > 1 ? jumps : []),
-      ...(gap < 10 ? [] : working.steps.slice(-1)),
-    ];
-    return (
-      (jumps.length === 1 || String(b).length <= String(a).length) &&
-      !toCheck.some(isAwkward) &&
-      working
-    );
-  };
-
-const moveAcross: Method = (a, b) => {
-  const gap = Math.min(a % 10, b % 10);
-  if (gap === 0 || gap > 2 || (a + b) % 10 > 0 || Math.min(a, b) < 10) return false;
-  const [from, to] = a % 10 === gap ? [a, b] : [b, a];
-  const [x, y] = [a, b].map((n) => step(n === from ? 'sub' : 'add', n, gap)) as [Step, Step];
-  const roundStep = step('add', x.result, y.result);
-  return {
-    method: `Move ${gap} from ${from} to ${to}, and both are round`,
-    steps: [x, y, roundStep],
-    rewrites: [x, y],
-    roundStep,
-  };
-};
-
-const ROUNDINGS = [10, 100, 1000].map(roundUpTo);
 const EITHER_OPERATION = [count, oneTen, onesAlone, bridge, wholeUnits, byPlace];
 
 const adding = (method: SumMethod) => (a: number, b: number) => method('add', a, b);

@@ -3,7 +3,7 @@ import { gapUpTo, isOnePlace } from '../places';
 import { chain, step } from '../steps';
 import type { Method } from './method';
 import { quarterOfHundreds, squareEndingInFive, timesFive, timesNine } from './products';
-import { roundAndCorrect } from './sums';
+import { roundAndCorrect } from './rounding';
 
 const roundTheNearer: Method = (a, b) =>
   a % 10 > b % 10 ? roundTheNearer(b, a) : roundAndCorrect('add', a, b, gapUpTo(b, 10));
