@@ -3,9 +3,18 @@ import * as phone from '../support/phone';
 import { phoneWithSample, textOfValue } from '../support/samples';
 
 test('the notice of damage says what was lost and what was rebuilt', async () => {
-  phoneWithSample({ Attempt: 'broken', Streak: 'broken', OperationLevel: 'broken' });
+  phoneWithSample({
+    Attempt: 'broken',
+    Streak: 'broken',
+    OperationLevel: 'broken',
+    DayStat: 'broken',
+  });
   await phone.launch();
-  expect(phone.shows(/lost: recent answers\.\s+Rebuilt .*: levels, streak\./)).toBe(true);
+  expect(
+    phone.shows(
+      /lost: recent answers\.\s+Rebuilt, perhaps with gaps: daily totals\.\s+Rebuilt: levels, streak\./
+    )
+  ).toBe(true);
 });
 
 test.each([

@@ -28,7 +28,7 @@ function expectedFigures(log, workoutDays: number[], today: number) {
       const times = last.filter((entry) => entry.right).map((entry) => Math.min(entry.ms, 60_000));
       times.sort((x, y) => x - y);
       const medianMs = (times[(times.length - 1) >> 1] + times[times.length >> 1]) / 2;
-      return { accuracy: Math.round((100 * times.length) / last.length), medianMs };
+      return { figures: { accuracy: Math.round((100 * times.length) / last.length), medianMs } };
     }),
   };
 }

@@ -17,10 +17,10 @@ const WORDS = {
 
 const NAMES: Record<RecordType, string> = {
   OperationLevel: 'levels',
-  Session: 'round summaries',
+  Session: 'recent rounds',
   Attempt: 'recent answers',
   DayStat: 'daily totals',
-  WorkoutLog: 'workout history',
+  WorkoutLog: 'history of levels and pace',
   SprintBest: 'sprint bests',
   TrickProgress: 'trick progress',
   Streak: 'streak',
@@ -29,14 +29,21 @@ const NAMES: Record<RecordType, string> = {
 };
 
 const listed = (lead: string, types: RecordType[]) =>
-  types.length ? `${lead}: ${types.map((type) => NAMES[type]).join(', ')}.\n` : '';
+  types.length ? `${lead}: ${types.map((type) => NAMES[type]).join(', ')}.\n\n` : '';
+
+/** The others are rebuilt only as far back as single rounds are kept. */
+const isRebuiltWhole = (type: RecordType) => type === 'OperationLevel' || type === 'Streak';
 
 const damageWords = ({ rebuilt, lost }: Damage) => ({
   title: 'Some saved data was damaged',
   message:
     listed('Partly or wholly lost', lost) +
-    listed('Rebuilt as far as your history reaches', rebuilt) +
-    'Everything else is as it was.',
+    listed(
+      'Rebuilt, perhaps with gaps',
+      rebuilt.filter((type) => !isRebuiltWhole(type))
+    ) +
+    listed('Rebuilt', rebuilt.filter(isRebuiltWhole)) +
+    'Everything else was kept.',
 });
 
 export function NoticeDialog() {

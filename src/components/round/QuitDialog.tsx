@@ -6,14 +6,18 @@ import { useTrainer } from '@/store/trainerStore';
 
 const DEADLINE = `${MIDNIGHT_GRACE_MINUTES} minutes after midnight`;
 
+/** What is at stake comes first, since large text shows only the first lines. */
 function workoutWords({ resumes, canCountForYesterday }: Outlook): string {
   if (resumes === 'never') {
-    return 'A new day has begun, so quitting closes this workout. Finish it now and it counts for today.';
+    return 'Quitting closes this workout, since a new day has begun. Keep going and it counts for today.';
   }
-  const when = resumes === 'today' ? 'later today' : `until ${DEADLINE}`;
-  const kept = `Your answers are kept, and you can finish the workout ${when}.`;
-  if (!canCountForYesterday) return kept;
-  return `${kept} ${resumes === 'today' ? `Until ${DEADLINE}` : 'Until then'} it counts for yesterday.`;
+  if (canCountForYesterday) {
+    const afterwards = resumes === 'today' ? 'counts for today' : 'is closed';
+    return `Finish by ${DEADLINE} and this workout counts for yesterday. After that it ${afterwards}. Your answers are kept.`;
+  }
+  return resumes === 'today'
+    ? 'Your answers are kept, and you can finish the workout later today.'
+    : `Finish by ${DEADLINE}, or this workout is closed. Your answers are kept.`;
 }
 
 interface Props {

@@ -15,7 +15,7 @@ import { hasFields, ROW_KEYS, type Fields } from './format';
 type Check = (value: unknown) => boolean;
 type RowOf<Data> = Data extends readonly (infer Row)[] ? Row : Data;
 
-const DAY = /^\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/;
+const DAY = /^\d\d\d\d-(?:0[1-9]|1[0-2])-(?:0[1-9]|[12]\d|3[01])$/;
 const DAY_MINUTES = 24 * 60;
 /** Longer than a life, and short enough to count back from any date. */
 const MAX_STREAK = 100_000;

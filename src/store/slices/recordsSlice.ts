@@ -52,7 +52,7 @@ export const recordsSlice: Slice<RecordsSlice> = (set, get) => {
     get().followDate();
     if (stored.damage) get().tell({ about: 'damage', ...stored.damage });
     autosave.after(0);
-    get().connectStore();
+    void get().checkAccess();
     prepareFeedback(stored.records.Settings);
   }
 
