@@ -42,7 +42,7 @@ export function Scoreboard({ summary }: { summary: RoundSummary }) {
             </Text>
           </Group>
           <Spread style={styles.figures}>
-            <Figure value={inSeconds(meanMs)} label="per task" />
+            <Figure value={inSeconds(meanMs)} label="mean time" />
             {workout && <Figure value={counted(workout.streak, 'day')} label="streak" />}
           </Spread>
         </Spread>
