@@ -5,7 +5,6 @@ import type { Slice } from '../storeShape';
 
 export interface BillingSlice {
   billing: BillingState & { isDemo: boolean };
-  connectStore(): void;
   checkAccess(): Promise<void>;
   loadOffer(): Promise<void>;
   forgetResult(): void;
@@ -35,7 +34,6 @@ export const billingSlice: Slice<BillingSlice> = (set, get) => {
 
   return {
     billing: { isDemo: false, offer: null, isBusy: false, isPending: false, result: null },
-    connectStore: () => void get().checkAccess(),
     async checkAccess() {
       if (get().storage === 'ready') await workflow().checkAccess();
     },
