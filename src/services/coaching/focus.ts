@@ -33,10 +33,12 @@ const shut = (step: Step) => ({ step, lines: [step] });
 function opened(step: Step, { steps, roundStep }: Working): Omit<Focus, 'isSlip'> {
   const limit = Math.min(stepEffort(step), HARD);
   const shown = steps.map(writtenStep);
+  // Going too far and back again loses the thread, with two parts still to come.
+  const mayRound = step !== roundStep && steps.slice(-2).includes(step);
   const fits = (inner: Working) =>
     inner.steps.length > 1 &&
     steps.length + inner.steps.length <= MOST_LINES &&
-    !(inner.roundStep && step === roundStep) &&
+    (mayRound || !inner.roundStep) &&
     inner.steps.every((part) => stepEffort(part) < limit && !shown.includes(writtenStep(part)));
   const canOpen = steps.length > 1 && step.operands.length === 2 && !step.note;
   const inner = canOpen && workingsFor(askedIn(step)).find(fits);

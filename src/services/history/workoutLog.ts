@@ -7,7 +7,9 @@ import { LEVELS, OPERATIONS, type Level, type Operation } from '@/services/tasks
 
 // A workout is six digits for each operation: its level, its right answers, and four for the pace
 // in hundredths of a second. Zeros stand for what is unknown. Spaces part a day's workouts.
-const PACKED = /^(?:(?:[0-6][0-5]\d{4}){4}(?: (?!$)|$))+$/;
+// Spelled out: without a JIT, counted repeats take several times as long.
+const WORKOUT = '[0-6][0-5]\\d\\d\\d\\d'.repeat(OPERATIONS.length);
+const PACKED = new RegExp(`^${WORKOUT}(?: ${WORKOUT})*$`);
 const UNKNOWN = '000000';
 const WORKOUT_STRIDE = UNKNOWN.length * OPERATIONS.length + 1;
 const PACE_UNIT_MS = 10;

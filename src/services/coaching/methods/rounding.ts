@@ -26,7 +26,8 @@ function isNearRound(op: SumOperation, a: number, b: number, unit: number): bool
   // Taking 60 as 100 less 40 is the borrow itself, done in the open.
   const isBorrow =
     op === 'sub' && b > 10 && 2 * b >= unit && b < unit && isOnePlace(b) && isOnePlace(gap);
-  return isBorrow || (gap <= unit / 5 && (gap <= 15 || isOnePlace(gap)) && 3 * gap < a);
+  const isPlainGap = gap <= 15 || isOnePlace(gap) || (b + gap === 1000 && gap < 100);
+  return isBorrow || (gap <= unit / 5 && isPlainGap && 3 * gap < a);
 }
 
 /** A fact in tens such as 90 + 90, or a pair of ten such as 52 + 8, 610 + 90 and 80 − 8. */
