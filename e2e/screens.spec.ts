@@ -58,7 +58,8 @@ async function startWidestSprint(learner: Learner, operation: string) {
   await learner.press('Practice', operation, 'Level 6', '60-second sprint');
   await learner.page.evaluate(() => {
     const { random } = Math;
-    Math.random = () => ((Math.random = random), 1 - 1e-9);
+    const first = [1 - 1e-9];
+    Math.random = () => first.pop() ?? random();
   });
   await learner.press('Start');
 }

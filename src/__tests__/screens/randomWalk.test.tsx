@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
-import { SETTLE_MS } from '@/hooks/pressInput/settling';
+import { Linking } from 'react-native';
+import { SETTLE_MS } from '@/services/pad/presses';
 import { ROUND_KINDS } from '@/services/records/records';
 import { isLive, READING_MS } from '@/services/round/roundMachine';
 import { LEVELS } from '@/services/tasks/task';
@@ -69,6 +70,7 @@ test('a random walk of 5,000 steps never crashes or breaks an invariant', async 
   const random = seededRandom(2027);
   const pressBack = phone.watchBackButton();
   const errors = jest.spyOn(console, 'error');
+  jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
   const kindsFinished = new Set();
   newPhone({ records: { Entitlement: { status: 'none', checkedAt: '2027-01-01T00:00:00.000Z' } } });
   const store = (device.store = fakeNativeBilling('android'));

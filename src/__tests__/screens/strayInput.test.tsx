@@ -92,6 +92,15 @@ describe('the pad ignores', () => {
     }
   );
 
+  test('the second half of a double tap on Keep going', async () => {
+    await open(...ONE_DIGIT_ANSWERS, 'Back');
+    await wait(2000);
+    tapElement(button('Keep going'), fingerOn('1'));
+    await wait(200);
+    tapBlindly('1');
+    expect(typedAndDecided()).toEqual(['', 0]);
+  });
+
   test('one key hammered through a sprint', async () => {
     await open('Practice', 'Division', '60-second sprint', 'Start');
     await wait(1000);
@@ -206,6 +215,22 @@ describe('a dialog', () => {
 });
 
 describe('the second half of a double tap', () => {
+  test('on Train again types nothing', async () => {
+    await open('Daily workout');
+    await answerMany(20);
+    await press('Home');
+    tapElement(button('Train again'), fingerOn('5'));
+    await wait(350);
+    tapBlindly('5');
+    expect(typedAndDecided()).toEqual(['', 0]);
+  });
+
+  test('on Reset leaves its result to be read', async () => {
+    await open('Settings', 'Reset all progress');
+    await doubleTap('Reset', 'OK');
+    expect(shows('All progress was reset')).toBe(true);
+  });
+
   test('on Quit starts no round', async () => {
     await open('Daily workout', 'Back');
     await doubleTap('Quit', 'Daily workout');

@@ -1,4 +1,5 @@
 import { monotonicMs } from '@/services/device/clock';
+import { forgetLastPress } from '@/services/pad/presses';
 import { msUntilKeysCount, type PadKey } from '@/services/round/roundMachine';
 import type { RoundRequest } from '@/services/round/roundPlan';
 import { trainer, trainerState, useTrainer } from '@/store/trainerStore';
@@ -20,6 +21,7 @@ export function kill() {
   const time = Date.now();
   jest.clearAllTimers();
   jest.setSystemTime(time);
+  forgetLastPress();
   useTrainer.setState(trainerState(useTrainer.setState, useTrainer.getState, useTrainer), true);
 }
 
@@ -29,10 +31,7 @@ export function newPhone({
   timeZone = 'Europe/Berlin',
   seed = 1,
 } = {}) {
-  // A monotonic clock never goes back, from one test to the next either.
-  const uptime = Math.ceil(monotonicMs()) + 60_000;
   jest.useFakeTimers();
-  jest.advanceTimersByTime(uptime);
   setClock(time, timeZone);
   Math.random = seededRandom(seed);
   disk.reset(Object.entries(asStored({ Entitlement: SUBSCRIBED, ...records })));

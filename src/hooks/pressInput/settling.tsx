@@ -1,8 +1,6 @@
 import { createContext, useLayoutEffect, useRef, type ReactNode, type RefObject } from 'react';
 import { monotonicMs } from '@/services/device/clock';
 
-export const SETTLE_MS = 700;
-
 /** When the calling component was first drawn, on the monotonic clock. */
 export function useShownAt() {
   const shownAt = useRef(Infinity);

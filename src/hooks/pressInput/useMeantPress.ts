@@ -1,7 +1,7 @@
 import { useContext, useId } from 'react';
 import { monotonicMs } from '@/services/device/clock';
-import { admitPress } from '@/services/pad/doubleTap';
-import { SETTLE_MS, SettlingSince, useShownAt } from './settling';
+import { admitPress, SETTLE_MS } from '@/services/pad/presses';
+import { SettlingSince, useShownAt } from './settling';
 import { usePressStart } from './usePressStart';
 
 /**

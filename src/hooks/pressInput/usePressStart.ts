@@ -1,6 +1,6 @@
 import { useRef } from 'react';
 import type { GestureResponderEvent, ViewProps } from 'react-native';
-import type { Press } from '@/services/pad/doubleTap';
+import type { Press } from '@/services/pad/presses';
 
 export interface PressStart {
   watchProps: ViewProps;

@@ -1,4 +1,5 @@
 import { createAudioPlayer, setAudioModeAsync, type AudioPlayer } from 'expo-audio';
+import { Platform } from 'react-native';
 
 type Tone = 'right' | 'wrong';
 
@@ -20,7 +21,8 @@ export function loadTones(): Record<Tone, AudioPlayer> {
 export async function playTone(tone: Tone) {
   const player = loadTones()[tone];
   // On Android a finished player would restart on the seek alone, and only `play` obeys silent mode.
-  player.pause();
+  // A browser needs no pause, and throws if one interrupts a tone that is starting.
+  if (Platform.OS !== 'web') player.pause();
   await player.seekTo(0);
   player.play();
 }

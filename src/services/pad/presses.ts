@@ -1,5 +1,7 @@
 import type { Point } from './padGrid';
 
+/** How long a summary that follows a round, or a destructive button, takes no press. */
+export const SETTLE_MS = 700;
 export const DOUBLE_TAP_MS = 500;
 /** How far a thumb strays between the halves of a double tap. */
 const SAME_SPOT_POINTS = 32;
@@ -29,7 +31,7 @@ export function admitPress(control: string, { spot, at }: Press, now: number): b
   return true;
 }
 
-/** The learner has moved the focus, so their next press is aimed anew. */
+/** The next press is aimed anew, as when the learner has moved the focus. */
 export function forgetLastPress() {
   last = undefined;
 }
