@@ -6,12 +6,13 @@ import { mean, percent, shareOf, times } from '../figures';
 import { inventLearner, kindAt } from '../learner';
 import { playDays } from '../player';
 
-const LEARNERS = 210;
+/** For each draw. The worst day is only as exact as the sample is large. */
+const LEARNERS = [70, 420];
 const DAYS = 60;
 
 export function falseCards(seed: number): Table[] {
-  const sharesByDay = DRAWS.map((draw) => {
-    const cards = times(LEARNERS, (index) => {
+  const sharesByDay = DRAWS.map((draw, at) => {
+    const cards = times(LEARNERS[at], (index) => {
       const random = randomFor(seed, 'no weakness', index);
       const days = playDays(inventLearner(random, kindAt(index)), random, { days: DAYS, draw });
       return Array.from(days, ({ records }) => weakSkill(records) !== undefined);

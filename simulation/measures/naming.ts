@@ -7,55 +7,76 @@ import { DRAW_COLUMNS, DRAWS, type Draw } from '../draws';
 import { percent, shareOf, times } from '../figures';
 import { inventLearner, kindAt } from '../learner';
 import { playDays } from '../player';
+import { LATER_SKILLS, levelFor, skillAt } from '../weakLearners';
 
-const LEARNERS = 336;
+/** For each draw: every skill with every kind of learner, this many times. */
+const REPEATS = [2, 6];
+const PAIRINGS = 84;
 
-const CASES = [
-  { name: 'strong', strength: 1, count: 1, days: 7, target: 0.9 },
-  { name: 'half as strong', strength: 0.5, count: 1, days: 14, target: 0.8 },
-  { name: 'two strong ones, either', strength: 1, count: 2, days: 7, target: 0.9 },
-];
+const CASES = {
+  strong: { strength: 1, count: 1, days: 7 },
+  half: { strength: 0.5, count: 1, days: 28 },
+  two: { strength: 1, count: 2, days: 7 },
+};
+type Case = keyof typeof CASES;
 
-const skillAt = (index: number) => SKILL_IDS[index % SKILL_IDS.length];
-
-/** For each learner, whether a card named their very weakness in time. */
-function trials({ name, strength, count, days }: (typeof CASES)[number], draw: Draw, seed: number) {
-  return times(LEARNERS / count, (index) => {
-    const random = randomFor(seed, name, index);
-    const skills = times(count, (nth) => skillAt(index + 5 * nth));
-    const weaknesses = skills.map((skill) => ({ skill, strength }));
-    const learner = inventLearner(random, { ...kindAt(index), weaknesses });
-    for (const { records } of playDays(learner, random, { days, draw })) {
-      if (skills.includes(weakSkill(records)?.skill)) return { skill: skills[0], named: true };
-    }
-    return { skill: skills[0], named: false };
-  });
+/** The workout after which a card first named this learner's very weakness. */
+function trial(name: Case, index: number, draw: Draw, seed: number) {
+  const { strength, count, days } = CASES[name];
+  const random = randomFor(seed, name, index);
+  const skills = times(count, (nth) => skillAt(index + 5 * nth));
+  const weaknesses = skills.map((skill) => ({ skill, strength }));
+  const learner = inventLearner(random, { ...kindAt(index), weaknesses });
+  const [skill] = skills;
+  for (const { day, records } of playDays(learner, random, {
+    days,
+    draw,
+    heldAt: levelFor(skill),
+  })) {
+    if (skills.includes(weakSkill(records)?.skill)) return { skill, day };
+  }
+  return { skill, day: Infinity };
 }
 
 export function naming(seed: number): Table[] {
-  const results = CASES.map((one) => DRAWS.map((draw) => trials(one, draw, seed)));
-  const named = (all: (typeof results)[0][0], only?: SkillId) =>
-    shareOf(
-      all.filter(({ skill }) => !only || skill === only),
-      (trial) => trial.named
+  const play = (name: Case) =>
+    DRAWS.map((draw, at) => times(REPEATS[at] * PAIRINGS, (i) => trial(name, i, draw, seed)));
+  const trials = { strong: play('strong'), half: play('half'), two: play('two') };
+  const named = (name: Case, by: number, counts = (_skill: SkillId) => true) =>
+    trials[name].map((all) =>
+      shareOf(
+        all.filter(({ skill }) => counts(skill)),
+        ({ day }) => day <= by
+      )
     );
+  const row = (words: string, shares: number[], target?: number) => ({
+    cells: [words, ...shares.map((share) => percent(share))],
+    met: target === undefined ? undefined : shares[1] >= target,
+  });
+  const isEarly = (skill: SkillId) => !LATER_SKILLS.includes(skill);
+
   return [
     {
       title: 'A weakness is named',
       target: 'a strong one for 90% of learners by workout 7, and half that for 80% by workout 14',
-      columns: ['weakness', 'by workout', ...DRAW_COLUMNS],
-      rows: CASES.map(({ name, days, target }, at) => ({
-        cells: [name, `${days}`, ...results[at].map((all) => percent(named(all)))],
-        met: named(results[at][1]) >= target,
-      })),
+      columns: ['weakness', ...DRAW_COLUMNS],
+      rows: [
+        row('strong, by 7', named('strong', 7), 0.9),
+        row('… of the skills in level 1', named('strong', 7, isEarly), 0.9),
+        row('either of two strong, by 7', named('two', 7), 0.9),
+        row('half as strong, by 14', named('half', 14), 0.8),
+        row('… of the skills in level 1', named('half', 14, isEarly), 0.8),
+        row('half as strong, by 28', named('half', 28)),
+      ],
     },
     {
       title: 'The same learners in the app, by skill',
       target: 'none of its own',
-      columns: ['skill', 'strong', 'half as strong'],
-      rows: SKILL_IDS.map((skill) => ({
-        cells: [SKILLS[skill].name, ...[0, 1].map((at) => percent(named(results[at][1], skill)))],
-      })),
+      columns: ['skill', 'strong, by 7', 'half, by 14'],
+      rows: SKILL_IDS.map((id) => {
+        const isIt = (skill: SkillId) => skill === id;
+        return row(SKILLS[id].name, [named('strong', 7, isIt)[1], named('half', 14, isIt)[1]]);
+      }),
     },
   ];
 }

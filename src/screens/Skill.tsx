@@ -13,7 +13,7 @@ import { evidenceWords, figureWords } from '@/services/skills/skillWords';
 export function Skill({ navigation, route: { params } }: ScreenProps<'Skill'>) {
   const { skill } = params;
   const { name, meaning } = SKILLS[skill];
-  const { figures, isWeak, example, attempt } = skillLesson(useRecords().records, skill);
+  const { figures, finding, example, attempt } = skillLesson(useRecords().records, skill);
   const startRound = useStartRound();
 
   return (
@@ -31,7 +31,7 @@ export function Skill({ navigation, route: { params } }: ScreenProps<'Skill'>) {
           <Text preset="label" tone="accent">
             Your recent answers
           </Text>
-          <Text>{isWeak ? evidenceWords(figures) : `${figureWords(figures)}.`}</Text>
+          <Text>{finding ? evidenceWords(finding) : `${figureWords(figures)}.`}</Text>
           <Text preset="small" tone="quietText">
             Times are typical of your right answers. Mistyped keys and long pauses are left out.
           </Text>

@@ -21,15 +21,13 @@ export function WeakSkillCard({ finding, onOpen }: { finding: Finding; onOpen():
       style={styles.card}
     >
       <View style={styles.head}>
-        <View style={styles.titles}>
-          <Text preset="label" tone="accent">
-            Work on this
-          </Text>
-          <Text preset="heading">{name}</Text>
-        </View>
+        <Text preset="label" tone="accent" style={styles.label}>
+          Work on this
+        </Text>
         <SkillBadges skill={finding.skill} />
         <Icon name="forward" size={20} tone="quietText" />
       </View>
+      <Text preset="heading">{name}</Text>
       <Text preset="small" tone="quietText">
         {evidence}
       </Text>
@@ -40,5 +38,5 @@ export function WeakSkillCard({ finding, onOpen }: { finding: Finding; onOpen():
 const useStyles = themedStyles((colors) => ({
   card: { backgroundColor: colors.card, alignItems: 'stretch', padding: SPACE.md, gap: SPACE.xs },
   head: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
-  titles: { flex: 1 },
+  label: { flex: 1 },
 }));

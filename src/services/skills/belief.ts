@@ -3,18 +3,16 @@ import type { Slowness } from './slowness';
 
 /** The ways to be weak at a skill: how much slower in log time, and the further share missed. */
 const WEAKNESSES = [
-  { slower: 0.26, missed: 0.1, share: 0.4 },
-  { slower: 0.42, missed: 0.25, share: 0.35 },
-  { slower: 0.42, missed: 0, share: 0.125 },
-  { slower: 0.08, missed: 0.3, share: 0.125 },
+  { slower: 0.26, missed: 0.13, share: 0.46 },
+  { slower: 0.43, missed: 0.2, share: 0.46 },
+  { slower: 0.43, missed: 0, share: 0.04 },
+  { slower: 0, missed: 0.3, share: 0.04 },
 ];
-/** Effort is an estimate, so being this much slower than it says is still no weakness. */
-const LEEWAY = 0.03;
 
-const AT_FIRST = 0.04;
+const AT_FIRST = 0.08;
 /** From one round with the skill to the next. These make recent answers weigh most. */
-const APPEARS = 0.002;
-const PASSES = 0.03;
+const APPEARS = 0.001;
+const PASSES = 0.08;
 
 /** The chance of each way to be weak; what is left of 1 is the chance of none. */
 export type Belief = readonly number[];
@@ -35,7 +33,7 @@ export function supportFrom({ slowness: { excess, precision }, misses }: Showing
     misses.reduce(
       (sum, { missed, chance }) =>
         sum + Math.log(missed ? 1 + (further * (1 - chance)) / chance : 1 - further),
-      precision * (slower - LEEWAY) * (excess - (slower + LEEWAY) / 2)
+      precision * slower * (excess - slower / 2)
     )
   );
 }

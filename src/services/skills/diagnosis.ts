@@ -1,89 +1,79 @@
 import type { Records } from '@/services/records/records';
-import { chanceOf, FIRST_BELIEF, supportFrom, updated } from './belief';
+import { assessSkills, NAMED, type Assessment } from './assessment';
 import { isWorkout, recentEvidence, type RoundEvidence } from './evidence';
-import { missChancesIn } from './missChances';
 import { FEWEST_ANSWERS, isSlower, missesMore, skillFigures } from './skillFigures';
 import type { SkillFigures } from './skillFigures';
-import { SKILL_IDS, type SkillId } from './skillIds';
-import { slownessIn } from './slowness';
+import type { SkillId } from './skillIds';
 
-/** The chances of a weakness at which a skill is named, looked into, and let go. */
-const NAMED = 0.8;
-const DOUBTED = 0.1;
-const CLEARED = 0.25;
-/** A round's part in which weakness comes first, against the round after it. */
-const FADE = 0.93;
-/** The log odds by which another weakness must lead to take the place of the named one. */
-const LEAD = 2;
+/** The chances of a weakness at which a skill is looked into, and at which a named one is let go. */
+const DOUBTED = 0.01;
+const CLEARED = 0.27;
+/** The strength by which another weakness must lead to take the place of the named one. */
+const LEAD = 1;
+const NOTABLE_EXCESS = Math.log(1.1);
 
 /** A weak skill, with the evidence. */
-export type Finding = SkillFigures;
+export interface Finding extends SkillFigures, Pick<Assessment, 'excess'> {}
 
 export interface Diagnosis {
   weak?: Finding;
-  /** The skill that the newest workout aimed at and showed to be weak no longer. */
+  /** The skill that the newest workout aimed at, if it showed that skill to be weak no longer. */
   recovered?: { skill: SkillId; sessionId: string };
-  /** Skills that may be weak, which more tasks would settle. */
-  inDoubt: SkillId[];
+  /** Skills that more tasks would settle: the untested, and those that may be weak. */
+  inDoubt: Assessment[];
 }
 
-interface Assessment {
-  skill: SkillId;
-  chance: number;
-  /** Chances all end near 1, while this goes on telling a weakness from its neighbours. */
-  strength: number;
-}
+const findingFrom = (rounds: readonly RoundEvidence[], { skill, excess }: Assessment): Finding => ({
+  ...skillFigures(rounds, skill),
+  excess,
+});
 
-function assessSkills(rounds: readonly RoundEvidence[]): Assessment[] {
-  const slownessOf = slownessIn(rounds);
-  return SKILL_IDS.map((skill) => {
-    const missChances = missChancesIn(rounds, skill);
-    let belief = FIRST_BELIEF;
-    let totals = belief.map(() => 0);
-    slownessOf(skill).forEach((slowness, at) => {
-      const [round, misses] = [rounds[at], missChances[at]];
-      if (!round || !misses) return;
-      const support = supportFrom({ slowness, misses });
-      totals = totals.map((total, kind) => FADE * total + (support[kind] ?? 0));
-      // Any round can show a weakness, but only workouts show that it has passed.
-      const counts = isWorkout(round) || chanceOf(belief) < NAMED;
-      if (counts && misses.length > 0) belief = updated(belief, support);
-    });
-    return { skill, chance: chanceOf(belief), strength: Math.max(...totals) };
-  });
-}
+const fallsShort = (finding: Finding) =>
+  isSlower(finding) || missesMore(finding) || finding.excess >= NOTABLE_EXCESS;
 
-const isEvident = (figures: SkillFigures) =>
-  figures.answered >= FEWEST_ANSWERS && (isSlower(figures) || missesMore(figures));
+const hasEnoughAnswers = ({ answered }: Finding) => answered >= FEWEST_ANSWERS;
 
-function diagnoseRounds(rounds: readonly RoundEvidence[]): Diagnosis {
-  const assessments = assessSkills(rounds);
-  const throughWorkout = rounds.slice(0, rounds.findLastIndex(isWorkout) + 1);
-  const workout = throughWorkout.at(-1)?.session;
-  const aim = workout?.skill;
+const hasRecovered = (finding: Finding, { chance }: Assessment) =>
+  hasEnoughAnswers(finding) && (chance < CLEARED || !fallsShort(finding));
 
-  // Judged as the workout left it, so that no later round takes back what its summary said.
-  const asLeft =
-    aim && throughWorkout.length < rounds.length ? assessSkills(throughWorkout) : assessments;
-  const hasRecovered =
-    workout?.status === 'finished' &&
-    asLeft.some(({ skill, chance }) => skill === aim && chance < CLEARED);
-  const held = hasRecovered ? undefined : aim;
-
+function weakest(
+  rounds: readonly RoundEvidence[],
+  assessments: readonly Assessment[],
+  held?: SkillId | null
+): Finding | undefined {
   const standing = ({ skill, strength }: Assessment) => strength + (skill === held ? LEAD : 0);
-  const weak = assessments
+  return assessments
     .filter(({ skill, chance }) => skill === held || chance >= NAMED)
     .sort((x, y) => standing(y) - standing(x))
-    .map(({ skill }) => skillFigures(rounds, skill))
-    .find(isEvident);
-  const inDoubt = assessments
-    .filter(({ skill, chance }) => skill !== weak?.skill && chance >= DOUBTED)
-    .sort((x, y) => y.chance - x.chance)
-    .slice(0, 2)
-    .map(({ skill }) => skill);
+    .map((assessment) => findingFrom(rounds, assessment))
+    .find((finding) => hasEnoughAnswers(finding) && fallsShort(finding));
+}
 
-  const isSaid = aim && hasRecovered && weak?.skill !== aim;
-  return { weak, inDoubt, recovered: isSaid ? { skill: aim, sessionId: workout.id } : undefined };
+const doubtsIn = (assessments: readonly Assessment[], weak?: Finding) =>
+  assessments.filter(({ skill, chance }) => skill !== weak?.skill && chance >= DOUBTED);
+
+/** For rounds that end with a workout. The skill that it aimed at is held until it is cleared. */
+function afterWorkout(rounds: readonly RoundEvidence[]): Diagnosis {
+  const assessments = assessSkills(rounds);
+  const workout = rounds.at(-1)?.session;
+  const aimed = assessments.find(({ skill }) => skill === workout?.skill);
+  const recovered =
+    aimed && workout?.status === 'finished' && hasRecovered(findingFrom(rounds, aimed), aimed)
+      ? { skill: aimed.skill, sessionId: workout.id }
+      : undefined;
+  const weak = weakest(rounds, assessments, recovered ? undefined : aimed?.skill);
+  return { weak, recovered, inDoubt: doubtsIn(assessments, weak) };
+}
+
+/** Rounds since the last workout can name a weakness, but take back nothing that it showed. */
+function diagnoseRounds(rounds: readonly RoundEvidence[]): Diagnosis {
+  const untilWorkout = rounds.slice(0, rounds.findLastIndex(isWorkout) + 1);
+  const diagnosis = afterWorkout(untilWorkout);
+  if (diagnosis.weak || untilWorkout.length === rounds.length) return diagnosis;
+  const { recovered } = diagnosis;
+  const assessments = assessSkills(rounds).filter(({ skill }) => skill !== recovered?.skill);
+  const weak = weakest(rounds, assessments);
+  return { weak, recovered, inDoubt: doubtsIn(assessments, weak) };
 }
 
 let newest: (Pick<Records, 'Attempt' | 'Session'> & { diagnosis: Diagnosis }) | undefined;

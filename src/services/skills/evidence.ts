@@ -25,7 +25,7 @@ export interface RoundEvidence {
   answers: Answer[];
 }
 
-export const isPause = ({ ms, level }: Attempt) =>
+const isPause = ({ ms, level }: Attempt) =>
   ms > Math.max(SHORTEST_PAUSE_MS, PAUSE_IN_TARGETS * targetMsOf(level));
 
 const isSlipOfThumb = (attempt: Attempt) =>
@@ -72,4 +72,17 @@ export function recentEvidence({ Attempt, Session }: Records): RoundEvidence[] {
   return [...rounds]
     .map(([session, newestFirst]) => ({ session, answers: newestFirst.reverse() }))
     .reverse();
+}
+
+/** Works something out from a round's answers, and again only when their number changes. */
+export function oncePerRound<T>(compute: (answers: readonly Answer[]) => T) {
+  const known = new WeakMap<Session, { count: number; value: T }>();
+  return ({ session, answers }: RoundEvidence): T => {
+    let entry = known.get(session);
+    if (entry?.count !== answers.length) {
+      entry = { count: answers.length, value: compute(answers) };
+      known.set(session, entry);
+    }
+    return entry.value;
+  };
 }

@@ -23,6 +23,11 @@ export interface SkillFigures extends Figures {
   others: Figures;
 }
 
+interface Scope {
+  ops?: readonly Operation[];
+  count?: number;
+}
+
 export function figuresOf(attempts: readonly Attempt[]): Figures {
   const right = attempts.filter((attempt) => attempt.correct);
   return { right: right.length, answered: attempts.length, medianMs: medianMs(right) };
@@ -32,7 +37,7 @@ export function figuresOf(attempts: readonly Attempt[]): Figures {
 export function newestAnswers(
   rounds: readonly RoundEvidence[],
   skill: SkillId,
-  { ops = SKILLS[skill].ops as readonly Operation[], count = ANSWERS_SHOWN } = {}
+  { ops = SKILLS[skill].ops, count = ANSWERS_SHOWN }: Scope = {}
 ) {
   const [own, others]: [Attempt[], Attempt[]] = [[], []];
   for (const { answers } of [...rounds].reverse()) {
@@ -44,9 +49,13 @@ export function newestAnswers(
   return { own, others };
 }
 
-export function skillFigures(...which: Parameters<typeof newestAnswers>): SkillFigures {
-  const { own, others } = newestAnswers(...which);
-  return { skill: which[1], ...figuresOf(own), others: figuresOf(others) };
+export function skillFigures(
+  rounds: readonly RoundEvidence[],
+  skill: SkillId,
+  scope?: Scope
+): SkillFigures {
+  const { own, others } = newestAnswers(rounds, skill, scope);
+  return { skill, ...figuresOf(own), others: figuresOf(others) };
 }
 
 /** By enough to show in the figures that the learner is given. */

@@ -1,6 +1,6 @@
 import type { Attempt, Records } from '@/services/records/records';
 import type { Problem } from '@/services/tasks/task';
-import { weakSkill } from './diagnosis';
+import { weakSkill, type Finding } from './diagnosis';
 import { recentEvidence } from './evidence';
 import { newestAnswers, skillFigures, type SkillFigures } from './skillFigures';
 import type { SkillId } from './skillIds';
@@ -9,7 +9,8 @@ import { SKILLS } from './skills';
 /** What a skill's page shows. */
 export interface SkillLesson {
   figures: SkillFigures;
-  isWeak: boolean;
+  /** Set while it is the weak skill. */
+  finding?: Finding;
   example: Problem;
   /** The learner's own answer to the example, if they have met the skill. */
   attempt?: Attempt;
@@ -20,9 +21,10 @@ export function skillLesson(records: Records, skill: SkillId): SkillLesson {
   const rounds = recentEvidence(records);
   const { own } = newestAnswers(rounds, skill);
   const attempt = own.find((one) => !one.correct) ?? own.sort((x, y) => y.ms - x.ms)[0];
+  const weak = weakSkill(records);
   return {
     figures: skillFigures(rounds, skill),
-    isWeak: weakSkill(records)?.skill === skill,
+    finding: weak?.skill === skill ? weak : undefined,
     example: attempt ?? SKILLS[skill].example,
     attempt,
   };

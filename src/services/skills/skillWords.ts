@@ -1,6 +1,7 @@
 import { inSeconds } from '@/services/statistics/times';
 import type { Operation } from '@/services/tasks/task';
-import { isSlower, missesMore, type Figures, type SkillFigures } from './skillFigures';
+import type { Finding } from './diagnosis';
+import { isSlower, missesMore, type Figures } from './skillFigures';
 import type { SkillId } from './skillIds';
 import { SKILLS } from './skills';
 
@@ -16,16 +17,21 @@ const othersThan = (skill: SkillId) =>
 
 const score = ({ right, answered }: Figures) => `${right} of ${answered}`;
 
-/** "7 of 12 right and 6.1 s", with a space that keeps the unit on its line. */
+/** With a space that keeps the unit on its number's line. */
+const seconds = ({ medianMs }: Figures) => inSeconds(medianMs).replace(' ', '\u00a0');
+
+/** Such as "7 of 12 right and 6.1 s". */
 export const figureWords = (figures: Figures) =>
   `${score(figures)} right${figures.medianMs === null ? '' : ` and ${seconds(figures)}`}`;
 
-const seconds = ({ medianMs }: Figures) => inSeconds(medianMs).replace(' ', '\u00a0');
-
-/** The skill's figures, against those of the rest in which it falls short. */
-export function evidenceWords(figures: SkillFigures): string {
-  const { skill, others } = figures;
-  const against = [missesMore(figures) && score(others), isSlower(figures) && seconds(others)];
-  const shortfalls = against.filter(Boolean).join(' and ');
-  return `${figureWords(figures)}${shortfalls && `, against ${shortfalls} for ${othersThan(skill)}`}.`;
+/** The skill's figures, against those of the other tasks in which it falls short. */
+export function evidenceWords(finding: Finding): string {
+  const { skill, others, excess } = finding;
+  const against = [missesMore(finding) && score(others), isSlower(finding) && seconds(others)];
+  // An easy skill can be weak and still be quicker than the rest.
+  const share = 5 * Math.round(20 * Math.expm1(excess));
+  const shortfall = against.some(Boolean)
+    ? `against ${against.filter(Boolean).join(' and ')} for ${othersThan(skill)}`
+    : `about ${share}% longer than you take for other tasks this hard`;
+  return `${figureWords(finding)}, ${shortfall}.`;
 }

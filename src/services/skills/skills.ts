@@ -28,8 +28,8 @@ const crossesTwice = (problem: Problem) =>
 const borrowsFromZero = (problem: Problem) =>
   columns(problem).some((column, place, all) => column.crosses && all[place + 1]?.top === 0);
 
-/** Times 0, 1 or 2 takes no table. */
-const TABLE_DIGIT = /[3-9]/;
+/** Times 0 or 1 takes no table. */
+const TABLE_DIGIT = /[2-9]/;
 
 const table = (digit: number): Skill => ({
   name: `The ${digit} times table`,

@@ -5,13 +5,10 @@ import { recentEvidence } from './evidence';
 import { FEWEST_ANSWERS, skillFigures, type SkillFigures } from './skillFigures';
 import type { SkillId } from './skillIds';
 import { SKILLS, skillsIn } from './skills';
-import { slownessIn } from './slowness';
+import { recentExcess, slownessIn } from './slowness';
 
 /** Missing a quarter of the tasks ranks like being half as slow again. */
 const MISS_WEIGHT = Math.log(1.5) / 0.25;
-/** Pulls a slowness that rests on few answers toward none. */
-const PRIOR_PRECISION = 1 / 0.2 ** 2;
-const FADE = 0.9;
 
 export interface SkillStanding extends SkillFigures {
   name: string;
@@ -27,16 +24,6 @@ export function skillStandings(records: Records, op: Operation): SkillStanding[]
   const slownessOf = slownessIn(rounds);
   const weak = weakSkill(records)?.skill;
 
-  function recentSlowness(skill: SkillId) {
-    let [sum, total] = [0, 0];
-    for (const { excess, precision } of slownessOf(skill, [op])) {
-      if (precision === 0) continue;
-      sum = FADE * sum + precision * excess;
-      total = FADE * total + precision;
-    }
-    return sum / (total + PRIOR_PRECISION);
-  }
-
   const rows = skillsIn(op).map((skill) => {
     const figures = skillFigures(rounds, skill, { ops: [op] });
     const { right, answered } = figures;
@@ -44,7 +31,9 @@ export function skillStandings(records: Records, op: Operation): SkillStanding[]
     return {
       standing: { ...figures, name: SKILLS[skill].name, isRanked, isWeak },
       tier: isRanked ? Number(isWeak) : 2,
-      cost: isRanked ? recentSlowness(skill) + MISS_WEIGHT * (1 - right / answered) : 0,
+      cost: isRanked
+        ? recentExcess(slownessOf(skill, [op])) + MISS_WEIGHT * (1 - right / answered)
+        : 0,
     };
   });
   return rows.sort((x, y) => x.tier - y.tier || x.cost - y.cost).map((row) => row.standing);

@@ -9,6 +9,8 @@ import { effortBands, nearestBand } from './effortBands';
 /** Finds a task that one in fifty fits all but certainly, and gives up within a frame. */
 const TRIES = 400;
 
+export type WorkoutDraft = ReturnType<typeof workoutDraft>;
+
 /** A workout being put together: each task takes one band of its operation, and its family. */
 export function workoutDraft(levels: Levels, random: Random) {
   const tasks: Task[] = [];
@@ -32,14 +34,14 @@ export function workoutDraft(levels: Levels, random: Random) {
     tasks.push(taskOf({ ...problem, level: levels[problem.op] }));
   }
 
-  /** Adds any accepted task from a free band, or else the one that comes nearest to such a band. */
-  function draw(op: Operation, accepts: (problem: Problem) => boolean): boolean {
+  /** Adds any accepted task of a free band, or else the nearest that is within `reach` of one. */
+  function draw(op: Operation, accepts: (problem: Problem) => boolean, reach = Infinity): boolean {
     if (!hasRoom(op)) return false;
     let nearest: { problem: Problem; gap: number } | undefined;
     function isInFreeBand(problem: Problem) {
       if (!accepts(problem) || !admits(problem)) return false;
       const { gap } = nearestBand(bandsLeft(op), problem);
-      if (!nearest || gap < nearest.gap) nearest = { problem, gap };
+      if (gap <= reach && (!nearest || gap < nearest.gap)) nearest = { problem, gap };
       return gap === 0;
     }
     drawProblem(levelPool(op, levels[op]), random, isInFreeBand, TRIES);

@@ -4,15 +4,12 @@ import { liesInLevel } from '@/services/levels/levelTable';
 import type { Attempt, Records } from '@/services/records/records';
 import { diagnose } from '@/services/skills/diagnosis';
 import type { SkillId } from '@/services/skills/skillIds';
-import { SKILLS, usesSkill } from '@/services/skills/skills';
 import { shuffled, type Random } from '@/services/tasks/random';
 import { spaced } from '@/services/tasks/spacing';
 import { factKey, OPERATIONS, type Problem, type Task } from '@/services/tasks/task';
+import { aimAtDoubts, aimAtWeakness } from './aim';
 import { isDue, openMisses } from './returningMisses';
 import { workoutDraft } from './workoutDraft';
-
-/** Of each of the skill's operations. */
-const AIMED_TASKS = 2;
 
 /** The tasks that complete a workout in which `answered` are already done, and its weak skill. */
 export function drawWorkout(
@@ -41,15 +38,8 @@ export function drawWorkout(
     if (isWanted && isFirst && draft.admits(latest)) draft.add(latest);
   }
 
-  for (const skill of weak ? [weak.skill, ...inDoubt] : inDoubt) {
-    const isAimed = (problem: Problem) => usesSkill(problem, skill);
-    for (const op of SKILLS[skill].ops) {
-      const present = draft.tasks.filter((task) => task.op === op && isAimed(task)).length;
-      for (let count = present; count < AIMED_TASKS; count++) {
-        draft.draw(op, (problem) => isAimed(problem) && isFresh(problem));
-      }
-    }
-  }
+  if (weak) aimAtWeakness(draft, weak.skill, isFresh);
+  aimAtDoubts(draft, shuffled(inDoubt, random), isFresh);
 
   for (const op of shuffled(OPERATIONS, random)) {
     while (draft.hasRoom(op)) {

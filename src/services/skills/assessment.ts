@@ -1,0 +1,43 @@
+import { chanceOf, FIRST_BELIEF, supportFrom, updated } from './belief';
+import { isWorkout, type RoundEvidence } from './evidence';
+import { missChancesIn } from './missChances';
+import { SKILL_IDS, type SkillId } from './skillIds';
+import { recentExcess, slownessIn } from './slowness';
+
+/** The chance of a weakness at which a skill is named. */
+export const NAMED = 0.73;
+/** A round's part in a skill's strength, against the round after it. */
+const FADE = 0.93;
+
+export interface Assessment {
+  skill: SkillId;
+  /** That the learner is weak at it now. */
+  chance: number;
+  /** The recent log support for a weakness. It tells two apart when both chances are near 1. */
+  strength: number;
+  /** How much slower it has lately been than its difficulty explains, as a logarithm. */
+  excess: number;
+}
+
+/** Follows every skill through the rounds, oldest first. */
+export function assessSkills(rounds: readonly RoundEvidence[]): Assessment[] {
+  const slownessOf = slownessIn(rounds);
+  return SKILL_IDS.map((skill) => {
+    const [slownesses, missChances] = [slownessOf(skill), missChancesIn(rounds, skill)];
+    let belief = FIRST_BELIEF;
+    let wasAimedAt = false;
+    let strengths = belief.map(() => 0);
+    rounds.forEach((round, at) => {
+      // Any round can show a weakness, but only workouts show that it has passed.
+      if (isWorkout(round)) wasAimedAt = round.session.skill === skill;
+      else if (wasAimedAt || chanceOf(belief) >= NAMED) return;
+      const [slowness, misses] = [slownesses[at], missChances[at]];
+      if (!slowness || !misses?.length) return;
+      const support = supportFrom({ slowness, misses });
+      belief = updated(belief, support);
+      strengths = strengths.map((sum, way) => FADE * sum + (support[way] ?? 0));
+    });
+    const [chance, strength] = [chanceOf(belief), Math.max(...strengths)];
+    return { skill, chance, strength, excess: recentExcess(slownesses) };
+  });
+}
