@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { AccessibilityInfo, I18nManager, StyleSheet } from 'react-native';
+import { AccessibilityInfo, Dimensions, I18nManager, StyleSheet } from 'react-native';
 import { OPERATIONS } from '@/services/tasks/task';
 import { trainer } from '@/store/trainerStore';
 import { solve } from '../support/arithmetic';
@@ -161,4 +161,17 @@ test('a crash in a screen leads to an error screen, and from there to Home with 
   log.mockRestore();
   await press('Back to Home');
   expect([textOf('workout-state'), trainer().round.phase]).toEqual(['2 of 20', 'quit']);
+});
+
+test('in a short window a failed save is told under the task, and yields to a correction', async () => {
+  const window = Dimensions.get('window');
+  Dimensions.set({ window: { ...window, width: 360, height: 380 } });
+  await openWorkout();
+  disk.isFull = true;
+  await answerOnPad();
+  expect(shows('Could not save. Trying again.')).toBe(true);
+  tap(...'0'.repeat(String(solve(textOf('task-text'))).length));
+  expect([shows(/^Correct:/), shows(/Could not save/)]).toEqual([true, false]);
+  screen.unmount();
+  Dimensions.set({ window });
 });
