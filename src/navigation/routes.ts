@@ -7,7 +7,8 @@ import type { Operation, TrickId } from '@/services/tasks/task';
 export type Routes = {
   Home: undefined;
   Round: undefined;
-  Summary: { sessionId: string };
+  /** After a round, the summary takes no press for a moment. */
+  Summary: { sessionId: string; followsRound?: true };
   Progress: undefined;
   Operation: { op: Operation };
   Streaks: undefined;

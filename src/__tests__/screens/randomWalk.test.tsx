@@ -73,7 +73,7 @@ test('a random walk of 5,000 steps never crashes or breaks an invariant', async 
   jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
   const kindsFinished = new Set();
   newPhone({ records: { Entitlement: { status: 'none', checkedAt: '2027-01-01T00:00:00.000Z' } } });
-  const store = (device.store = fakeNativeBilling('android'));
+  const store = (device.billing = fakeNativeBilling('android'));
   await phone.launch();
 
   let views = viewsInSight();

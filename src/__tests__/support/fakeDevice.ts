@@ -17,7 +17,7 @@ let uuids = 0;
 export const device = {
   timeZone: 'Europe/Berlin',
   /** The native side of billing, if the build has one. */
-  store: null,
+  billing: null,
   /** What the device was asked to play or to do with its vibrator. */
   calls: [] as string[],
   audioMode: undefined,
@@ -27,7 +27,7 @@ export const device = {
   nativeModule: (name: string) =>
     name === 'LocalTimeZone'
       ? { utcOffsetMinutes: () => utcOffsetMinutes(device.timeZone) }
-      : device.store,
+      : device.billing,
 
   audio: {
     async setAudioModeAsync(mode) {

@@ -35,7 +35,7 @@ export function newPhone({
   setClock(time, timeZone);
   Math.random = seededRandom(seed);
   disk.reset(Object.entries(asStored({ Entitlement: SUBSCRIBED, ...records })));
-  Object.assign(device, { store: null, calls: [], isSilent: false });
+  Object.assign(device, { billing: null, calls: [], isSilent: false });
   kill();
 }
 

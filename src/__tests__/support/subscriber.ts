@@ -20,7 +20,7 @@ export const after = (ms: number, value?) => new Promise((give) => setTimeout(gi
 export function phoneWithBilling(platform, entitlement: object) {
   jest.replaceProperty(Platform, 'OS', platform);
   newPhone({ records: { Entitlement: { checkedAt: A_MONTH_AGO, ...entitlement } } });
-  return (device.store = fakeNativeBilling(platform));
+  return (device.billing = fakeNativeBilling(platform));
 }
 
 export async function launchWithBilling(platform, entitlement: object, prepare = (_billing) => {}) {
