@@ -1,5 +1,6 @@
 import { summarizeRound } from '@/services/overviews/roundSummary';
 import { levelResultWords, praiseFor, unchangedWords } from '@/services/overviews/summaryWords';
+import { effortOf } from '@/services/skills/effort';
 import { usualPaceWords } from '@/services/trends/trendWords';
 import { course, evenPace } from '../support/courses';
 import { played } from '../support/histories';
@@ -69,10 +70,10 @@ test('a summary is compared with earlier workouts only, also after more on its d
 });
 
 test('the three right answers that were slowest for their effort are shown, slowest first', () => {
-  const slowness = { 2: 2, 5: 3, 8: 2.5, 11: 1.8, 14: 1.3, 17: 40 };
+  const slowness = { 0: 5, 2: 2, 5: 3, 8: 2.5, 11: 1.8, 14: 1.3, 17: 60 };
   const summary = afterAWeek(4, (task, index) => ({
-    ...evenPace(task, 4000 * (slowness[index] ?? (index === 0 ? 5 : 1))),
-    ...(index === 0 && { outcome: 'wrong' }),
+    outcome: index === 0 ? 'wrong' : 'right',
+    ms: Math.round(1000 * effortOf(task) * (slowness[index] ?? 1)),
   }));
   expect(summary.slow.map((attempt) => summary.answered.indexOf(attempt))).toEqual([5, 8, 2]);
 });

@@ -1,11 +1,10 @@
 import { dayOf, type Moment } from '@/services/calendar/days';
 import { currentLevels } from '@/services/levels/levelRule';
-import type { DayStat, Records, Streak } from '@/services/records/records';
+import type { DayStat, Records } from '@/services/records/records';
 import { statsEnding } from '@/services/statistics/dayFigures';
 import type { Levels } from '@/services/tasks/task';
+import type { StreakFigures } from '@/services/workout/streak';
 import { streakToShow, workoutToday, type WorkoutToday } from '@/services/workout/workoutDay';
-
-export type StreakFigures = Pick<Streak, 'current' | 'longest'>;
 
 export interface HomeOverview {
   streak: StreakFigures;

@@ -7,8 +7,8 @@ import { lastFortnight, type Fortnight } from '@/services/statistics/fortnight';
 import { operationFigures, type OperationFigures } from '@/services/statistics/operationFigures';
 import { OPERATIONS, type Level, type Operation } from '@/services/tasks/task';
 import { trendOf, type Trend } from '@/services/trends/trend';
+import type { StreakFigures } from '@/services/workout/streak';
 import { streakToShow } from '@/services/workout/workoutDay';
-import type { StreakFigures } from './homeOverview';
 
 export interface OperationRow {
   op: Operation;

@@ -6,7 +6,7 @@ export const SPRINT_MS = 60_000;
 /** No task is read and answered sooner, so an earlier key was meant for the task before. */
 export const READING_MS = 250;
 /** A key this soon after an ignored one belongs to the same run of keys. */
-export const RUN_OF_KEYS_MS = 300;
+const RUN_OF_KEYS_MS = 300;
 const STALL_MS = 3000;
 
 export type Digit = '0' | '1' | '2' | '3' | '4' | '5' | '6' | '7' | '8' | '9';

@@ -4,7 +4,7 @@ import type { DayStat } from '@/services/records/records';
 
 const emptyDay = (date: Day): DayStat => ({ date, rightCount: 0, totalCount: 0, dailyDone: false });
 
-export const statOn = (stats: readonly DayStat[], day: Day) => rowOn(stats, day) ?? emptyDay(day);
+const statOn = (stats: readonly DayStat[], day: Day) => rowOn(stats, day) ?? emptyDay(day);
 
 export const withDayChanged = (
   stats: readonly DayStat[],

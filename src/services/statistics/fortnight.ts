@@ -3,7 +3,7 @@ import type { DayStat, Records } from '@/services/records/records';
 import { sessionDay } from '@/services/records/rows';
 import { statsEnding, wasTrained } from './dayFigures';
 
-export const CHART_DAYS = 14;
+const CHART_DAYS = 14;
 
 export interface ChartDay extends DayStat {
   workout: 'done' | 'unfinished' | 'none';
