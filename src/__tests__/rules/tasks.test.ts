@@ -144,3 +144,13 @@ test('a review asks each missed task once, as it was asked', () => {
   const tasks = plan({ kind: 'review', sessionId: records.Session[0].id }, 1, records);
   expect(tasks.map(writtenTask).sort().join(' ')).toBe('15² 25² 35² 45² 55² 65² 75² 85² 95²');
 });
+
+test('a review of listed attempts asks those, right or wrong', () => {
+  const records = played(EMPTY_RECORDS, { kind: 'practice', op: 'mix', level: 4 }, now, {
+    answer: (_, index) => ({ outcome: index < 2 ? 'wrong' : 'right', ms: 1 }),
+  });
+  const listed = records.Attempt.slice(1, 4);
+  const attemptIds = listed.map((attempt) => attempt.id);
+  const tasks = plan({ kind: 'review', sessionId: records.Session[0].id, attemptIds }, 1, records);
+  expect(tasks.map(writtenTask).sort()).toEqual(listed.map(writtenTask).sort());
+});

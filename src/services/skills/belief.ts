@@ -13,6 +13,8 @@ const AT_FIRST = 0.08;
 /** From one round with the skill to the next. These make recent answers weigh most. */
 const APPEARS = 0.001;
 const PASSES = 0.08;
+/** Anyone has a good day, so one round counts against a weakness by this much at most. */
+const BEST_DAY = -3;
 
 /** The chance of each way to be weak; what is left of 1 is the chance of none. */
 export type Belief = readonly number[];
@@ -44,7 +46,9 @@ export function updated(belief: Belief, support: readonly number[]): Belief {
   const before = WEAKNESSES.map(
     ({ share }, at) => (belief[at] ?? 0) * (1 - PASSES) + none * APPEARS * share
   );
-  const weights = before.map((chance, at) => chance * Math.exp(support[at] ?? 0));
+  const weights = before.map(
+    (chance, at) => chance * Math.exp(Math.max(support[at] ?? 0, BEST_DAY))
+  );
   const total = chanceOf(weights) + 1 - chanceOf(before);
   return weights.map((weight) => weight / total);
 }

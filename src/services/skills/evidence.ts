@@ -74,13 +74,16 @@ export function recentEvidence({ Attempt, Session }: Records): RoundEvidence[] {
     .reverse();
 }
 
-/** Works something out from a round's answers, and again only when their number changes. */
+/** Works something out from a round's answers, and again only when they change. */
 export function oncePerRound<T>(compute: (answers: readonly Answer[]) => T) {
-  const known = new WeakMap<Session, { count: number; value: T }>();
+  const known = new WeakMap<Session, { from: readonly Answer[]; value: T }>();
   return ({ session, answers }: RoundEvidence): T => {
     let entry = known.get(session);
-    if (entry?.count !== answers.length) {
-      entry = { count: answers.length, value: compute(answers) };
+    if (
+      entry?.from.length !== answers.length ||
+      entry.from.some((one, at) => one !== answers[at])
+    ) {
+      entry = { from: answers, value: compute(answers) };
       known.set(session, entry);
     }
     return entry.value;

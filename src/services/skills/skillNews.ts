@@ -51,7 +51,7 @@ function practiceNote(records: Records, session: Session, skill: SkillId): Skill
     easier.length > 0 && `Easier tasks: ${figureWords(figuresOf(easier))}.`,
     top.length > 0 &&
       `${easier.length > 0 ? 'At your level' : 'This round'}: ${figureWords(figuresOf(top))}.`,
-    before.answered >= FEWEST_ANSWERS && `In earlier rounds: ${figureWords(before)}.`,
+    before.answered >= FEWEST_ANSWERS && `Before, at your level: ${figureWords(before)}.`,
     diagnose(records).weak?.skill === skill &&
       'Your next workouts will show whether it has caught up.',
   ];

@@ -3,7 +3,6 @@ import type { Operation } from '@/services/tasks/task';
 import { weakSkill } from './diagnosis';
 import { recentEvidence } from './evidence';
 import { FEWEST_ANSWERS, skillFigures, type SkillFigures } from './skillFigures';
-import type { SkillId } from './skillIds';
 import { SKILLS, skillsIn } from './skills';
 import { recentExcess, slownessIn } from './slowness';
 

@@ -1,0 +1,121 @@
+import * as fc from 'fast-check';
+import { levelPool, liesInLevel } from '@/services/levels/levelTable';
+import { planRound, requestLike } from '@/services/round/roundPlan';
+import { roundTitle } from '@/services/round/roundWords';
+import { effortOf } from '@/services/skills/effort';
+import { SKILL_IDS } from '@/services/skills/skillIds';
+import { isTrivial, SKILLS, skillsOf, usesSkill } from '@/services/skills/skills';
+import { factKey, LEVELS, OPERATIONS, problemOf } from '@/services/tasks/task';
+import { trickProblem } from '@/services/tricks/trickTasks';
+import { at } from '../support/histories';
+import { heldAt } from '../support/pupil';
+import { seededRandom } from '../support/seeded';
+import { isInSpecRange } from '../support/specRanges';
+
+const anyProblem = fc
+  .tuple(fc.constantFrom(...OPERATIONS), fc.constantFrom(...LEVELS), fc.integer())
+  .map(([op, level, seed]) => {
+    const pool = levelPool(op, level);
+    return pool.at(Math.floor(seededRandom(seed)() * pool.size));
+  });
+const digitSum = (value: number) => [...String(value)].reduce((sum, digit) => sum + +digit, 0);
+
+test.each([
+  ['add', 23, 45, []],
+  ['add', 8, 5, ['carrying']],
+  ['add', 95, 7, ['carrying']],
+  ['add', 68, 57, ['carrying', 'carrying-twice']],
+  ['sub', 58, 23, []],
+  ['sub', 13, 7, ['borrowing']],
+  ['sub', 103, 7, ['borrowing', 'borrowing-across-zero']],
+  ['sub', 309, 57, ['borrowing']],
+  ['sub', 304, 57, ['borrowing', 'borrowing-twice', 'borrowing-across-zero']],
+  ['mul', 38, 7, ['table-3', 'table-7', 'table-8']],
+  ['div', 266, 7, ['table-3', 'table-7', 'table-8']],
+  ['mul', 17, 11, []],
+  ['mul', 2, 9, ['table-9']],
+] as const)('%s %i, %i uses %j', (op, a, b, skills) => {
+  expect(skillsOf(problemOf(op, a, b))).toEqual(skills);
+});
+
+test('a sum carries, and its subtraction borrows, exactly when digits go missing in it', () => {
+  fc.assert(
+    fc.property(fc.integer({ min: 1, max: 9999 }), fc.integer({ min: 1, max: 999 }), (x, y) => {
+      const carries = digitSum(x) + digitSum(y) > digitSum(x + y);
+      expect(usesSkill(problemOf('add', x, y), 'carrying')).toBe(carries);
+      expect(usesSkill(problemOf('sub', x + y, y), 'borrowing')).toBe(carries);
+    })
+  );
+});
+
+test('a product, its mirror and its division use the same tables and are alike trivial', () => {
+  fc.assert(
+    fc.property(
+      anyProblem.filter(({ op }) => op === 'mul'),
+      (product) => {
+        const { a, b, answer } = product;
+        for (const kin of [problemOf('mul', b, a), problemOf('div', answer, b)]) {
+          expect([skillsOf(kin), isTrivial(kin)]).toEqual([skillsOf(product), isTrivial(product)]);
+        }
+      }
+    )
+  );
+});
+
+test('trivial tasks', () => {
+  const trivial = [
+    ['add', 47, 1],
+    ['add', 47, 30],
+    ['sub', 77, 30],
+    ['mul', 47, 2],
+    ['div', 210, 7],
+  ];
+  const others = [
+    ['add', 49, 1],
+    ['add', 87, 30],
+    ['sub', 77, 31],
+    ['mul', 47, 3],
+    ['div', 21, 7],
+  ];
+  const judged = (tasks) => tasks.map(([op, a, b]) => isTrivial(problemOf(op, a, b)));
+  expect([judged(trivial), judged(others)]).toEqual([Array(5).fill(true), Array(5).fill(false)]);
+});
+
+test('a trick’s task uses no skill', () => {
+  expect(skillsOf(trickProblem('percent', 70, 80))).toEqual([]);
+});
+
+describe.each(SKILL_IDS)('%s', (skill) => {
+  const { example, firstLevel, ops, name } = SKILLS[skill];
+
+  test('its example uses it, and lies in its first level', () => {
+    expect([usesSkill(example, skill), liesInLevel(example, firstLevel)]).toEqual([true, true]);
+  });
+
+  test('its round has 20 tasks with it, and climbs from its simplest form to the learner’s level', () => {
+    fc.assert(
+      fc.property(fc.integer(), fc.constantFrom(...LEVELS), (seed, level) => {
+        const sources = {
+          now: at('2027-01-06T10:00:00Z'),
+          random: seededRandom(seed),
+          newId: () => 'id',
+        };
+        const { tasks, session } = planRound(heldAt(level), { kind: 'skill', skill }, sources);
+        const top = Math.max(level, firstLevel);
+        const effortIn = (some) => some.reduce((sum, task) => sum + effortOf(task), 0);
+
+        expect(tasks.filter((t) => usesSkill(t, skill) && isInSpecRange(t, t.level))).toHaveLength(
+          20
+        );
+        expect(new Set(tasks.map((task) => task.op))).toEqual(new Set(ops));
+        expect([tasks[0].level, tasks[19].level]).toEqual([firstLevel, top]);
+        expect(tasks.filter((task) => task.level === top).length).toBeGreaterThanOrEqual(8);
+        expect(effortIn(tasks.slice(0, 7))).toBeLessThan(effortIn(tasks.slice(-7)));
+        expect(new Set(tasks.map(factKey)).size).toBeGreaterThanOrEqual(14);
+        expect([session.kind, roundTitle(session)]).toEqual(['practice', name]);
+        expect(requestLike(session)).toEqual({ kind: 'skill', skill });
+      }),
+      { numRuns: 30 }
+    );
+  });
+});
