@@ -1,44 +1,48 @@
-import { EMPTY_RECORDS } from '@/services/records/records';
-import { LEVELS, OPERATIONS, type Level, type Task } from '@/services/tasks/task';
+import { attemptsIn } from '@/services/records/rows';
+import { LEVELS, OPERATIONS, type Level } from '@/services/tasks/task';
 import { percentile, type Table } from '../../bench/report';
 import { randomFor } from '../chance';
-import { DRAW_COLUMNS, DRAWS } from '../draws';
+import { DRAW_COLUMNS, DRAWS, type Draw } from '../draws';
 import { mean, percent, times } from '../figures';
-import { expectation, inventLearner, kindAt, type Learner } from '../learner';
-import { atLevel, momentOf } from '../player';
+import { expectation, inventLearner, kindAt } from '../learner';
+import { playDays } from '../player';
 
 const LEARNERS = 14;
-const WORKOUTS = 600;
+const PARTS = [OPERATIONS, ...OPERATIONS.map((op) => [op])];
 
-/** Seconds from the 10th to the 90th percentile of the time that a learner would need. */
-function gap(learner: Learner, workouts: Task[][]) {
-  const totals = workouts.map((tasks) =>
-    tasks.reduce((sum, task) => sum + expectation(learner, task, 1).ms / 1000, 0)
+/**
+ * Seconds from the 10th to the 90th percentile of the time that a learner's workouts would take
+ * without noise: for the whole workout, and for each operation.
+ */
+function gaps(level: Level, index: number, draw: Draw, seed: number) {
+  const random = randomFor(seed, 'fairness', level, index);
+  const learner = inventLearner(random, kindAt(index));
+  const workouts = Array.from(playDays(learner, random, { draw, heldAt: level }), (day) =>
+    attemptsIn(day.records, day.workoutId)
   );
-  return percentile(totals, 90) - percentile(totals, 10);
+  return PARTS.map((ops) => {
+    const totals = workouts.map((tasks) =>
+      tasks
+        .filter((task) => ops.includes(task.op))
+        .reduce((sum, task) => sum + expectation(learner, task, 1).ms / 1000, 0)
+    );
+    return percentile(totals, 90) - percentile(totals, 10);
+  });
 }
 
 function row(level: Level, seed: number) {
-  const random = randomFor(seed, 'fairness', level);
-  const learners = times(LEARNERS, (index) => inventLearner(random, kindAt(index)));
-  const sources = { now: momentOf(1), random, newId: () => 'id' };
-  const drawn = DRAWS.map((draw) =>
-    times(WORKOUTS, () => draw(atLevel(EMPTY_RECORDS, level), sources).tasks)
-  );
-  const gaps = (counts: (task: Task) => boolean) =>
-    drawn.map((workouts) => {
-      const counted = workouts.map((tasks) => tasks.filter(counts));
-      return mean(learners.map((learner) => gap(learner, counted)));
-    });
-  const [even, app] = gaps(() => true);
-  const byOperation = OPERATIONS.map((op) => gaps((task) => task.op === op));
+  const [even, app] = DRAWS.map((draw) => {
+    const byLearner = times(LEARNERS, (index) => gaps(level, index, draw, seed));
+    return PARTS.map((_, part) => mean(byLearner.map((own) => own[part])));
+  });
+  const shares = PARTS.map((_, part) => app[part] / even[part]);
   return {
     cells: [
       `${level}`,
-      ...[even, app].map((seconds) => `${seconds.toFixed(1)} s`),
-      ...[[even, app], ...byOperation].map(([before, after]) => percent(after / before)),
+      ...[even, app].map(([whole]) => `${whole.toFixed(1)} s`),
+      ...shares.map((share) => percent(share)),
     ],
-    met: app / even <= 0.6,
+    met: shares[0] <= 0.6,
   };
 }
 

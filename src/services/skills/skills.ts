@@ -1,5 +1,5 @@
 import { columnsOf } from '@/services/tasks/columns';
-import { partsOf, problemOf } from '@/services/tasks/task';
+import { OPERATIONS, partsOf, problemOf } from '@/services/tasks/task';
 import type { Level, Operation, Problem } from '@/services/tasks/task';
 import { SKILL_IDS, type SkillId } from './skillIds';
 
@@ -94,13 +94,17 @@ export const SKILLS: Record<SkillId, Skill> = {
   'table-9': table(9),
 };
 
-export const skillsIn = (op: Operation) => SKILL_IDS.filter((id) => SKILLS[id].ops.includes(op));
+const BY_OPERATION = new Map(
+  OPERATIONS.map((op) => [op, SKILL_IDS.filter((id) => SKILLS[id].ops.includes(op))])
+);
+export const skillsIn = (op: Operation): readonly SkillId[] => BY_OPERATION.get(op) ?? [];
 
 /** A trick's task is done by its trick, and so uses none. */
 export const usesSkill = (problem: Problem, skill: SkillId) =>
   !problem.trickId && SKILLS[skill].ops.includes(problem.op) && SKILLS[skill].isIn(problem);
 
-export const skillsOf = (problem: Problem) => SKILL_IDS.filter((id) => usesSkill(problem, id));
+export const skillsOf = (problem: Problem) =>
+  skillsIn(problem.op).filter((id) => usesSkill(problem, id));
 
 /** Answered at a glance: adding 1 or a round number without a carry, doubling, or moving a zero. */
 export function isTrivial(problem: Problem): boolean {

@@ -37,12 +37,14 @@ export const effortBands = oncePerLevel((op, level): readonly Band[] => {
   ];
 });
 
-/** The band nearest to a problem, and by how much effort the problem lies outside it. */
+/** The band nearest to a problem, and by what share of its effort the problem lies outside it. */
 export function nearestBand(bands: readonly Band[], problem: Problem) {
   const crosses = carriesOrBorrows(problem);
   const effort = effortOf(problem);
   const gaps = bands.map((band) =>
-    band.crosses === crosses ? Math.max(0, band.least - effort, effort - band.most) : Infinity
+    band.crosses === crosses
+      ? Math.max(0, band.least / effort - 1, 1 - band.most / effort)
+      : Infinity
   );
   const gap = Math.min(...gaps);
   return { index: gaps.indexOf(gap), gap };
