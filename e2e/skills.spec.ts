@@ -47,7 +47,7 @@ test('a weak skill: its card, its example, its round, and its recovery', async (
     await learner.doWorkout(fluently);
     await learner.id('summary-score').waitFor();
   }
-  await expect(recovered).toContainText('Borrowing has caught up');
+  await expect(recovered).toContainText('You have caught up on borrowing');
   await expect(card).toHaveCount(0);
 
   await learner.press('Home');

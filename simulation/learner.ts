@@ -9,6 +9,8 @@ export interface Weakness {
   skill: SkillId;
   /** At 1, such tasks take half as long again, and a further quarter of them are missed. */
   strength: number;
+  /** Only in the facts from 6 × 6 upward. */
+  hardFactsOnly?: boolean;
   /** The last day on which the learner has it, counted from 1. */
   lastDay?: number;
 }
@@ -96,6 +98,14 @@ function thinkingSeconds({ costs, quirks }: Learner, { sums, products, crossings
   return steps.reduce((sum, step) => sum + step) * (1 + costs.holding * (steps.length - 1));
 }
 
+function isMet({ skill, hardFactsOnly, lastDay = Infinity }: Weakness, work: Work, day: number) {
+  const isHard = (fact: number[]) =>
+    Math.min(...fact) >= 6 && fact.some((digit) => skill === `table-${digit}`);
+  return (
+    day <= lastDay && (hardFactsOnly ? work.products.some(isHard) : work.skills.includes(skill))
+  );
+}
+
 /** How long a task takes this learner without noise, and the chance of a wrong result. */
 export function expectation(learner: Learner, problem: Problem, day: number) {
   const work = workOf(problem);
@@ -103,11 +113,12 @@ export function expectation(learner: Learner, problem: Problem, day: number) {
   const seconds = learner.costs.start + learner.costs.key * `${problem.answer}`.length + thinking;
   let ms = 1000 * seconds * learner.slowness * (1 - learner.gain) ** ((day - 1) / 30);
   let right = Math.exp(-learner.errorRate * thinking);
-  for (const { skill, strength, lastDay = Infinity } of learner.weaknesses) {
-    if (day > lastDay || !work.skills.includes(skill)) continue;
-    ms *= 1 + 0.5 * strength;
-    right *= 1 - 0.25 * strength;
-  }
+  const strength = Math.max(
+    0,
+    ...learner.weaknesses.map((one) => (isMet(one, work, day) ? one.strength : 0))
+  );
+  ms *= 1 + 0.5 * strength;
+  right *= 1 - 0.25 * strength;
   return { ms, missChance: 1 - right, work };
 }
 

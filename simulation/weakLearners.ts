@@ -6,6 +6,7 @@ export const LATER_SKILLS: SkillId[] = [
   'carrying-twice',
   'borrowing-twice',
   'borrowing-across-zero',
+  'hard-facts',
 ];
 
 /** The skills in turn, so that every sample holds them all. */

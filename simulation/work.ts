@@ -56,6 +56,7 @@ function multiplicativeWork({ op, a, b, answer }: Problem): Work {
   }
   const tables = work.products.filter((fact) => Math.min(...fact) > 1).flat();
   work.skills = tables.filter((digit) => digit > 2).map((digit) => `table-${digit}` as SkillId);
+  if (work.products.some((fact) => Math.min(...fact) >= 6)) work.skills.push('hard-facts');
   return work;
 }
 

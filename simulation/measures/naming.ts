@@ -5,13 +5,13 @@ import type { Table } from '../../bench/report';
 import { randomFor } from '../chance';
 import { DRAW_COLUMNS, DRAWS, type Draw } from '../draws';
 import { percent, shareOf, times } from '../figures';
-import { inventLearner, kindAt } from '../learner';
+import { inventLearner, kindAt, KINDS } from '../learner';
 import { playDays } from '../player';
 import { LATER_SKILLS, levelFor, skillAt } from '../weakLearners';
 
 /** For each draw: every skill with every kind of learner, this many times. */
 const REPEATS = [2, 6];
-const PAIRINGS = 84;
+const PAIRINGS = SKILL_IDS.length * Object.keys(KINDS).length;
 
 const CASES = {
   strong: { strength: 1, count: 1, days: 7 },
@@ -38,6 +38,18 @@ function trial(name: Case, index: number, draw: Draw, seed: number) {
   return { skill, day: Infinity };
 }
 
+/** Misses 30% of the hard 7 and 8 facts, and is slow at them. Any card that trains those will do. */
+function teenTrial(index: number, draw: Draw, seed: number) {
+  const random = randomFor(seed, 'teen', index);
+  const tables: SkillId[] = ['table-7', 'table-8'];
+  const weaknesses = tables.map((skill) => ({ skill, strength: 1.2, hardFactsOnly: true }));
+  const days = playDays(inventLearner(random, { weaknesses }), random, { days: 14, draw });
+  for (const { day, records } of days) {
+    if ([...tables, 'hard-facts'].includes(weakSkill(records)?.skill)) return day;
+  }
+  return Infinity;
+}
+
 export function naming(seed: number): Table[] {
   const play = (name: Case) =>
     DRAWS.map((draw, at) => times(REPEATS[at] * PAIRINGS, (i) => trial(name, i, draw, seed)));
@@ -53,6 +65,8 @@ export function naming(seed: number): Table[] {
     cells: [words, ...shares.map((share) => percent(share))],
     met: target === undefined ? undefined : shares[1] >= target,
   });
+  const teens = DRAWS.map((draw) => times(2 * PAIRINGS, (index) => teenTrial(index, draw, seed)));
+  const teensNamed = (by: number) => teens.map((days) => shareOf(days, (day) => day <= by));
   const isEarly = (skill: SkillId) => !LATER_SKILLS.includes(skill);
 
   return [
@@ -67,6 +81,8 @@ export function naming(seed: number): Table[] {
         row('half as strong, by 14', named('half', 14), 0.8),
         row('… of the skills in level 1', named('half', 14, isEarly), 0.8),
         row('half as strong, by 28', named('half', 28)),
+        row('the hard 7 and 8 facts, by 7', teensNamed(7)),
+        row('the hard 7 and 8 facts, by 14', teensNamed(14)),
       ],
     },
     {

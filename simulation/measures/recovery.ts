@@ -8,7 +8,7 @@ import { playDays } from '../player';
 import { levelFor, skillAt } from '../weakLearners';
 
 /** For each draw. Half have a strong weakness, and half one of half that strength. */
-const LEARNERS = [84, 252];
+const LEARNERS = [78, 260];
 const LAST_WEAK_DAY = 14;
 const WITHIN = 10;
 

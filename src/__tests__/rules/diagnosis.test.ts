@@ -165,7 +165,7 @@ describe('recovery', () => {
       expect(cleared).toBeLessThan(10);
       expect(days.slice(cleared).filter((news) => news.weak)).toEqual([]);
       expect(days.map((news) => news.recovered?.headline)).toEqual(
-        days.map((_, day) => (day === cleared ? 'Borrowing has caught up' : undefined))
+        days.map((_, day) => (day === cleared ? 'You have caught up on borrowing' : undefined))
       );
     });
   });
@@ -198,7 +198,7 @@ test('a skill’s round is summed up by its top level, against the workouts', ()
     'Easier tasks: 12 of 12 right and 1.5 s.',
     'At your level: 8 of 8 right and 3.0 s.',
     expect.stringMatching(/^Before, at your level: 1\d of 20 right and \d\.\d s\.$/),
-    'Your next workouts will show whether it has caught up.',
+    'Your next workouts will show whether you have caught up.',
   ]);
 });
 

@@ -30,8 +30,8 @@ test.each([
   ['sub', 103, 7, ['borrowing', 'borrowing-across-zero']],
   ['sub', 309, 57, ['borrowing']],
   ['sub', 304, 57, ['borrowing', 'borrowing-twice', 'borrowing-across-zero']],
-  ['mul', 38, 7, ['table-3', 'table-7', 'table-8']],
-  ['div', 266, 7, ['table-3', 'table-7', 'table-8']],
+  ['mul', 38, 7, ['table-3', 'table-7', 'table-8', 'hard-facts']],
+  ['div', 266, 7, ['table-3', 'table-7', 'table-8', 'hard-facts']],
   ['mul', 17, 11, []],
   ['mul', 2, 9, ['table-9']],
 ] as const)('%s %i, %i uses %j', (op, a, b, skills) => {

@@ -5,7 +5,7 @@ import { SKILL_IDS, type SkillId } from './skillIds';
 import { recentExcess, slownessIn } from './slowness';
 
 /** The chance of a weakness at which a skill is named. */
-export const NAMED = 0.73;
+export const NAMED = 0.84;
 /** A round's part in a skill's strength, against the round after it. */
 const FADE = 0.93;
 

@@ -12,5 +12,6 @@ export const SKILL_IDS = [
   'table-7',
   'table-8',
   'table-9',
+  'hard-facts',
 ] as const;
 export type SkillId = (typeof SKILL_IDS)[number];

@@ -32,7 +32,7 @@ function recoveryNote(records: Records, skill: SkillId): SkillNote {
   const figures = skillFigures(workouts, skill, { count: RECOVERY_ANSWERS });
   return {
     skill,
-    headline: `${SKILLS[skill].name} has caught up`,
+    headline: `You have caught up on ${SKILLS[skill].name.toLowerCase()}`,
     sentences: [`${figureWords(figures)} in your latest workouts.`],
   };
 }
@@ -53,7 +53,7 @@ function practiceNote(records: Records, session: Session, skill: SkillId): Skill
       `${easier.length > 0 ? 'At your level' : 'This round'}: ${figureWords(figuresOf(top))}.`,
     before.answered >= FEWEST_ANSWERS && `Before, at your level: ${figureWords(before)}.`,
     diagnose(records).weak?.skill === skill &&
-      'Your next workouts will show whether it has caught up.',
+      'Your next workouts will show whether you have caught up.',
   ];
   return { skill, headline: name, sentences: sentences.filter((one) => one !== false) };
 }

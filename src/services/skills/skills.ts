@@ -92,6 +92,14 @@ export const SKILLS: Record<SkillId, Skill> = {
   'table-7': table(7),
   'table-8': table(8),
   'table-9': table(9),
+  'hard-facts': {
+    name: 'The hard table facts',
+    meaning: 'The facts from 6 × 6 to 9 × 9, also inside longer tasks and in division.',
+    ops: ['mul', 'div'],
+    example: problemOf('mul', 7, 8),
+    firstLevel: 2,
+    isIn: (problem) => partsOf(problem).every((part) => /[6-9]/.test(`${part}`)),
+  },
 };
 
 const BY_OPERATION = new Map(
