@@ -180,6 +180,23 @@ describe('recovery', () => {
     expect(cardOf(pupil.train(1, weakAt('borrowing')))).toBe('borrowing');
   });
 
+  test('easy practice between workouts neither clears it nor waters down its evidence', () => {
+    forSeeds((seed) => {
+      const habit = weakAt('borrowing');
+      const pupil = weakBorrower(seed).train(7, () => ({ ms: 3500 }), {
+        kind: 'practice',
+        op: 'mix',
+      });
+      const { weak, recovered } = newsOf(pupil.train(1, habit));
+      expect([weak?.skill, recovered]).toEqual(['borrowing', undefined]);
+      expect(weak.medianMs).toBeGreaterThan(2 * weak.others.medianMs);
+      const { right, answered, medianMs } = weak;
+      expect(skillStandings(pupil.records, 'sub')).toContainEqual(
+        expect.objectContaining({ isWeak: true, right, answered, medianMs })
+      );
+    });
+  });
+
   test('unfinished workouts do not clear it unannounced', () => {
     const pupil = weakBorrower(1).train(1, weakAt('borrowing'));
     for (let day = 0; day < 12; day++) {

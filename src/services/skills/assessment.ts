@@ -2,7 +2,7 @@ import { chanceOf, FIRST_BELIEF, supportFrom, updated } from './belief';
 import { isWorkout, type RoundEvidence } from './evidence';
 import { missChancesIn } from './missChances';
 import { SKILL_IDS, type SkillId } from './skillIds';
-import { recentExcess, slownessIn } from './slowness';
+import { recentExcess, slownessIn, type Slowness } from './slowness';
 
 /** The chance of a weakness at which a skill is named. */
 export const NAMED = 0.84;
@@ -17,6 +17,8 @@ export interface Assessment {
   strength: number;
   /** How much slower it has lately been than its difficulty explains, as a logarithm. */
   excess: number;
+  /** The rounds that counted for it. */
+  rounds: RoundEvidence[];
 }
 
 /** Follows every skill through the rounds, oldest first. */
@@ -25,6 +27,7 @@ export function assessSkills(rounds: readonly RoundEvidence[]): Assessment[] {
   return SKILL_IDS.map((skill) => {
     const [slownesses, missChances] = [slownessOf(skill), missChancesIn(rounds, skill)];
     let belief = FIRST_BELIEF;
+    const counted: { round: RoundEvidence; slowness: Slowness }[] = [];
     let wasAimedAt = false;
     let strengths = belief.map(() => 0);
     rounds.forEach((round, at) => {
@@ -33,11 +36,13 @@ export function assessSkills(rounds: readonly RoundEvidence[]): Assessment[] {
       else if (wasAimedAt || chanceOf(belief) >= NAMED) return;
       const [slowness, misses] = [slownesses[at], missChances[at]];
       if (!slowness || !misses?.length) return;
+      counted.push({ round, slowness });
       const support = supportFrom({ slowness, misses });
       belief = updated(belief, support);
       strengths = strengths.map((sum, way) => FADE * sum + (support[way] ?? 0));
     });
     const [chance, strength] = [chanceOf(belief), Math.max(...strengths)];
-    return { skill, chance, strength, excess: recentExcess(slownesses) };
+    const excess = recentExcess(counted.map(({ slowness }) => slowness));
+    return { skill, chance, strength, excess, rounds: counted.map(({ round }) => round) };
   });
 }

@@ -9,7 +9,7 @@ const WEAKNESSES = [
   { slower: 0, missed: 0.3, share: 0.04 },
 ];
 
-const AT_FIRST = 0.1;
+const AT_FIRST = 0.07;
 /** From one round with the skill to the next. These make recent answers weigh most. */
 const APPEARS = 0.001;
 const PASSES = 0.08;

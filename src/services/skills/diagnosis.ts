@@ -7,7 +7,7 @@ import type { SkillId } from './skillIds';
 
 /** The chances of a weakness at which a skill is looked into, and at which a named one is let go. */
 const DOUBTED = 0.01;
-const CLEARED = 0.3;
+const CLEARED = 0.33;
 /** The strength by which another weakness must lead to take the place of the named one. */
 const LEAD = 1;
 const NOTABLE_EXCESS = Math.log(1.1);
@@ -17,13 +17,14 @@ export interface Finding extends SkillFigures, Pick<Assessment, 'excess'> {}
 
 export interface Diagnosis {
   weak?: Finding;
+  weakRounds?: readonly RoundEvidence[];
   /** The skill that the newest workout aimed at, if it showed that skill to be weak no longer. */
   recovered?: { skill: SkillId; sessionId: string };
   /** Skills that more tasks would settle: the untested, and those that may be weak. */
   inDoubt: Assessment[];
 }
 
-const findingFrom = (rounds: readonly RoundEvidence[], { skill, excess }: Assessment): Finding => ({
+const findingFrom = ({ skill, excess, rounds }: Assessment): Finding => ({
   ...skillFigures(rounds, skill),
   excess,
 });
@@ -31,38 +32,36 @@ const findingFrom = (rounds: readonly RoundEvidence[], { skill, excess }: Assess
 const fallsShort = (finding: Finding) =>
   isSlower(finding) || missesMore(finding) || finding.excess >= NOTABLE_EXCESS;
 
-const hasEnoughAnswers = ({ answered }: Finding) => answered >= FEWEST_ANSWERS;
-
-const hasRecovered = (finding: Finding, { chance }: Assessment) =>
-  hasEnoughAnswers(finding) && (chance < CLEARED || !fallsShort(finding));
-
-function weakest(
-  rounds: readonly RoundEvidence[],
-  assessments: readonly Assessment[],
-  held?: SkillId | null
-): Finding | undefined {
-  const standing = ({ skill, strength }: Assessment) => strength + (skill === held ? LEAD : 0);
-  return assessments
-    .filter(({ skill, chance }) => skill === held || chance >= NAMED)
-    .sort((x, y) => standing(y) - standing(x))
-    .map((assessment) => findingFrom(rounds, assessment))
-    .find((finding) => hasEnoughAnswers(finding) && fallsShort(finding));
+function isEvident(assessment: Assessment): boolean {
+  const finding = findingFrom(assessment);
+  return finding.answered >= FEWEST_ANSWERS && fallsShort(finding);
 }
 
-const doubtsIn = (assessments: readonly Assessment[], weak?: Finding) =>
-  assessments.filter(({ skill, chance }) => skill !== weak?.skill && chance >= DOUBTED);
+/** A card that has nothing left to show needs less to go. */
+const hasRecovered = (assessment: Assessment) =>
+  assessment.chance < (fallsShort(findingFrom(assessment)) ? CLEARED : NAMED);
+
+function conclusionFrom(assessments: readonly Assessment[], held?: Assessment): Diagnosis {
+  const standing = (one: Assessment) => one.strength + (one === held ? LEAD : 0);
+  const weakest = assessments
+    .filter((one) => one === held || one.chance >= NAMED)
+    .sort((x, y) => standing(y) - standing(x))
+    .find(isEvident);
+  return {
+    weak: weakest && findingFrom(weakest),
+    weakRounds: weakest?.rounds,
+    inDoubt: assessments.filter((one) => one !== weakest && one.chance >= DOUBTED),
+  };
+}
 
 /** For rounds that end with a workout. The skill that it aimed at is held until it is cleared. */
 function afterWorkout(rounds: readonly RoundEvidence[]): Diagnosis {
   const assessments = assessSkills(rounds);
   const workout = rounds.at(-1)?.session;
   const aimed = assessments.find(({ skill }) => skill === workout?.skill);
-  const recovered =
-    aimed && workout?.status === 'finished' && hasRecovered(findingFrom(rounds, aimed), aimed)
-      ? { skill: aimed.skill, sessionId: workout.id }
-      : undefined;
-  const weak = weakest(rounds, assessments, recovered ? undefined : aimed?.skill);
-  return { weak, recovered, inDoubt: doubtsIn(assessments, weak) };
+  return aimed?.rounds.length && workout?.status === 'finished' && hasRecovered(aimed)
+    ? { ...conclusionFrom(assessments), recovered: { skill: aimed.skill, sessionId: workout.id } }
+    : conclusionFrom(assessments, aimed);
 }
 
 /** Rounds since the last workout can name a weakness, but take back nothing that it showed. */
@@ -72,8 +71,7 @@ function diagnoseRounds(rounds: readonly RoundEvidence[]): Diagnosis {
   if (diagnosis.weak || untilWorkout.length === rounds.length) return diagnosis;
   const { recovered } = diagnosis;
   const assessments = assessSkills(rounds).filter(({ skill }) => skill !== recovered?.skill);
-  const weak = weakest(rounds, assessments);
-  return { weak, recovered, inDoubt: doubtsIn(assessments, weak) };
+  return { ...conclusionFrom(assessments), recovered };
 }
 
 let newest: (Pick<Records, 'Attempt' | 'Session'> & { diagnosis: Diagnosis }) | undefined;
@@ -89,3 +87,10 @@ export function diagnose(records: Records): Diagnosis {
 
 /** The skill on which the learner is clearly worse than on the rest, if there is one. */
 export const weakSkill = (records: Records) => diagnose(records).weak;
+
+/** The rounds to show a skill by. The weak one's are those behind its card, so that pages agree. */
+export function roundsShowing(records: Records): (skill: SkillId) => readonly RoundEvidence[] {
+  const { weak, weakRounds } = diagnose(records);
+  const rounds = recentEvidence(records);
+  return (skill) => (skill === weak?.skill && weakRounds) || rounds;
+}

@@ -42,8 +42,12 @@ export function newestAnswers(
   const [own, others]: [Attempt[], Attempt[]] = [[], []];
   for (const { answers } of [...rounds].reverse()) {
     if (own.length >= count) break;
+    // Without the skill, an operation may have been at quite another level.
+    const met = ops.filter((op) =>
+      answers.some(({ attempt, skills }) => attempt.op === op && skills.includes(skill))
+    );
     for (const { attempt, skills } of answers) {
-      if (ops.includes(attempt.op)) (skills.includes(skill) ? own : others).push(attempt);
+      if (met.includes(attempt.op)) (skills.includes(skill) ? own : others).push(attempt);
     }
   }
   return { own, others };

@@ -1,7 +1,6 @@
 import type { Attempt, Records } from '@/services/records/records';
 import type { Problem } from '@/services/tasks/task';
-import { weakSkill, type Finding } from './diagnosis';
-import { recentEvidence } from './evidence';
+import { roundsShowing, weakSkill, type Finding } from './diagnosis';
 import { newestAnswers, skillFigures, type SkillFigures } from './skillFigures';
 import type { SkillId } from './skillIds';
 import { SKILLS } from './skills';
@@ -18,7 +17,7 @@ export interface SkillLesson {
 
 /** The example is the learner's newest miss, or else their slowest answer. */
 export function skillLesson(records: Records, skill: SkillId): SkillLesson {
-  const rounds = recentEvidence(records);
+  const rounds = roundsShowing(records)(skill);
   const { own } = newestAnswers(rounds, skill);
   const attempt = own.find((one) => !one.correct) ?? own.sort((x, y) => y.ms - x.ms)[0];
   const weak = weakSkill(records);

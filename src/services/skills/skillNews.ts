@@ -1,5 +1,5 @@
 import { currentLevels } from '@/services/levels/levelRule';
-import type { Records, Session } from '@/services/records/records';
+import type { Attempt, Records, Session } from '@/services/records/records';
 import { attemptsIn } from '@/services/records/rows';
 import { diagnose, type Finding } from './diagnosis';
 import { isWorkout, recentEvidence } from './evidence';
@@ -29,20 +29,21 @@ export interface SkillNews {
 
 function recoveryNote(records: Records, skill: SkillId): SkillNote {
   const workouts = recentEvidence(records).filter(isWorkout);
-  const figures = skillFigures(workouts, skill, { count: RECOVERY_ANSWERS });
+  const { right, answered } = skillFigures(workouts, skill, { count: RECOVERY_ANSWERS });
   return {
     skill,
     headline: `You have caught up on ${SKILLS[skill].name.toLowerCase()}`,
-    sentences: [`${figureWords(figures)} in your latest workouts.`],
+    sentences: [
+      `${right} of ${answered} right in your latest workouts. Those tasks no longer stand out.`,
+    ],
   };
 }
 
 /** Only the top of the climb is compared, and only with answers of the same levels. */
 function practiceNote(records: Records, session: Session, skill: SkillId): SkillNote {
   const levels = currentLevels(records.OperationLevel);
-  const { name, firstLevel } = SKILLS[skill];
-  const isAtTop = ({ op, level }: Records['Attempt'][number]) =>
-    level === Math.max(firstLevel, levels[op]);
+  const { firstLevel } = SKILLS[skill];
+  const isAtTop = ({ op, level }: Attempt) => level === Math.max(firstLevel, levels[op]);
   const attempts = attemptsIn(records, session.id);
   const top = attempts.filter(isAtTop);
   const easier = attempts.filter((attempt) => !isAtTop(attempt));
@@ -55,7 +56,7 @@ function practiceNote(records: Records, session: Session, skill: SkillId): Skill
     diagnose(records).weak?.skill === skill &&
       'Your next workouts will show whether you have caught up.',
   ];
-  return { skill, headline: name, sentences: sentences.filter((one) => one !== false) };
+  return { skill, headline: 'How it went', sentences: sentences.filter((one) => one !== false) };
 }
 
 export function skillNews(records: Records, session: Session): SkillNews {

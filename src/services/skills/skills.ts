@@ -33,7 +33,7 @@ const TABLE_DIGIT = /[2-9]/;
 
 const table = (digit: number): Skill => ({
   name: `The ${digit} times table`,
-  meaning: `Multiplying and dividing by ${digit}, also inside longer tasks such as 38 × ${digit}.`,
+  meaning: `Multiplying and dividing by ${digit}, also inside longer tasks such as 38\u00a0×\u00a0${digit}.`,
   ops: ['mul', 'div'],
   example: problemOf('mul', digit === 8 ? 7 : 8, digit),
   firstLevel: 2,
@@ -94,7 +94,7 @@ export const SKILLS: Record<SkillId, Skill> = {
   'table-9': table(9),
   'hard-facts': {
     name: 'The hard table facts',
-    meaning: 'The facts from 6 × 6 to 9 × 9, also inside longer tasks and in division.',
+    meaning: 'Products of 6, 7, 8 and 9 with each other, also in longer tasks and in division.',
     ops: ['mul', 'div'],
     example: problemOf('mul', 7, 8),
     firstLevel: 2,

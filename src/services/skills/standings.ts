@@ -1,6 +1,6 @@
 import type { Records } from '@/services/records/records';
 import type { Operation } from '@/services/tasks/task';
-import { weakSkill } from './diagnosis';
+import { roundsShowing, weakSkill } from './diagnosis';
 import { recentEvidence } from './evidence';
 import { FEWEST_ANSWERS, skillFigures, type SkillFigures } from './skillFigures';
 import { SKILLS, skillsIn } from './skills';
@@ -19,12 +19,12 @@ export interface SkillStanding extends SkillFigures {
 
 /** An operation's skills from strongest to weakest, allowing for effort, and then the unranked. */
 export function skillStandings(records: Records, op: Operation): SkillStanding[] {
-  const rounds = recentEvidence(records);
-  const slownessOf = slownessIn(rounds);
+  const roundsOf = roundsShowing(records);
+  const slownessOf = slownessIn(recentEvidence(records));
   const weak = weakSkill(records)?.skill;
 
   const rows = skillsIn(op).map((skill) => {
-    const figures = skillFigures(rounds, skill, { ops: [op] });
+    const figures = skillFigures(roundsOf(skill), skill, { ops: [op] });
     const { right, answered } = figures;
     const [isWeak, isRanked] = [skill === weak, answered >= FEWEST_ANSWERS];
     return {
