@@ -57,6 +57,20 @@ test('a double tap on Quit presses nothing behind the round', async ({ learner }
   await expect(learner.id('workout-state')).toBeVisible();
 });
 
+test('a double tap on Train again types no digit', async ({ learner }) => {
+  await learner.open({ records: { Streak: { ...records.Streak, lastDay: '2027-01-06' } } });
+  await doubleTap(learner, 'Train again', () => learner.press('Back', 'Quit'));
+  await expect(learner.id('typed-answer')).toHaveText('');
+  await expect(learner.id('round-progress')).toHaveText('0/20');
+});
+
+test('a double tap on the summary’s Home stays on Home', async ({ learner }) => {
+  await learner.open();
+  await learner.doWorkout();
+  await doubleTap(learner, 'Home', () => learner.press(/see summary/));
+  await expect(learner.id('workout-state')).toBeVisible();
+});
+
 test('a double click on Back goes back twice', async ({ learner }) => {
   await learner.open();
   await learner.press('Tricks', /^Squares/);
