@@ -6,8 +6,14 @@ import { changeOf, meanPace, pacedAt, recentResults, runsOf, scatter, sumOf } fr
 import type { Change, Paced } from './paceSeries';
 
 export const WORKOUTS_FOR_A_TREND = 6;
-/** In standard errors. A few days must agree better than many, since little can change in them. */
-const sureAfter = (days: number) => ({ faster: 1.05 + 5 / days, slower: 2.6 });
+/**
+ * In standard errors. The bar is lowest at about a month: in a few days little can have changed,
+ * and in many a real gain stands out.
+ */
+const sureAfter = (days: number) => ({
+  faster: Math.max(1 + 8 / days, Math.sqrt(days / 20)),
+  slower: 2.6,
+});
 /** A change that is told must also show in the two times that are told with it. */
 const LEAST_CHANGE = { share: 0.075, ms: 100 };
 /** For how many days with a workout one new level is news, and a climb of several. */
