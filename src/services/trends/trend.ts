@@ -11,7 +11,7 @@ export const WORKOUTS_FOR_A_TREND = 6;
  * and in many a real gain stands out.
  */
 const sureAfter = (days: number) => ({
-  faster: Math.max(1 + 8 / days, Math.sqrt(days / 20)),
+  faster: Math.max(1.08 + 8 / days, Math.sqrt(days / 16.5)),
   slower: 2.6,
 });
 /** A change that is told must also show in the two times that are told with it. */
