@@ -37,6 +37,7 @@ test('with reduced motion, nothing moves on any screen', async ({ learner, page 
 test('the lit flame moves on Home, and rests behind other screens', async ({ learner, page }) => {
   const running = () => page.evaluate(() => document.getAnimations().length);
   await learner.open({ records: { Streak: { current: 3, longest: 3, lastDay: '2027-01-06' } } });
+  await learner.wait(400);
   await expect.poll(running).toBe(1);
   await learner.press('Train again');
   await expect.poll(running).toBe(0);

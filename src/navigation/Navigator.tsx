@@ -2,8 +2,8 @@ import { DefaultTheme, NavigationContainer, type LinkingOptions } from '@react-n
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ReactElement } from 'react';
 import { Platform } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 import { Settling } from '@/hooks/pressInput/settling';
+import { useReducedMotion } from '@/hooks/useReducedMotion';
 import { Home } from '@/screens/Home';
 import { Legal } from '@/screens/Legal';
 import { Lesson } from '@/screens/Lesson';

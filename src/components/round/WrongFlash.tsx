@@ -1,4 +1,5 @@
-import Animated, { useReducedMotion, type CSSAnimationProperties } from 'react-native-reanimated';
+import Animated, { type CSSAnimationProperties } from 'react-native-reanimated';
+import { useReducedMotion } from '@/hooks/useReducedMotion';
 import { useRound } from '@/hooks/useRound';
 import { PAUSE_MS } from '@/services/round/roundMachine';
 import { RADIUS, SPACE, themedStyles } from '@/theme';

@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { View } from 'react-native';
-import Animated, { useReducedMotion } from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
+import { useReducedMotion } from '@/hooks/useReducedMotion';
 import { RADIUS, themedStyles } from '@/theme';
 
 /** For the eye only: the count that it shows always stands beside it. */

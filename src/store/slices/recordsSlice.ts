@@ -1,4 +1,5 @@
 import type { Moment } from '@/services/calendar/days';
+import { afterPaint } from '@/services/device/afterPaint';
 import { currentMoment } from '@/services/device/clock';
 import { prepareFeedback } from '@/services/device/feedback';
 import { EMPTY_RECORDS, withoutProgress } from '@/services/records/records';
@@ -52,7 +53,7 @@ export const recordsSlice: Slice<RecordsSlice> = (set, get) => {
     get().followDate();
     if (stored.damage) get().tell({ about: 'damage', ...stored.damage });
     autosave.after(0);
-    void get().checkAccess();
+    afterPaint(() => void get().checkAccess());
     prepareFeedback(stored.records.Settings);
   }
 
