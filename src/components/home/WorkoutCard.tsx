@@ -5,11 +5,10 @@ import { Icon } from '@/components/shared/Icon';
 import { Spread } from '@/components/shared/Spread';
 import { Tappable } from '@/components/shared/Tappable';
 import { Heading, Text } from '@/components/shared/Text';
-import { MINUTE_MS } from '@/services/calendar/days';
 import { WORKOUT_LENGTH } from '@/services/levels/levelRule';
 import type { HomeOverview } from '@/services/overviews/homeOverview';
 import type { Operation } from '@/services/tasks/task';
-import { MIDNIGHT_GRACE_MS } from '@/services/workout/workoutDay';
+import { MIDNIGHT_GRACE_MINUTES } from '@/services/workout/workoutDay';
 import { RADIUS, SPACE } from '@/theme';
 import { LevelTiles } from './LevelTiles';
 
@@ -47,7 +46,7 @@ export function WorkoutCard({
       <LevelTiles levels={levels} onOpen={onOpenOperation} />
       {canCountForYesterday && (
         <Text preset="small" tone="accent">
-          Finish it within {MIDNIGHT_GRACE_MS / MINUTE_MS} minutes of midnight, and it counts for
+          Finish it within {MIDNIGHT_GRACE_MINUTES} minutes of midnight, and it counts for
           yesterday.
         </Text>
       )}
