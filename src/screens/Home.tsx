@@ -5,6 +5,7 @@ import { StreakHero } from '@/components/home/StreakHero';
 import { WorkoutCard } from '@/components/home/WorkoutCard';
 import { IconButton } from '@/components/shared/Button';
 import { Page } from '@/components/shared/Page';
+import { useEarlyDiagnosis } from '@/hooks/useEarlyDiagnosis';
 import { useRecords } from '@/hooks/useRecords';
 import { useStartRound } from '@/hooks/useStartRound';
 import type { ScreenProps } from '@/navigation/routes';
@@ -17,6 +18,7 @@ export function Home({ navigation }: ScreenProps<'Home'>) {
   const inView = useIsFocused();
   const overview = homeOverview(records, now);
   const banner = bannerWords(records.Entitlement, now);
+  useEarlyDiagnosis();
 
   return (
     <Page
