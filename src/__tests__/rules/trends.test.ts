@@ -30,7 +30,19 @@ describe('the trend on a card', () => {
 
   test('a learner whose times grow with the levels reads of the climb', () => {
     const answer = (task, day) => evenPace(task, day % 7 === 6 ? 1000 * task.level : 11_000);
-    expect(sentence(course({ days: 21, from: 2, answer }))).toBe('Level 2 → 5 in 3 weeks');
+    expect(sentence(course({ days: 21, from: 2, answer }))).toBe('Level 2 → 5 in the last 3 weeks');
+  });
+
+  test.each([
+    [1, 0, 'Level 1 → 2 in one day'],
+    [5, 0, 'Level 1 → 6 in the last 5 days'],
+    [5, -1, 'Level 1 → 6 in the last 5 days'],
+    [5, 16, 'Level 1 → 6 in the last 3 weeks'],
+    [28, 0, 'Level 1 → 6 in the last 4 weeks'],
+  ])('a climb over %i days, read %i days later, spans until then', (days, later, words) => {
+    const { records, now } = course({ days, answer: (task) => evenPace(task, 900) });
+    const then = { ...now, epochMs: now.epochMs + later * DAY_MS };
+    expect(sentence({ records, now: then })).toBe(words);
   });
 
   test('a fall is not told as a climb', () => {

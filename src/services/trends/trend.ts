@@ -65,7 +65,7 @@ function paceTrend(results: readonly Result[], level: Level): Trend {
   return { kind: shows ? change : 'steady', level, line, paceMs, earlierMs };
 }
 
-function climbTo(results: readonly Result[], level: Level): Trend | undefined {
+function climbTo(results: readonly Result[], level: Level, today: Day): Trend | undefined {
   const days = runsOf(results, ({ day }) => day);
   const climb = days.slice(-NEWS_DAYS.climb).flat();
   const [first, last] = [climb[0], climb.at(-1)];
@@ -77,7 +77,8 @@ function climbTo(results: readonly Result[], level: Level): Trend | undefined {
     level,
     line: [...climb.map((result) => result.level), level],
     from: first.level,
-    days: daysBetween(first.day, last.day) + 1,
+    // After a flight west, the last workout can be dated after today.
+    days: daysBetween(first.day, last.day > today ? last.day : today) + 1,
   };
 }
 
@@ -90,7 +91,6 @@ export function trendOf(
 ): Trend {
   const results = recentResults(log, op, today);
   const pace = paceTrend(results, level);
-  return (
-    (pace.kind === 'faster' || pace.kind === 'slower' ? pace : climbTo(results, level)) ?? pace
-  );
+  if (pace.kind === 'faster' || pace.kind === 'slower') return pace;
+  return climbTo(results, level, today) ?? pace;
 }

@@ -8,8 +8,8 @@ import { WORKOUTS_FOR_A_TREND, type Trend } from './trend';
 import type { WorkoutPace } from './workoutPace';
 
 function spanWords(days: number): string {
-  if (days < 14) return days === 1 ? 'one day' : `${days} days`;
-  return days < 63 ? `${Math.round(days / 7)} weeks` : `${Math.round(days / 30)} months`;
+  if (days < 14) return days === 1 ? 'one day' : `the last ${days} days`;
+  return `the last ${days < 63 ? `${Math.round(days / 7)} weeks` : `${Math.round(days / 30)} months`}`;
 }
 
 export function trendWords(trend: Trend): string {
