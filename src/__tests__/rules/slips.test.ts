@@ -21,6 +21,7 @@ test.each([
   ['7 × 8', 48, 'neighbour', '6 × 8 is 48'],
   ['56 ÷ 7', 9, 'neighbour', '7 × 9 is 63'],
   ['47 × 8', 368, 'neighbour', '7 × 8 is 56, not 48'],
+  ['82 × 7', 656, 'neighbour', 'one 82 too many: 82 × 8 is 656'],
   ['376 ÷ 8', 46, 'count', 'one 8 too few'],
   ['52 ÷ 2', 21, 'remainder', 'a dropped remainder'],
   ['13 × 14', 112, 'parts', '10 × 4 and 3 × 10'],

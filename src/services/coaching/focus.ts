@@ -1,9 +1,9 @@
 import { effortOf } from '@/services/skills/effort';
-import type { Operation, Problem } from '@/services/tasks/task';
+import { factKey, type Operation, type Problem } from '@/services/tasks/task';
 import type { Working } from './methods/method';
 import { crossingPlaces, isOnePlace } from './places';
 import type { Slip } from './slips';
-import { askedIn, isAwkward, writtenOperands, writtenStep, type Step } from './steps';
+import { askedIn, isAwkward, writtenOperands, type Step } from './steps';
 import { stepEffort, workingsFor } from './workings';
 
 const MOST_LINES = 5;
@@ -27,19 +27,21 @@ const isSum = (op: Operation) => op === 'add' || op === 'sub';
 /** The working of a task such as 32 − 7 is already that one step, opened. */
 const isOneJump = ({ op, a, b }: Problem) => isSum(op) && isOnePlace(Math.min(a, b));
 
+const factIn = (step: Step) => factKey({ ...askedIn(step), answer: step.result });
+
 const shut = (step: Step) => ({ step, lines: [step] });
 
 /** The step worked in easier ones, if there is room for them under its name. */
 function opened(step: Step, { steps, roundStep }: Working): Omit<Focus, 'isSlip'> {
   const limit = Math.min(stepEffort(step), HARD);
-  const shown = steps.map(writtenStep);
+  const shown = steps.map(factIn);
   // Going too far and back again loses the thread, with two parts still to come.
   const mayRound = step !== roundStep && steps.slice(-2).includes(step);
   const fits = (inner: Working) =>
     inner.steps.length > 1 &&
     steps.length + inner.steps.length <= MOST_LINES &&
     (mayRound || !inner.roundStep) &&
-    inner.steps.every((part) => stepEffort(part) < limit && !shown.includes(writtenStep(part)));
+    inner.steps.every((part) => stepEffort(part) < limit && !shown.includes(factIn(part)));
   const canOpen = steps.length > 1 && step.operands.length === 2 && !step.note;
   const inner = canOpen && workingsFor(askedIn(step)).find(fits);
   if (!inner) return shut(step);

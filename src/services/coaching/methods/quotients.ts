@@ -104,6 +104,13 @@ const byTwenty: Method = (a, b) =>
     steps: chain(a, ['div', 10], ['div', 2]),
   };
 
+const fourToAHundred: Method = (a, b) =>
+  b === 25 &&
+  a % 100 === 0 && {
+    method: 'Four 25s make 100, so count the hundreds and take four for each',
+    steps: chain(a, ['div', 100], ['mul', 4]),
+  };
+
 const fromAnEasierFact =
   (anchor: number): Method =>
   (a, b) => {
@@ -145,6 +152,7 @@ export const DIVISION: Method[] = [
   keepHalving,
   byFive,
   byTwenty,
+  fourToAHundred,
   ...FACT_ANCHORS.map(fromAnEasierFact),
   byPlace,
   overshoot,

@@ -6,8 +6,9 @@ import {
   placeParts,
   roundUnit,
 } from '../places';
-import { chain, step, type Move } from '../steps';
-import { bothWays, countFrom, counting, type Method, type SumMethod } from './method';
+import { chain, isAwkward, step, type Move } from '../steps';
+import { bothWays, countFrom, counting } from './method';
+import type { Method, SumMethod, SumOperation } from './method';
 import { moveAcross, ROUNDINGS } from './rounding';
 
 const COUNTS = ['none', 'one', 'two', 'three', 'four'];
@@ -69,18 +70,22 @@ const onesAlone: SumMethod = (op, a, b) => {
   };
 };
 
-/** Splits one place's amount where it crosses a ten, a hundred or a thousand. */
+/** `b` cut in two where it crosses a ten, a hundred or a thousand. */
+function cutAtCrossing(op: SumOperation, a: number, b: number) {
+  const above = 10 * roundUnit(b);
+  const first = op === 'add' ? gapUpTo(a, above) : a % above;
+  return { first, through: step(op, a, first).result, second: b - first };
+}
+
+/** Only through a round number: after 3672 − 600, the borrow in 3072 − 300 is as hard as before. */
 const bridge: SumMethod = (op, a, b) => {
-  const unit = roundUnit(b);
-  const below = a - (a % unit);
-  const first = op === 'add' ? gapUpTo(below, 10 * unit) : below % (10 * unit);
-  if (!isOnePlace(b) || first === 0 || first >= b) return false;
+  const { first, through, second } = cutAtCrossing(op, a, b);
+  if (!isOnePlace(b) || a % roundUnit(b) > 0 || first === 0 || second <= 0) return false;
   if (b > 9 && !crossesAwkwardly(op, a, b)) return false;
-  const through = step(op, a, first).result;
   return {
-    method: `Start at ${a}. Split ${b} into ${first} and ${b - first}, to go through ${through}`,
+    method: `Start at ${a}. Split ${b} into ${first} and ${second}, to go through ${through}`,
     hint: `through ${through}`,
-    steps: chain(a, [op, first], [op, b - first]),
+    steps: chain(a, [op, first], [op, second]),
     isOnLine: true,
   };
 };
@@ -98,11 +103,13 @@ const wholeUnits: SumMethod = (op, a, b) => {
 const setAside: SumMethod = (op, a, b) => {
   const rest = a % roundUnit(b);
   if (!isOnePlace(b) || rest === 0 || a - rest <= (op === 'sub' ? b : 0)) return false;
-  if (crossesAwkwardly(op, a - rest, b)) return false;
+  const round = step(op, a - rest, b);
+  const { first, through, second } = cutAtCrossing(op, a - rest, b);
+  const note = `${first} ${op === 'add' ? 'up' : 'down'} to ${through}, then ${second} more`;
   return {
     method: `Set the ${rest} aside, and put it back at the end`,
     hint: `with the ${rest} set aside`,
-    steps: chain(a - rest, [op, b], ['add', rest]),
+    steps: [isAwkward(round) ? { ...round, note } : round, step('add', round.result, rest)],
   };
 };
 

@@ -14,16 +14,19 @@ const productOf = (name: string, x: number, y: number, value = x * y): Mistake =
   reason: `${x} × ${y} is ${x * y}`,
 });
 
+const oneOff = (group: number, isTooMany: boolean) =>
+  `one ${group} too ${isTooMany ? 'many' : 'few'}`;
+
 /** One row or column off, where that factor has one digit. */
 export const tableNeighbours: Mistakes = ({ op, a, b, answer }) => {
   if (op === 'div') {
     return answer < 10 ? eitherSide(answer).map((n) => productOf(IN_THE_TABLE, b, n, n)) : [];
   }
   const beside = (factor: number) => (op === 'mul' && factor < 10 ? eitherSide(factor) : []);
-  return [
-    ...beside(a).map((n) => productOf(IN_THE_TABLE, n, b)),
-    ...beside(b).map((n) => productOf(IN_THE_TABLE, a, n)),
-  ];
+  // Nobody knows a table of 82s.
+  const slip = (group: number, x: number, y: number) =>
+    productOf(group > 10 ? oneOff(group, x * y > answer) : IN_THE_TABLE, x, y);
+  return [...beside(a).map((n) => slip(b, n, b)), ...beside(b).map((n) => slip(a, a, n))];
 };
 
 /** Another fact of the upper tables whose product is close, as 6 × 9 is to 7 × 8. */
@@ -58,9 +61,7 @@ export const neighboursInAPart: Mistakes = ({ op, a, b, answer }) =>
 
 export const oneGroupOff: Mistakes = ({ op, b, answer }) =>
   op === 'div' && answer >= 10
-    ? eitherSide(answer).map((n) =>
-        productOf(`one ${b} too ${n > answer ? 'many' : 'few'}`, b, n, n)
-      )
+    ? eitherSide(answer).map((n) => productOf(oneOff(b, n > answer), b, n, n))
     : [];
 
 /** Only a small number is counted on or back. */
