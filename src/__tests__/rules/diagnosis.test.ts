@@ -9,7 +9,7 @@ import { SKILL_IDS } from '@/services/skills/skillIds';
 import { skillLesson } from '@/services/skills/skillLesson';
 import { skillNews } from '@/services/skills/skillNews';
 import { SKILLS, usesSkill } from '@/services/skills/skills';
-import { evidenceWords } from '@/services/skills/skillWords';
+import { evidenceWords, figureWords } from '@/services/skills/skillWords';
 import { skillStandings } from '@/services/skills/standings';
 import { LEVELS, OPERATIONS } from '@/services/tasks/task';
 import { farOff, Pupil, weakAt, type Habit } from '../support/pupil';
@@ -193,6 +193,10 @@ describe('recovery', () => {
       const { right, answered, medianMs } = weak;
       expect(skillStandings(pupil.records, 'sub')).toContainEqual(
         expect.objectContaining({ isWeak: true, right, answered, medianMs })
+      );
+      pupil.play(undefined, { kind: 'skill', skill: 'borrowing' });
+      expect(newsOf(pupil).practised.sentences).toContain(
+        `Before, at your level: ${figureWords(weak)}.`
       );
     });
   });

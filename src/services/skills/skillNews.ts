@@ -1,7 +1,7 @@
 import { currentLevels } from '@/services/levels/levelRule';
 import type { Attempt, Records, Session } from '@/services/records/records';
 import { attemptsIn } from '@/services/records/rows';
-import { diagnose, type Finding } from './diagnosis';
+import { diagnose, roundsShowing, type Finding } from './diagnosis';
 import { isWorkout, recentEvidence } from './evidence';
 import { FEWEST_ANSWERS, figuresOf, newestAnswers, skillFigures } from './skillFigures';
 import type { SkillId } from './skillIds';
@@ -47,7 +47,8 @@ function practiceNote(records: Records, session: Session, skill: SkillId): Skill
   const attempts = attemptsIn(records, session.id);
   const top = attempts.filter(isAtTop);
   const easier = attempts.filter((attempt) => !isAtTop(attempt));
-  const before = figuresOf(newestAnswers(recentEvidence(records), skill).own.filter(isAtTop));
+  const { own } = newestAnswers(roundsShowing(records)(skill), skill);
+  const before = figuresOf(own.filter(isAtTop));
   const sentences = [
     easier.length > 0 && `Easier tasks: ${figureWords(figuresOf(easier))}.`,
     top.length > 0 &&
