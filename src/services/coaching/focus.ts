@@ -1,7 +1,7 @@
 import { effortOf } from '@/services/skills/effort';
 import { factKey, type Operation, type Problem } from '@/services/tasks/task';
 import type { Working } from './methods/method';
-import { crossingPlaces, isOnePlace } from './places';
+import { crossingPlaces, isOnePlace, roundUnit } from './places';
 import type { Slip } from './slips';
 import { askedIn, isAwkward, writtenOperands, type Step } from './steps';
 import { stepEffort, workingsFor } from './workings';
@@ -27,6 +27,13 @@ const isSum = (op: Operation) => op === 'add' || op === 'sub';
 /** The working of a task such as 32 − 7 is already that one step, opened. */
 const isOneJump = ({ op, a, b }: Problem) => isSum(op) && isOnePlace(Math.min(a, b));
 
+/** A carry or borrow that is more than a fact, or is one under further digits, as in 106 − 20. */
+function hidesCrossing(step: Step): boolean {
+  const { op, a, b } = askedIn(step);
+  const isCovered = isSum(op) && a % roundUnit(b) > 0 && crossingPlaces(op, a, b).length > 0;
+  return b > 2 && (isCovered || isAwkward(step));
+}
+
 const factIn = (step: Step) => factKey({ ...askedIn(step), answer: step.result });
 
 const shut = (step: Step) => ({ step, lines: [step] });
@@ -35,12 +42,15 @@ const shut = (step: Step) => ({ step, lines: [step] });
 function opened(step: Step, { steps, roundStep }: Working): Omit<Focus, 'isSlip'> {
   const limit = Math.min(stepEffort(step), HARD);
   const shown = steps.map(factIn);
-  // Going too far and back again loses the thread, with two parts still to come.
-  const mayRound = step !== roundStep && steps.slice(-2).includes(step);
+  // Going too far and back loses the thread with two parts still to come, or off the running total.
+  const mayRound = ({ isOnLine, steps: [first] }: Working) =>
+    step !== roundStep &&
+    steps.slice(-2).includes(step) &&
+    (!isOnLine || first?.operands[0] === step.operands[0]);
   const fits = (inner: Working) =>
     inner.steps.length > 1 &&
     steps.length + inner.steps.length <= MOST_LINES &&
-    (mayRound || !inner.roundStep) &&
+    (!inner.roundStep || mayRound(inner)) &&
     inner.steps.every((part) => stepEffort(part) < limit && !shown.includes(factIn(part)));
   const canOpen = steps.length > 1 && step.operands.length === 2 && !step.note;
   const inner = canOpen && workingsFor(askedIn(step)).find(fits);
@@ -54,7 +64,7 @@ export function focusOnHardest(task: Problem, working: Working): Focus | undefin
   const limit = Math.min(effortOf(task), HARD);
   const goesByPlace = isSum(task.op) && !isOneJump(task) && !working.roundStep;
   const needsOpening = (step: Step) =>
-    stepEffort(step) > limit || (goesByPlace && isAwkward(step) && askedIn(step).b > 2);
+    stepEffort(step) > limit || (goesByPlace && hidesCrossing(step));
   return working.steps
     .filter(needsOpening)
     .sort((x, y) => stepEffort(y) - stepEffort(x))
