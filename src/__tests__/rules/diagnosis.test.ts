@@ -5,6 +5,7 @@ import { EMPTY_RECORDS } from '@/services/records/records';
 import { diagnose, weakSkill } from '@/services/skills/diagnosis';
 import { effortOf } from '@/services/skills/effort';
 import { regression, withObservations } from '@/services/skills/leastSquares';
+import { skillFigures } from '@/services/skills/skillFigures';
 import { SKILL_IDS } from '@/services/skills/skillIds';
 import { skillLesson } from '@/services/skills/skillLesson';
 import { skillNews } from '@/services/skills/skillNews';
@@ -128,6 +129,18 @@ test('the card’s figures are those of the newest answers', () => {
   });
 });
 
+test('a skill that is met more at a higher level is not made to look slow by that', () => {
+  const roundAt = (level: number, withSkill: number) => ({
+    answers: Array.from({ length: 5 }, (_, at) => ({
+      attempt: { op: 'mul', level, correct: true, ms: 1500 * level },
+      skills: at < withSkill ? ['table-7'] : [],
+    })),
+  });
+  const rounds = [roundAt(2, 1), roundAt(2, 1), roundAt(5, 3), roundAt(5, 3)];
+  const { medianMs, others } = skillFigures(rounds, 'table-7');
+  expect([medianMs, others]).toEqual([7500, { right: 12, answered: 12, medianMs: 7500 }]);
+});
+
 test.each([
   [11, 3800, '7 of 12 right and 6.1 s, against 11 of 12 and 3.8 s for your other subtractions.'],
   [7, 3800, '7 of 12 right and 6.1 s, against 3.8 s for your other subtractions.'],
@@ -148,11 +161,14 @@ test.each([
   }
 );
 
-test('the worked example is one of the learner’s own recent misses', () => {
-  const { records } = weakBorrower(1);
-  const { attempt } = skillLesson(records, 'borrowing');
-  expect(records.Attempt.slice(-20)).toContain(attempt);
-  expect([attempt.correct, usesSkill(attempt, 'borrowing')]).toEqual([false, true]);
+test('the worked example is the simplest of the learner’s own recent misses', () => {
+  forSeeds((seed) => {
+    const { records } = weakBorrower(seed);
+    const { attempt } = skillLesson(records, 'borrowing');
+    const misses = records.Attempt.slice(-100).filter((one) => !one.correct);
+    expect(misses).toContain(attempt);
+    expect(effortOf(attempt)).toBe(Math.min(...misses.map(effortOf)));
+  });
 });
 
 describe('recovery', () => {

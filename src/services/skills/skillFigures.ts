@@ -1,6 +1,6 @@
 import type { Attempt } from '@/services/records/records';
 import { medianMs } from '@/services/statistics/times';
-import type { Operation } from '@/services/tasks/task';
+import type { Level, Operation } from '@/services/tasks/task';
 import type { RoundEvidence } from './evidence';
 import type { SkillId } from './skillIds';
 import { SKILLS } from './skills';
@@ -53,13 +53,21 @@ export function newestAnswers(
   return { own, others };
 }
 
+/** Level for level, or a learner on the way up would see hard tasks set against easy ones. */
+function timeBeside(own: readonly Attempt[], others: readonly Attempt[]) {
+  const atLevel = (level: Level) => figuresOf(others.filter((one) => one.level === level));
+  const times = own.flatMap(({ correct, level }) => (correct && atLevel(level).medianMs) || []);
+  return medianMs(times.map((ms) => ({ ms })));
+}
+
 export function skillFigures(
   rounds: readonly RoundEvidence[],
   skill: SkillId,
   scope?: Scope
 ): SkillFigures {
   const { own, others } = newestAnswers(rounds, skill, scope);
-  return { skill, ...figuresOf(own), others: figuresOf(others) };
+  const beside = { ...figuresOf(others), medianMs: timeBeside(own, others) };
+  return { skill, ...figuresOf(own), others: beside };
 }
 
 /** By enough to show in the figures that the learner is given. */

@@ -1,6 +1,7 @@
 import type { Attempt, Records } from '@/services/records/records';
 import type { Problem } from '@/services/tasks/task';
 import { roundsShowing, weakSkill, type Finding } from './diagnosis';
+import { effortOf } from './effort';
 import { newestAnswers, skillFigures, type SkillFigures } from './skillFigures';
 import type { SkillId } from './skillIds';
 import { SKILLS } from './skills';
@@ -15,11 +16,16 @@ export interface SkillLesson {
   attempt?: Attempt;
 }
 
-/** The example is the learner's newest miss, or else their slowest answer. */
+/** The simplest miss has the least else to it; without one, the slowest answer for its effort. */
+function plainestOf(attempts: readonly Attempt[]): Attempt | undefined {
+  const paceOf = (attempt: Attempt) => attempt.ms / effortOf(attempt);
+  const [miss] = attempts.filter((one) => !one.correct).sort((x, y) => effortOf(x) - effortOf(y));
+  return miss ?? [...attempts].sort((x, y) => paceOf(y) - paceOf(x))[0];
+}
+
 export function skillLesson(records: Records, skill: SkillId): SkillLesson {
   const rounds = roundsShowing(records)(skill);
-  const { own } = newestAnswers(rounds, skill);
-  const attempt = own.find((one) => !one.correct) ?? own.sort((x, y) => y.ms - x.ms)[0];
+  const attempt = plainestOf(newestAnswers(rounds, skill).own);
   const weak = weakSkill(records);
   return {
     figures: skillFigures(rounds, skill),
