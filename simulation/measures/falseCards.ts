@@ -7,7 +7,7 @@ import { inventLearner, kindAt } from '../learner';
 import { playDays } from '../player';
 
 /** For each draw. The worst day is only as exact as the sample is large. */
-const LEARNERS = [70, 420];
+const LEARNERS = [140, 980];
 const DAYS = 60;
 
 export function falseCards(seed: number): Table[] {

@@ -10,7 +10,7 @@ import { playDays } from '../player';
 import { LATER_SKILLS, levelFor, skillAt } from '../weakLearners';
 
 /** For each draw: every skill with every kind of learner, this many times. */
-const REPEATS = [2, 6];
+const REPEATS = [2, 11];
 const PAIRINGS = SKILL_IDS.length * Object.keys(KINDS).length;
 
 const CASES = {

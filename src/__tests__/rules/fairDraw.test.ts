@@ -27,10 +27,8 @@ const clashesIn = (tasks) =>
       (i > 0 && familyOf(task) === familyOf(tasks[i - 1])) ||
       (i > 1 && task.answer === tasks[i - 1].answer && task.answer === tasks[i - 2].answer)
   );
-const firstWorkouts = (level, count: number) => {
-  const [records, random] = [heldAt(level), seededRandom(level)];
-  return Array.from({ length: count }, () => drawWorkout(records, [], now, random).tasks);
-};
+const workoutsFrom = (records, count: number, random = seededRandom(1)) =>
+  Array.from({ length: count }, () => drawWorkout(records, [], now, random).tasks);
 
 describe('drawing under a filter', () => {
   test('a fifth of the carries of level 1 make ten, as in the range itself', () => {
@@ -140,8 +138,8 @@ test.each([
   [1, OPERATIONS],
   [2, ['mul', 'div']],
   [3, ['mul', 'div']],
-] as const)('every task of level %i comes up', (level, ops) => {
-  const asked = firstWorkouts(level, 1500).flat();
+] as const)('every task of level %i comes up once the skills are tested', (level, ops) => {
+  const asked = workoutsFrom(new Pupil(level, level).train(10).records, 1500).flat();
   for (const op of ops) {
     const different = new Set(of(op, asked).map(({ a, b }) => `${a} ${b}`));
     expect(different.size).toBe(levelPool(op, level).size);

@@ -1,11 +1,13 @@
-import { chanceOf, FIRST_BELIEF, supportFrom, updated } from './belief';
+import type { Session } from '@/services/records/records';
+import { chanceOf, firstBelief, supportFrom, updated } from './belief';
 import { isWorkout, type RoundEvidence } from './evidence';
 import { missChancesIn } from './missChances';
 import { SKILL_IDS, type SkillId } from './skillIds';
+import { SKILLS } from './skills';
 import { recentExcess, slownessIn, type Slowness } from './slowness';
 
 /** The chance of a weakness at which a skill is named. */
-export const NAMED = 0.84;
+export const NAMED = 0.8;
 /** A round's part in a skill's strength, against the round after it. */
 const FADE = 0.93;
 
@@ -21,24 +23,27 @@ export interface Assessment {
   rounds: RoundEvidence[];
 }
 
+const isBeside = (skill: SkillId, aim: Session['skill']) =>
+  !!aim && aim !== skill && SKILLS[aim].ops.some((op) => SKILLS[skill].ops.includes(op));
+
 /** Follows every skill through the rounds, oldest first. */
 export function assessSkills(rounds: readonly RoundEvidence[]): Assessment[] {
   const slownessOf = slownessIn(rounds);
   return SKILL_IDS.map((skill) => {
     const [slownesses, missChances] = [slownessOf(skill), missChancesIn(rounds, skill)];
-    let belief = FIRST_BELIEF;
+    let belief = firstBelief(skill);
     const counted: { round: RoundEvidence; slowness: Slowness }[] = [];
-    let wasAimedAt = false;
+    let aim: Session['skill'];
     let strengths = belief.map(() => 0);
     rounds.forEach((round, at) => {
       // Any round can show a weakness, but only workouts show that it has passed.
-      if (isWorkout(round)) wasAimedAt = round.session.skill === skill;
-      else if (wasAimedAt || chanceOf(belief) >= NAMED) return;
+      if (isWorkout(round)) aim = round.session.skill;
+      else if (aim === skill || chanceOf(belief) >= NAMED) return;
       const [slowness, misses] = [slownesses[at], missChances[at]];
       if (!slowness || !misses?.length) return;
       counted.push({ round, slowness });
       const support = supportFrom({ slowness, misses });
-      belief = updated(belief, support);
+      belief = updated(belief, support, isBeside(skill, aim));
       strengths = strengths.map((sum, way) => FADE * sum + (support[way] ?? 0));
     });
     const [chance, strength] = [chanceOf(belief), Math.max(...strengths)];

@@ -9,7 +9,7 @@ import { skillsIn } from './skills';
 // learner's speed, their level, a tired day and a month's improvement alike.
 
 /** An answer counts as at most this many times slower or quicker than those beside it. */
-const OUTLIER = Math.log(2.2);
+const OUTLIER = Math.log(3);
 /** How large each digit makes a fact. In a product, a five is as easy as a three. */
 const DIGIT_SIZES = {
   sum: [0, 1, 2, 3, 4, 5, 6, 7, 8, 9],

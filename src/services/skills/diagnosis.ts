@@ -6,8 +6,8 @@ import type { SkillFigures } from './skillFigures';
 import type { SkillId } from './skillIds';
 
 /** The chances of a weakness at which a skill is looked into, and at which a named one is let go. */
-const DOUBTED = 0.01;
-const CLEARED = 0.22;
+const DOUBTED = 0.002;
+const CLEARED = 0.6;
 /** The strength by which another weakness must lead to take the place of the named one. */
 const LEAD = 1;
 const NOTABLE_EXCESS = Math.log(1.1);

@@ -3,10 +3,10 @@ import { SKILL_IDS, type SkillId } from './skillIds';
 import { SKILLS } from './skills';
 
 /** Misses for each unit of work. */
-const USUAL_RATE = 0.018;
+const USUAL_RATE = 0.02;
 /** The work that the usual rate counts as in the learner's own, and that in an operation's. */
-const PRIOR_WORK = { learner: 40, operation: 300 };
-const [LEAST_CHANCE, MOST_CHANCE] = [0.03, 0.6];
+const PRIOR_WORK = { learner: 40, operation: 600 };
+const [LEAST_CHANCE, MOST_CHANCE] = [0.02, 0.6];
 
 /** An answer that uses a skill, and how likely a miss was if nothing is amiss with that skill. */
 export interface MissChance {

@@ -11,6 +11,8 @@ interface Skill {
   /** Its simplest form, and the level whose range holds that. */
   example: Problem;
   firstLevel: Level;
+  /** Its tasks are the hard ones of other skills. */
+  isHardForm?: true;
   /** Asked only about tasks of its operations. */
   isIn(problem: Problem): boolean;
 }
@@ -59,6 +61,7 @@ export const SKILLS: Record<SkillId, Skill> = {
     ops: ['add'],
     example: problemOf('add', 68, 57),
     firstLevel: 3,
+    isHardForm: true,
     isIn: crossesTwice,
   },
   borrowing: {
@@ -75,6 +78,7 @@ export const SKILLS: Record<SkillId, Skill> = {
     ops: ['sub'],
     example: problemOf('sub', 132, 57),
     firstLevel: 3,
+    isHardForm: true,
     isIn: crossesTwice,
   },
   'borrowing-across-zero': {
@@ -83,6 +87,7 @@ export const SKILLS: Record<SkillId, Skill> = {
     ops: ['sub'],
     example: problemOf('sub', 103, 7),
     firstLevel: 2,
+    isHardForm: true,
     isIn: borrowsFromZero,
   },
   'table-3': table(3),
@@ -98,6 +103,7 @@ export const SKILLS: Record<SkillId, Skill> = {
     ops: ['mul', 'div'],
     example: problemOf('mul', 7, 8),
     firstLevel: 2,
+    isHardForm: true,
     isIn: (problem) => partsOf(problem).every((part) => /[6-9]/.test(`${part}`)),
   },
 };

@@ -6,7 +6,7 @@ import type { SkillId } from './skillIds';
 import { SKILLS } from './skills';
 
 /** Until answers show otherwise, time follows effort and scatters by about a third. */
-const PRIOR = { pull: 0.15, variance: 0.33 ** 2, varianceWeight: 10 };
+const PRIOR = { pull: 0.5, variance: 0.33 ** 2, varianceWeight: 10 };
 /** For the recent slowness: a round's weight against the next, and the doubt about few answers. */
 const RECENT = { fade: 0.9, priorPrecision: 1 / 0.2 ** 2 };
 

@@ -6,9 +6,9 @@ import type { WorkoutDraft } from './workoutDraft';
 
 /** Of an operation's five, for each skill that is aimed at. */
 const AIMED_TASKS = 2;
-const DOUBTS_PER_OPERATION = 2;
+const DOUBTS_PER_OPERATION = 4;
 /** The share of its effort by which a task that only settles a doubt may miss its band. */
-const DOUBT_REACH = 0.12;
+const DOUBT_REACH = 0.2;
 
 type Filter = (problem: Problem) => boolean;
 
