@@ -2,13 +2,18 @@ import { crossingPlaces, gapUpTo, isOnePlace, placeParts, roundUnit } from '../p
 import { chain, isAwkward, step, type Move } from '../steps';
 import type { Method, SumMethod, SumOperation, Working } from './method';
 
+const isLonger = (x: number, y: number) => String(x).length > String(y).length;
+
 export function roundAndCorrect(op: SumOperation, a: number, b: number, gap: number): Working {
   const crossesNothing = crossingPlaces(op, a, b + gap).length === 0;
   const moves = (crossesNothing ? [b + gap] : placeParts(b + gap)).map((part): Move => [op, part]);
-  const steps = chain(a, ...moves, [op === 'add' ? 'sub' : 'add', gap]);
+  const back: Move = [op === 'add' ? 'sub' : 'add', gap];
+  // 8038 + 644 is worked from 8040, and not as a jump of 8040 from 644.
+  const startsRound = op === 'add' && moves.length === 1 && isLonger(b, a);
+  const steps = startsRound ? chain(b + gap, [op, a], back) : chain(a, ...moves, back);
   const words =
     op === 'add'
-      ? `Add ${b + gap}, then take ${gap} off`
+      ? `Add ${startsRound ? `${a} to ` : ''}${b + gap}, then take ${gap} off`
       : `Take away ${b + gap}, then give ${gap} back`;
   return {
     method: `${b} is ${gap} short of ${b + gap}. ${words}`,
@@ -52,11 +57,7 @@ const roundUpTo =
       ...(jumps.length > 1 ? jumps : []),
       ...(gap < 10 ? [] : working.steps.slice(-1)),
     ];
-    return (
-      (jumps.length === 1 || String(b).length <= String(a).length) &&
-      !toCheck.some(isAwkward) &&
-      working
-    );
+    return (jumps.length === 1 || !isLonger(b, a)) && !toCheck.some(isAwkward) && working;
   };
 
 export const moveAcross: Method = (a, b) => {
