@@ -26,7 +26,8 @@ test('a weak skill: its card, its example, its round, and its recovery', async (
   await expect(card).toContainText(/Borrowing1\d of 20 right and .+ for your other subtractions\./);
 
   await learner.press(/^Work on this/);
-  const miss = Attempt.find((attempt, at) => at >= Attempt.length - 20 && !attempt.correct);
+  const misses = Attempt.slice(-100).filter((attempt) => !attempt.correct);
+  const [miss] = misses.reverse().sort((x, y) => effortOf(x) - effortOf(y));
   await expect(learner.text(`You typed ${miss.typed}. It is ${miss.answer}.`)).toBeVisible();
   await expect(learner.id('worked-steps')).toContainText(`${miss.answer}`);
 
