@@ -34,7 +34,7 @@ function hidesCrossing(step: Step): boolean {
   return b > 2 && (isCovered || isAwkward(step));
 }
 
-const factIn = (step: Step) => factKey({ ...askedIn(step), answer: step.result });
+const factIn = (step: Step) => factKey(askedIn(step));
 
 const shut = (step: Step) => ({ step, lines: [step] });
 

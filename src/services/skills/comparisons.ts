@@ -1,3 +1,4 @@
+import { median } from '@/services/statistics/times';
 import { columnsOf } from '@/services/tasks/columns';
 import { OPERATIONS, partsOf, type Operation } from '@/services/tasks/task';
 import { oncePerRound, type Answer } from './evidence';
@@ -45,11 +46,10 @@ function traitsOf({ attempt, effort }: Answer): number[] {
 /** The outcome is the log of the time for each unit of effort. */
 function observationsOf(answers: readonly Answer[]): Observation[] {
   const paceOf = ({ attempt, effort }: Answer) => Math.log(Math.max(1, attempt.ms) / effort);
-  const paces = answers.map(paceOf).sort((x, y) => x - y);
-  const median = ((paces[(paces.length - 1) >> 1] ?? 0) + (paces[paces.length >> 1] ?? 0)) / 2;
+  const usual = median(answers.map(paceOf)) ?? 0;
   return answers.map((answer) => ({
     traits: traitsOf(answer),
-    outcome: Math.min(Math.max(paceOf(answer), median - OUTLIER), median + OUTLIER),
+    outcome: Math.min(Math.max(paceOf(answer), usual - OUTLIER), usual + OUTLIER),
     weight: 1,
   }));
 }

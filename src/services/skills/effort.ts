@@ -73,3 +73,5 @@ export function effortOf({ op, a, b, trickId }: Omit<Problem, 'answer'>): number
   if (op === 'add' || op === 'sub') return READ_AND_ANSWER + columnWork(op, a, b);
   return READ_AND_ANSWER + (op === 'mul' ? productWork(a, b) : UNDOING * productWork(a / b, b));
 }
+
+export const msPerEffort = (answer: Problem & { ms: number }) => answer.ms / effortOf(answer);

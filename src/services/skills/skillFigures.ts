@@ -1,6 +1,6 @@
 import type { Attempt } from '@/services/records/records';
-import { medianMs } from '@/services/statistics/times';
-import type { Level, Operation } from '@/services/tasks/task';
+import { median, medianMs } from '@/services/statistics/times';
+import { LEVELS, type Operation } from '@/services/tasks/task';
 import type { RoundEvidence } from './evidence';
 import type { SkillId } from './skillIds';
 import { SKILLS } from './skills';
@@ -55,9 +55,12 @@ export function newestAnswers(
 
 /** Level for level, or a learner on the way up would see hard tasks set against easy ones. */
 function timeBeside(own: readonly Attempt[], others: readonly Attempt[]) {
-  const atLevel = (level: Level) => figuresOf(others.filter((one) => one.level === level));
-  const times = own.flatMap(({ correct, level }) => (correct && atLevel(level).medianMs) || []);
-  return medianMs(times.map((ms) => ({ ms })));
+  const times = LEVELS.flatMap((level) => {
+    const isRightHere = (one: Attempt) => one.correct && one.level === level;
+    const usualMs = medianMs(others.filter(isRightHere));
+    return usualMs ? own.filter(isRightHere).map(() => usualMs) : [];
+  });
+  return median(times);
 }
 
 export function skillFigures(

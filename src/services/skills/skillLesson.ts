@@ -1,7 +1,7 @@
 import type { Attempt, Records } from '@/services/records/records';
 import type { Problem } from '@/services/tasks/task';
 import { roundsShowing, weakSkill, type Finding } from './diagnosis';
-import { effortOf } from './effort';
+import { effortOf, msPerEffort } from './effort';
 import { newestAnswers, skillFigures, type SkillFigures } from './skillFigures';
 import type { SkillId } from './skillIds';
 import { SKILLS } from './skills';
@@ -18,9 +18,8 @@ export interface SkillLesson {
 
 /** The simplest miss has the least else to it; without one, the slowest answer for its effort. */
 function plainestOf(attempts: readonly Attempt[]): Attempt | undefined {
-  const paceOf = (attempt: Attempt) => attempt.ms / effortOf(attempt);
   const [miss] = attempts.filter((one) => !one.correct).sort((x, y) => effortOf(x) - effortOf(y));
-  return miss ?? [...attempts].sort((x, y) => paceOf(y) - paceOf(x))[0];
+  return miss ?? [...attempts].sort((x, y) => msPerEffort(y) - msPerEffort(x))[0];
 }
 
 export function skillLesson(records: Records, skill: SkillId): SkillLesson {

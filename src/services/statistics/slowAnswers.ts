@@ -1,6 +1,6 @@
 import type { Attempt } from '@/services/records/records';
-import { effortOf } from '@/services/skills/effort';
-import { medianMs, TIME_CAP_MS } from './times';
+import { effortOf, msPerEffort } from '@/services/skills/effort';
+import { median, TIME_CAP_MS } from './times';
 
 const MOST_SHOWN = 3;
 const SLOW = { times: 1.5, leastMs: 1000, overQuickest: 1.2 };
@@ -9,9 +9,9 @@ const SLOW = { times: 1.5, leastMs: 1000, overQuickest: 1.2 };
 export function slowAnswers(attempts: readonly Attempt[]): Attempt[] {
   // An answer beyond the cap is a pause, not a struggle.
   const right = attempts.filter(({ correct, ms }) => correct && ms < TIME_CAP_MS);
-  const msPerEffort = medianMs(right.map((one) => ({ ms: one.ms / effortOf(one) }))) ?? 0;
+  const usual = median(right.map(msPerEffort)) ?? 0;
   return right
-    .map((attempt) => ({ attempt, dueMs: msPerEffort * effortOf(attempt) }))
+    .map((attempt) => ({ attempt, dueMs: usual * effortOf(attempt) }))
     .filter(
       ({ attempt: { op, ms }, dueMs }) =>
         ms >= Math.max(dueMs * SLOW.times, dueMs + SLOW.leastMs) &&

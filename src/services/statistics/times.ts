@@ -7,13 +7,15 @@ const cappedTimes = (attempts: Timed) => attempts.map(({ ms }) => Math.min(ms, T
 export const mean = (values: readonly number[]) =>
   values.length ? values.reduce((sum, value) => sum + value) / values.length : null;
 
-export const meanMs = (attempts: Timed) => mean(cappedTimes(attempts));
-
-export function medianMs(attempts: Timed): number | null {
-  const sorted = cappedTimes(attempts).sort((x, y) => x - y);
+export function median(values: readonly number[]): number | null {
+  const sorted = [...values].sort((x, y) => x - y);
   const middle = (sorted.length - 1) / 2;
   return mean(sorted.slice(Math.floor(middle), Math.ceil(middle) + 1));
 }
+
+export const meanMs = (attempts: Timed) => mean(cappedTimes(attempts));
+
+export const medianMs = (attempts: Timed) => median(cappedTimes(attempts));
 
 export const NO_FIGURE = '—';
 

@@ -61,7 +61,7 @@ export const taskOf = ({ op, level, a, b, answer, trickId }: Task): Task => ({
 });
 
 /** Equal for the same fact: 7 × 8 and 8 × 7 are one. */
-export function factKey({ op, a, b }: Problem): string {
+export function factKey({ op, a, b }: Omit<Problem, 'answer'>): string {
   const commutes = op === 'add' || op === 'mul';
   return commutes && a > b ? `${b}${op}${a}` : `${a}${op}${b}`;
 }
