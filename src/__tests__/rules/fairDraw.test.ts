@@ -135,11 +135,12 @@ describe.each(LEVELS)('workouts at level %i', (level) => {
 });
 
 test.each([
-  [1, OPERATIONS],
-  [2, ['mul', 'div']],
-  [3, ['mul', 'div']],
-] as const)('every task of level %i comes up once the skills are tested', (level, ops) => {
-  const asked = workoutsFrom(new Pupil(level, level).train(10).records, 1500).flat();
+  [1, 0, OPERATIONS],
+  [1, 10, OPERATIONS],
+  [2, 10, ['mul', 'div']],
+  [3, 10, ['mul', 'div']],
+] as const)('every task of level %i comes up after %i workouts', (level, workouts, ops) => {
+  const asked = workoutsFrom(new Pupil(level, level).train(workouts).records, 1500).flat();
   for (const op of ops) {
     const different = new Set(of(op, asked).map(({ a, b }) => `${a} ${b}`));
     expect(different.size).toBe(levelPool(op, level).size);
