@@ -1,6 +1,6 @@
 import { solve } from '../src/__tests__/support/arithmetic';
 import { Pupil, weakAt } from '../src/__tests__/support/pupil';
-import { effortOf } from '../src/services/skills/effort';
+import { effortOf } from '../src/services/tasks/effort';
 import { usesSkill } from '../src/services/skills/skills';
 import { problemOf, type Operation } from '../src/services/tasks/task';
 import { expect, test } from './learner';

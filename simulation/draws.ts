@@ -2,12 +2,12 @@ import { dayOf } from '@/services/calendar/days';
 import { currentLevels, TASKS_PER_OPERATION } from '@/services/levels/levelRule';
 import { levelPool, liesInLevel } from '@/services/levels/levelTable';
 import type { Records } from '@/services/records/records';
-import { newSession, type PlanSources, type RoundPlan } from '@/services/round/newSession';
-import { planRound } from '@/services/round/roundPlan';
-import { weakSkill } from '@/services/skills/diagnosis';
+import { newSession, type PlanSources, type RoundPlan } from '@/services/planning/newSession';
+import { planRound } from '@/services/planning/roundPlan';
+import { weakSkill } from '@/services/focus/diagnosis';
 import { drawProblems } from '@/services/tasks/pool';
 import { factKey, OPERATIONS, taskOf } from '@/services/tasks/task';
-import { isDue, openMisses } from '@/services/workout/returningMisses';
+import { isDue, openMisses } from '@/services/planning/returningMisses';
 
 export type Draw = (records: Records, sources: PlanSources) => RoundPlan;
 

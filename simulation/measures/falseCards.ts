@@ -1,4 +1,4 @@
-import { weakSkill } from '@/services/skills/diagnosis';
+import { weakSkill } from '@/services/focus/diagnosis';
 import type { Table } from '../../bench/report';
 import { randomFor } from '../chance';
 import { DRAW_COLUMNS, DRAWS } from '../draws';

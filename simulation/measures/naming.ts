@@ -1,4 +1,4 @@
-import { weakSkill } from '@/services/skills/diagnosis';
+import { weakSkill } from '@/services/focus/diagnosis';
 import { SKILL_IDS, type SkillId } from '@/services/skills/skillIds';
 import { SKILLS } from '@/services/skills/skills';
 import type { Table } from '../../bench/report';

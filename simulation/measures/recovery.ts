@@ -1,4 +1,4 @@
-import { diagnose } from '@/services/skills/diagnosis';
+import { diagnose } from '@/services/focus/diagnosis';
 import type { Table } from '../../bench/report';
 import { randomFor } from '../chance';
 import { DRAW_COLUMNS, DRAWS, type Draw } from '../draws';

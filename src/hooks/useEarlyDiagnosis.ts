@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { diagnose } from '@/services/skills/diagnosis';
+import { diagnose } from '@/services/focus/diagnosis';
 import { trainer } from '@/store/trainerStore';
 
 /** After the screen is painted, and before a thumb can reach it. */

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
-import type { RoundRequest } from '@/services/round/roundPlan';
+import type { RoundRequest } from '@/services/planning/roundPlan';
 import { trainer } from '@/store/trainerStore';
 import { pushWithout } from './pushWithout';
 

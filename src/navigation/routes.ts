@@ -1,6 +1,6 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { LegalTopic } from '@/services/billing/legalTexts';
-import type { RoundRequest } from '@/services/round/roundPlan';
+import type { RoundRequest } from '@/services/planning/roundPlan';
 import type { SkillId } from '@/services/skills/skillIds';
 import type { Operation, TrickId } from '@/services/tasks/task';
 

@@ -9,7 +9,7 @@ import { useRecords } from '@/hooks/useRecords';
 import type { ScreenProps } from '@/navigation/routes';
 import { operationOverview } from '@/services/overviews/operationOverview';
 import { OPERATION_WORDS } from '@/services/tasks/taskWords';
-import type { TimeSpan } from '@/services/trends/timeline';
+import type { TimeSpan } from '@/services/progress/timeline';
 import { trainer } from '@/store/trainerStore';
 
 export function OperationPage({ navigation, route: { params } }: ScreenProps<'Operation'>) {

@@ -10,7 +10,7 @@ import { useRecords } from '@/hooks/useRecords';
 import { useStartRound } from '@/hooks/useStartRound';
 import type { ScreenProps } from '@/navigation/routes';
 import { progressOverview } from '@/services/overviews/progressOverview';
-import { FIGURES_WINDOW } from '@/services/statistics/operationFigures';
+import { FIGURES_WINDOW } from '@/services/progress/operationFigures';
 
 export function Progress({ navigation }: ScreenProps<'Progress'>) {
   const { records, now } = useRecords();

@@ -6,9 +6,9 @@ import { SkillExample } from '@/components/skill/SkillExample';
 import { useRecords } from '@/hooks/useRecords';
 import { useStartRound } from '@/hooks/useStartRound';
 import type { ScreenProps } from '@/navigation/routes';
-import { skillLesson } from '@/services/skills/skillLesson';
+import { skillLesson } from '@/services/focus/skillLesson';
 import { SKILLS } from '@/services/skills/skills';
-import { evidenceWords, figureWords } from '@/services/skills/skillWords';
+import { evidenceWords, figureWords } from '@/services/focus/skillWords';
 
 export function Skill({ navigation, route: { params } }: ScreenProps<'Skill'>) {
   const { skill } = params;

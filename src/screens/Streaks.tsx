@@ -7,7 +7,7 @@ import { useRecords } from '@/hooks/useRecords';
 import type { ScreenProps } from '@/navigation/routes';
 import { dayOf } from '@/services/calendar/days';
 import { monthOverview } from '@/services/overviews/monthOverview';
-import { streakToShow } from '@/services/workout/workoutDay';
+import { streakToShow } from '@/services/streak/workoutDay';
 
 export function Streaks({ navigation }: ScreenProps<'Streaks'>) {
   const { records, now } = useRecords();

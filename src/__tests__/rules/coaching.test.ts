@@ -2,7 +2,7 @@ import { explain } from '@/services/coaching/explain';
 import { nameSlip } from '@/services/coaching/slips';
 import { writtenOperands, writtenStep } from '@/services/coaching/steps';
 import { stepEffort } from '@/services/coaching/workings';
-import { effortOf } from '@/services/skills/effort';
+import { effortOf } from '@/services/tasks/effort';
 import { writtenTask } from '@/services/tasks/taskWords';
 import { trickProblem } from '@/services/tricks/trickTasks';
 import { faultInDrawing, faultInSteps } from '../support/workingFaults';

@@ -1,8 +1,8 @@
 import * as fc from 'fast-check';
 import { levelPool, liesInLevel } from '@/services/levels/levelTable';
-import { planRound, requestLike } from '@/services/round/roundPlan';
+import { planRound, requestLike } from '@/services/planning/roundPlan';
 import { roundTitle } from '@/services/round/roundWords';
-import { effortOf } from '@/services/skills/effort';
+import { effortOf } from '@/services/tasks/effort';
 import { SKILL_IDS } from '@/services/skills/skillIds';
 import { isTrivial, SKILLS, skillsOf, usesSkill } from '@/services/skills/skills';
 import { factKey, LEVELS, OPERATIONS, problemOf } from '@/services/tasks/task';

@@ -2,8 +2,8 @@ import * as fc from 'fast-check';
 import { DAY_MS, dayOf } from '@/services/calendar/days';
 import { withRoundFinished } from '@/services/history/bookkeeping';
 import { EMPTY_RECORDS, type Records } from '@/services/records/records';
-import { newSession } from '@/services/round/newSession';
-import { streakToShow, workoutToday } from '@/services/workout/workoutDay';
+import { newSession } from '@/services/planning/newSession';
+import { streakToShow, workoutToday } from '@/services/streak/workoutDay';
 import { at } from '../support/histories';
 
 const start = at('2027-01-06T10:00:00+01:00');

@@ -4,7 +4,7 @@ import { trimHistory } from '@/services/history/trimming';
 import { EMPTY_RECORDS, type Records } from '@/services/records/records';
 import { workoutAnswers } from '@/services/records/rows';
 import { factKey, OPERATIONS, TRICK_IDS } from '@/services/tasks/task';
-import { openMisses } from '@/services/workout/returningMisses';
+import { openMisses } from '@/services/planning/returningMisses';
 import { figures } from '../support/figures';
 import { asStored, at, history, played } from '../support/histories';
 import { pick, seededRandom } from '../support/seeded';

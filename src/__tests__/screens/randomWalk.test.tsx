@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
-import { SETTLE_MS } from '@/services/pad/presses';
+import { SETTLE_MS } from '@/hooks/pressInput/presses';
 import { ROUND_KINDS } from '@/services/records/records';
 import { isLive, READING_MS } from '@/services/round/roundMachine';
 import { LEVELS } from '@/services/tasks/task';

@@ -1,4 +1,4 @@
-import { resultsIn } from '@/services/history/workoutLog';
+import { resultsIn } from '@/services/progress/workoutLog';
 import { EMPTY_RECORDS, RECORD_TYPES } from '@/services/records/records';
 import { FORMAT_VERSION } from '@/services/storage/migrations';
 import { OPERATIONS } from '@/services/tasks/task';

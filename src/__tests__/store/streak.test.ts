@@ -1,7 +1,7 @@
 import { currentMoment } from '@/services/device/clock';
 import { DAY_MS } from '@/services/calendar/days';
 import { factKey, OPERATIONS, taskOf } from '@/services/tasks/task';
-import { countedForDayBefore } from '@/services/workout/workoutDay';
+import { countedForDayBefore } from '@/services/streak/workoutDay';
 import { trainer } from '@/store/trainerStore';
 import { disk } from '../support/fakeDisk';
 import { figures } from '../support/figures';

@@ -1,6 +1,6 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { AppState, BackHandler, View } from 'react-native';
-import { SETTLE_MS } from '@/services/pad/presses';
+import { SETTLE_MS } from '@/hooks/pressInput/presses';
 import { monotonicMs } from '@/services/device/clock';
 import { App } from '../../../App';
 import { solve, wrongFor } from './arithmetic';

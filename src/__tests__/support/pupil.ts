@@ -1,7 +1,7 @@
 import { DAY_MS } from '@/services/calendar/days';
 import { EMPTY_RECORDS, type Records } from '@/services/records/records';
-import type { RoundRequest } from '@/services/round/roundPlan';
-import { effortOf } from '@/services/skills/effort';
+import type { RoundRequest } from '@/services/planning/roundPlan';
+import { effortOf } from '@/services/tasks/effort';
 import type { SkillId } from '@/services/skills/skillIds';
 import { usesSkill } from '@/services/skills/skills';
 import { OPERATIONS, type Level } from '@/services/tasks/task';

@@ -1,7 +1,7 @@
 import { monotonicMs } from '@/services/device/clock';
-import { forgetLastPress } from '@/services/pad/presses';
+import { forgetLastPress } from '@/hooks/pressInput/presses';
 import { msUntilKeysCount, type PadKey } from '@/services/round/roundMachine';
-import type { RoundRequest } from '@/services/round/roundPlan';
+import type { RoundRequest } from '@/services/planning/roundPlan';
 import { trainer, trainerState, useTrainer } from '@/store/trainerStore';
 import { wrongFor } from './arithmetic';
 import { device } from './fakeDevice';

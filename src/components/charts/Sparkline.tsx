@@ -1,5 +1,5 @@
 import Svg, { Circle, Polyline } from 'react-native-svg';
-import type { Trend } from '@/services/trends/trend';
+import type { Trend } from '@/services/progress/trend';
 import type { Operation } from '@/services/tasks/task';
 import { usePalette } from '@/theme';
 

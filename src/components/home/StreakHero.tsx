@@ -5,7 +5,7 @@ import { Text } from '@/components/shared/Text';
 import { useIsTall } from '@/hooks/useIsTall';
 import { weekdayInitial } from '@/services/calendar/dayNames';
 import type { HomeOverview } from '@/services/overviews/homeOverview';
-import { counted } from '@/services/statistics/figureWords';
+import { counted } from '@/services/progress/figureWords';
 import { RADIUS, SPACE, themedStyles } from '@/theme';
 import { Flame } from './Flame';
 

@@ -8,7 +8,7 @@ import { Heading, Text } from '@/components/shared/Text';
 import { WORKOUT_LENGTH } from '@/services/levels/levelRule';
 import type { HomeOverview } from '@/services/overviews/homeOverview';
 import type { Operation } from '@/services/tasks/task';
-import { MIDNIGHT_GRACE_MINUTES } from '@/services/workout/workoutDay';
+import { MIDNIGHT_GRACE_MINUTES } from '@/services/streak/workoutDay';
 import { RADIUS, SPACE } from '@/theme';
 import { LevelTiles } from './LevelTiles';
 

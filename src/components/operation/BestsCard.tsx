@@ -3,7 +3,7 @@ import { Heading, Text } from '@/components/shared/Text';
 import { ValueRow } from '@/components/shared/ValueRow';
 import { TASKS_PER_OPERATION } from '@/services/levels/levelRule';
 import type { OperationOverview } from '@/services/overviews/operationOverview';
-import { inSeconds, NO_FIGURE } from '@/services/statistics/times';
+import { inSeconds, NO_FIGURE } from '@/services/numbers/times';
 
 export const BestsCard = ({ bestPace, sprintBests }: OperationOverview) => (
   <Card>

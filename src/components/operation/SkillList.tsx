@@ -4,8 +4,8 @@ import { Icon } from '@/components/shared/Icon';
 import { Tappable } from '@/components/shared/Tappable';
 import { Heading, Text } from '@/components/shared/Text';
 import type { SkillId } from '@/services/skills/skillIds';
-import { figureWords } from '@/services/skills/skillWords';
-import type { SkillStanding } from '@/services/skills/standings';
+import { figureWords } from '@/services/focus/skillWords';
+import type { SkillStanding } from '@/services/focus/standings';
 import { RADIUS, SPACE } from '@/theme';
 
 function standingWords(standing: SkillStanding): string {

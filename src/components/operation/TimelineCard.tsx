@@ -7,14 +7,14 @@ import { Choices } from '@/components/shared/Choices';
 import { Group } from '@/components/shared/Group';
 import { Text } from '@/components/shared/Text';
 import type { Operation } from '@/services/tasks/task';
-import type { Timeline, TimeSpan } from '@/services/trends/timeline';
-import type { Trend } from '@/services/trends/trend';
+import type { Timeline, TimeSpan } from '@/services/progress/timeline';
+import type { Trend } from '@/services/progress/trend';
 import {
   spokenTrend,
   stretchDates,
   stretchWords,
   timelineWords,
-} from '@/services/trends/trendWords';
+} from '@/services/progress/trendWords';
 import { PLOT_HEIGHT, TimelinePlot } from './TimelinePlot';
 
 const SPANS = [

@@ -4,8 +4,8 @@ import { GUTTER, type Columns } from '@/components/charts/TouchChart';
 import { shortDate } from '@/services/calendar/dayNames';
 import { targetMsOf } from '@/services/levels/levelTable';
 import type { Operation } from '@/services/tasks/task';
-import { runsOf } from '@/services/trends/paceSeries';
-import type { Stretch, Timeline } from '@/services/trends/timeline';
+import { runsOf } from '@/services/progress/paceSeries';
+import type { Stretch, Timeline } from '@/services/progress/timeline';
 import { usePalette } from '@/theme';
 
 const TOP = 8;

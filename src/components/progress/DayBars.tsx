@@ -2,7 +2,7 @@ import { Circle, G, Path, Rect } from 'react-native-svg';
 import { ChartLabel, DIGIT_WIDTH, roundTop, ScaleLine } from '@/components/charts/scale';
 import type { Columns } from '@/components/charts/TouchChart';
 import { weekdayInitial } from '@/services/calendar/dayNames';
-import type { ChartDay } from '@/services/statistics/fortnight';
+import type { ChartDay } from '@/services/progress/fortnight';
 import { usePalette } from '@/theme';
 
 const TAG_HEIGHT = 20;

@@ -2,8 +2,8 @@ import { StyleSheet, View } from 'react-native';
 import { Sparkline } from '@/components/charts/Sparkline';
 import { Text } from '@/components/shared/Text';
 import type { Operation } from '@/services/tasks/task';
-import type { Trend } from '@/services/trends/trend';
-import { trendWords } from '@/services/trends/trendWords';
+import type { Trend } from '@/services/progress/trend';
+import { trendWords } from '@/services/progress/trendWords';
 import { SPACE } from '@/theme';
 
 const LOOKS = {

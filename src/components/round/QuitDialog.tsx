@@ -1,7 +1,7 @@
 import { Dialog } from '@/components/shared/Dialog';
 import type { RoundKind } from '@/services/records/records';
-import { MIDNIGHT_GRACE_MINUTES, workoutOutlook } from '@/services/workout/workoutDay';
-import type { Outlook } from '@/services/workout/workoutDay';
+import { MIDNIGHT_GRACE_MINUTES, workoutOutlook } from '@/services/streak/workoutDay';
+import type { Outlook } from '@/services/streak/workoutDay';
 import { useTrainer } from '@/store/trainerStore';
 
 const DEADLINE = `${MIDNIGHT_GRACE_MINUTES} minutes after midnight`;

@@ -3,8 +3,8 @@ import { Group } from '@/components/shared/Group';
 import { MathText, Text } from '@/components/shared/Text';
 import { WorkedSteps } from '@/components/working/WorkedSteps';
 import type { Attempt } from '@/services/records/records';
-import type { SkillLesson } from '@/services/skills/skillLesson';
-import { inSeconds } from '@/services/statistics/times';
+import type { SkillLesson } from '@/services/focus/skillLesson';
+import { inSeconds } from '@/services/numbers/times';
 import { spokenTask, typedDigits, writtenTask } from '@/services/tasks/taskWords';
 
 function outcomeWords(attempt: Attempt): string {

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/shared/Card';
 import { Icon } from '@/components/shared/Icon';
 import { Text } from '@/components/shared/Text';
-import type { SkillNote } from '@/services/skills/skillNews';
+import type { SkillNote } from '@/services/focus/skillNews';
 import { SPACE } from '@/theme';
 
 /** How a round on one skill went, or that a weak skill has recovered. */

@@ -2,9 +2,9 @@ import { View } from 'react-native';
 import { Icon } from '@/components/shared/Icon';
 import { Tappable } from '@/components/shared/Tappable';
 import { Text } from '@/components/shared/Text';
-import type { Finding } from '@/services/skills/diagnosis';
+import type { Finding } from '@/services/focus/diagnosis';
 import { SKILLS } from '@/services/skills/skills';
-import { evidenceWords } from '@/services/skills/skillWords';
+import { evidenceWords } from '@/services/focus/skillWords';
 import { SPACE, themedStyles } from '@/theme';
 import { SkillBadges } from './SkillBadges';
 

@@ -8,7 +8,7 @@ import { dayInWords, monthInWords } from '@/services/calendar/dayNames';
 import type { Day } from '@/services/calendar/days';
 import type { MonthOverview } from '@/services/overviews/monthOverview';
 import type { DayStat } from '@/services/records/records';
-import { counted } from '@/services/statistics/figureWords';
+import { counted } from '@/services/progress/figureWords';
 import { RADIUS, SIZE, SPACE, themedStyles } from '@/theme';
 
 const WEEKDAYS = [...'MTWTFSS'];

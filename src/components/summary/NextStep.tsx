@@ -4,7 +4,7 @@ import { Text } from '@/components/shared/Text';
 import { WeakSkillCard } from '@/components/skill/WeakSkillCard';
 import { exampleWords } from '@/services/levels/levelWords';
 import type { Suggestion } from '@/services/overviews/suggestion';
-import type { RoundRequest } from '@/services/round/roundPlan';
+import type { RoundRequest } from '@/services/planning/roundPlan';
 import type { SkillId } from '@/services/skills/skillIds';
 import { OPERATION_WORDS } from '@/services/tasks/taskWords';
 

@@ -2,7 +2,7 @@ import { Button } from '@/components/shared/Button';
 import { Heading, Text } from '@/components/shared/Text';
 import { TaskCard } from '@/components/working/TaskCard';
 import type { Attempt } from '@/services/records/records';
-import { inSeconds } from '@/services/statistics/times';
+import { inSeconds } from '@/services/numbers/times';
 
 interface Props {
   slow: readonly Attempt[];

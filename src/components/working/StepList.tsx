@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { StepLine } from '@/components/shared/StepLine';
 import type { Explanation } from '@/services/coaching/explain';
-import type { Focus } from '@/services/coaching/focus';
+import type { Focus } from '@/services/coaching/openedStep';
 import { SPACE, themedStyles } from '@/theme';
 import { MathSentence } from './MathSentence';
 

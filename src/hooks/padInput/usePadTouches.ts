@@ -2,7 +2,7 @@ import { useMemo, useState, type RefObject } from 'react';
 import type { View } from 'react-native';
 import { createStore, type StoreApi } from 'zustand';
 import { monotonicMs } from '@/services/device/clock';
-import { admitPress } from '@/services/pad/presses';
+import { admitPress } from '@/hooks/pressInput/presses';
 import { keyAt } from '@/services/pad/padGrid';
 import type { PadKey } from '@/services/round/roundMachine';
 import type { TouchSink } from './touchSink';

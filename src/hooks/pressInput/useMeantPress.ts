@@ -1,6 +1,6 @@
 import { useContext, useId } from 'react';
 import { monotonicMs } from '@/services/device/clock';
-import { admitPress, SETTLE_MS } from '@/services/pad/presses';
+import { admitPress, SETTLE_MS } from './presses';
 import { SettlingSince, useShownAt } from './settling';
 import { usePressStart } from './usePressStart';
 

@@ -1,6 +1,6 @@
 import { useRef } from 'react';
 import type { GestureResponderEvent, ViewProps } from 'react-native';
-import type { Press } from '@/services/pad/presses';
+import type { Press } from './presses';
 
 export interface PressStart {
   watchProps: ViewProps;

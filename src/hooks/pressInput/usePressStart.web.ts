@@ -1,4 +1,4 @@
-import { forgetLastPress, type Press } from '@/services/pad/presses';
+import { forgetLastPress, type Press } from './presses';
 import type { PressStart } from './usePressStart';
 
 // Watched on the window: a browser clicks what is under a finger when it lifts, which need not be

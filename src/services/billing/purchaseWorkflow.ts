@@ -1,7 +1,7 @@
 import { createAccessCache, type CacheHost } from './accessCache';
 import { grantsAccess, type BillingService, type Offer, type Refusal } from './billingService';
 import { isoPeriod } from './periods';
-import { startReachLimit } from './reachLimit';
+import { startReachLimit } from './storeTimeout';
 
 /** How the learner's last errand at the store ended. */
 export type ErrandResult =

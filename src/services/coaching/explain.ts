@@ -1,6 +1,6 @@
-import { effortOf } from '@/services/skills/effort';
+import { effortOf } from '@/services/tasks/effort';
 import type { Problem, TrickId } from '@/services/tasks/task';
-import { focusOnHardest, focusOnSlip, type Focus } from './focus';
+import { focusOnHardest, focusOnSlip, type Focus } from './openedStep';
 import type { Working } from './methods/method';
 import { trickFor } from './methods/tricks';
 import type { Drawing } from './pictures/drawing';

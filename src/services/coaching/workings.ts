@@ -1,4 +1,4 @@
-import { effortOf } from '@/services/skills/effort';
+import { effortOf } from '@/services/tasks/effort';
 import { calculate, type Operation, type Problem } from '@/services/tasks/task';
 import type { Method, Working } from './methods/method';
 import { MULTIPLICATION } from './methods/products';

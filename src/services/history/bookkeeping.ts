@@ -3,13 +3,13 @@ import { judgeWorkout } from '@/services/levels/levelRule';
 import type { Attempt, Records, Session } from '@/services/records/records';
 import { attemptDay, attemptsIn, findSession, tallied, withRow } from '@/services/records/rows';
 import type { Decision } from '@/services/round/roundMachine';
-import { withSprintScore } from '@/services/round/sprintBest';
-import { withDayChanged } from '@/services/statistics/dayFigures';
-import { streakAfterWorkout } from '@/services/workout/streak';
+import { withSprintScore } from '@/services/progress/sprintBest';
+import { withDayChanged } from '@/services/progress/dayFigures';
+import { streakAfterWorkout } from '@/services/streak/streak';
 import { withTrickScore } from '@/services/tricks/trickProgress';
-import { creditedDay, resumableWorkout } from '@/services/workout/workoutDay';
+import { creditedDay, resumableWorkout } from '@/services/streak/workoutDay';
 import { trimHistory } from './trimming';
-import { withWorkoutLogged } from './workoutLog';
+import { withWorkoutLogged } from '@/services/progress/workoutLog';
 
 export const withSession = (records: Records, session: Session): Records => ({
   ...records,

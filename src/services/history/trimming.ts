@@ -1,12 +1,12 @@
 import { dayOf, daysEnding, shiftDay, type Moment } from '@/services/calendar/days';
 import type { Attempt, Records } from '@/services/records/records';
 import { isMiss, workoutAnswers } from '@/services/records/rows';
-import { READ_PER_OPERATION } from '@/services/skills/evidence';
-import { newestAnswered } from '@/services/statistics/operationFigures';
+import { READ_PER_OPERATION } from '@/services/learner/evidence';
+import { newestAnswered } from '@/services/progress/operationFigures';
 import { factKey, OPERATIONS } from '@/services/tasks/task';
-import { ANSWERS_THAT_DECIDE, openMisses } from '@/services/workout/returningMisses';
-import { MAX_DAYS_AHEAD } from '@/services/workout/streak';
-import { finishedWorkoutOn } from '@/services/workout/workoutDay';
+import { ANSWERS_THAT_DECIDE, openMisses } from '@/services/planning/returningMisses';
+import { MAX_DAYS_AHEAD } from '@/services/streak/streak';
+import { finishedWorkoutOn } from '@/services/streak/workoutDay';
 
 const MAX_ATTEMPTS = 2000;
 const RECENT_SESSIONS = 30;

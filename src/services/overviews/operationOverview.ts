@@ -1,12 +1,12 @@
 import { dayOf, type Moment } from '@/services/calendar/days';
-import { bestResult, type Result } from '@/services/history/workoutLog';
+import { bestResult, type Result } from '@/services/progress/workoutLog';
 import { currentLevels, levelBeside } from '@/services/levels/levelRule';
 import type { Records } from '@/services/records/records';
-import { bestSprint } from '@/services/round/sprintBest';
-import { skillStandings, type SkillStanding } from '@/services/skills/standings';
+import { bestSprint } from '@/services/progress/sprintBest';
+import { skillStandings, type SkillStanding } from '@/services/focus/standings';
 import { LEVELS, type Level, type Operation } from '@/services/tasks/task';
-import { timelineOf, type Timeline, type TimeSpan } from '@/services/trends/timeline';
-import { trendOf, type Trend } from '@/services/trends/trend';
+import { timelineOf, type Timeline, type TimeSpan } from '@/services/progress/timeline';
+import { trendOf, type Trend } from '@/services/progress/trend';
 
 export interface OperationOverview {
   level: Level;

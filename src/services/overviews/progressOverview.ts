@@ -2,13 +2,13 @@ import { dayOf, type Moment } from '@/services/calendar/days';
 import { currentLevels } from '@/services/levels/levelRule';
 import type { Records } from '@/services/records/records';
 import { hasTrained } from '@/services/records/rows';
-import { weakSkill, type Finding } from '@/services/skills/diagnosis';
-import { lastFortnight, type Fortnight } from '@/services/statistics/fortnight';
-import { operationFigures, type OperationFigures } from '@/services/statistics/operationFigures';
+import { weakSkill, type Finding } from '@/services/focus/diagnosis';
+import { lastFortnight, type Fortnight } from '@/services/progress/fortnight';
+import { operationFigures, type OperationFigures } from '@/services/progress/operationFigures';
 import { OPERATIONS, type Level, type Operation } from '@/services/tasks/task';
-import { trendOf, type Trend } from '@/services/trends/trend';
-import type { StreakFigures } from '@/services/workout/streak';
-import { streakToShow } from '@/services/workout/workoutDay';
+import { trendOf, type Trend } from '@/services/progress/trend';
+import type { StreakFigures } from '@/services/streak/streak';
+import { streakToShow } from '@/services/streak/workoutDay';
 
 export interface OperationRow {
   op: Operation;

@@ -1,6 +1,6 @@
 import type { Moment } from '@/services/calendar/days';
 import type { Records, RoundKind } from '@/services/records/records';
-import { MIDNIGHT_GRACE_MS, resumableWorkout } from '@/services/workout/workoutDay';
+import { MIDNIGHT_GRACE_MS, resumableWorkout } from '@/services/streak/workoutDay';
 
 export const SPRINT_AWAY_LIMIT_MS = 30_000;
 

@@ -1,4 +1,4 @@
-import { resultsIn } from '@/services/history/workoutLog';
+import { resultsIn } from '@/services/progress/workoutLog';
 import { judgeWorkout, levelAfter } from '@/services/levels/levelRule';
 import type { OperationLevel, Records, Session } from '@/services/records/records';
 import { attemptsIn, endOf } from '@/services/records/rows';

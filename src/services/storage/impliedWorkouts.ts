@@ -1,5 +1,5 @@
 import { shiftDay, type Day, type Moment } from '@/services/calendar/days';
-import { resultOf, resultsIn } from '@/services/history/workoutLog';
+import { resultOf, resultsIn } from '@/services/progress/workoutLog';
 import { rowOn } from '@/services/records/datedRows';
 import type { Attempt, Records, Session } from '@/services/records/records';
 import { attemptDay, attemptsIn } from '@/services/records/rows';

@@ -1,4 +1,4 @@
-import { isPackedWorkouts } from '@/services/history/workoutLog';
+import { isPackedWorkouts } from '@/services/progress/workoutLog';
 import {
   ACCESS_STATUSES,
   EMPTY_RECORDS,

@@ -4,7 +4,7 @@ import { withLeftRoundsClosed } from '@/services/history/bookkeeping';
 import type { Records } from '@/services/records/records';
 import { isLive } from '@/services/round/roundMachine';
 import type { Damage } from '@/services/storage/rebuild';
-import { unfinishedWorkout, workoutOutlook } from '@/services/workout/workoutDay';
+import { unfinishedWorkout, workoutOutlook } from '@/services/streak/workoutDay';
 import type { Slice } from '../storeShape';
 
 /** Something that happened without the learner, and is told once. */

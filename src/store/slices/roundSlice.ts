@@ -12,7 +12,7 @@ import { hasTrained } from '@/services/records/rows';
 import { awayLimitMs } from '@/services/round/awayLimit';
 import { endingOf, isLive, msUntilTick, openRound, stepRound } from '@/services/round/roundMachine';
 import type { PadKey, Round, RoundEvent, Transition } from '@/services/round/roundMachine';
-import { planRound, type RoundRequest } from '@/services/round/roundPlan';
+import { planRound, type RoundRequest } from '@/services/planning/roundPlan';
 import type { Slice } from '../storeShape';
 
 export interface RoundSlice {

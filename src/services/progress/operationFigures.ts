@@ -1,0 +1,25 @@
+import type { Attempt } from '@/services/records/records';
+import type { Operation } from '@/services/tasks/task';
+import { medianMs } from '@/services/numbers/times';
+
+export const FIGURES_WINDOW = 100;
+
+export interface OperationFigures {
+  answered: number;
+  /** Whole percent; 100 only without a miss. */
+  accuracy: number | null;
+  medianMs: number | null;
+}
+
+export const newestAnswered = (attempts: readonly Attempt[], op: Operation, count: number) =>
+  attempts.filter((attempt) => attempt.op === op && !attempt.skipped).slice(-count);
+
+export function operationFigures(attempts: readonly Attempt[], op: Operation): OperationFigures {
+  const answered = newestAnswered(attempts, op, FIGURES_WINDOW);
+  const right = answered.filter((attempt) => attempt.correct);
+  return {
+    answered: answered.length,
+    accuracy: answered.length ? Math.round((100 * right.length) / answered.length) : null,
+    medianMs: medianMs(right),
+  };
+}

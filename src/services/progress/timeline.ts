@@ -1,0 +1,55 @@
+import { daysBetween, shiftDay, type Day } from '@/services/calendar/days';
+import { resultsIn } from './workoutLog';
+import { rowsUpTo } from '@/services/records/datedRows';
+import type { Records } from '@/services/records/records';
+import type { Level, Operation } from '@/services/tasks/task';
+import { meanPace, pacedAt } from './paceSeries';
+
+const SPAN_DAYS = { month: 30, year: 364, all: Infinity };
+const MOST_SLOTS = 52;
+/** So that a first workout does not fill the chart. */
+const LEAST_DAYS = 7;
+
+export type TimeSpan = keyof typeof SPAN_DAYS;
+
+/** A day, or several: the level of its last workout, and the pace of those at that level. */
+export interface Stretch {
+  slot: number;
+  from: Day;
+  to: Day;
+  level: Level;
+  paceMs: number | null;
+}
+
+export interface Timeline {
+  from: Day;
+  to: Day;
+  slots: number;
+  /** Only those with a workout. */
+  stretches: Stretch[];
+}
+
+/** Level and pace up to today. It starts no earlier than the learner did. */
+export function timelineOf(
+  log: Records['WorkoutLog'],
+  op: Operation,
+  span: TimeSpan,
+  today: Day
+): Timeline {
+  const daysSinceFirst = daysBetween(log[0]?.date ?? today, today) + 1;
+  const days = Math.min(SPAN_DAYS[span], Math.max(LEAST_DAYS, daysSinceFirst));
+  const slotDays = Math.ceil(days / MOST_SLOTS);
+  const slots = Math.ceil(days / slotDays);
+  const start = shiftDay(today, 1 - slots * slotDays);
+  const stretches = Array.from({ length: slots }, (_, slot): Stretch[] => {
+    const from = shiftDay(start, slot * slotDays);
+    const to = shiftDay(from, slotDays - 1);
+    const rows = rowsUpTo(log, to, slotDays).filter(({ date }) => date >= from);
+    const results = resultsIn(rows, op);
+    const level = results.at(-1)?.level;
+    if (!level) return [];
+    const paced = pacedAt(results, level);
+    return [{ slot, from, to, level, paceMs: paced.length ? meanPace(paced) : null }];
+  });
+  return { from: start, to: today, slots, stretches: stretches.flat() };
+}

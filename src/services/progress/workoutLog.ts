@@ -1,0 +1,93 @@
+import { shiftDay, type Day } from '@/services/calendar/days';
+import { TASKS_PER_OPERATION } from '@/services/levels/levelRule';
+import { rowOn, rowsUpTo, withDatedRow } from '@/services/records/datedRows';
+import type { Attempt, Records } from '@/services/records/records';
+import { paceMs } from '@/services/learner/pace';
+import { LEVELS, OPERATIONS, type Level, type Operation } from '@/services/tasks/task';
+
+// A workout is six digits for each operation: its level, its right answers, and four for the pace
+// in hundredths of a second. Zeros stand for what is unknown. Spaces part a day's workouts.
+// Spelled out: without a JIT, counted repeats take several times as long.
+const WORKOUT = '[0-6][0-5]\\d\\d\\d\\d'.repeat(OPERATIONS.length);
+const PACKED = new RegExp(`^${WORKOUT}(?: ${WORKOUT})*$`);
+const UNKNOWN = '000000';
+const WORKOUT_STRIDE = UNKNOWN.length * OPERATIONS.length + 1;
+const PACE_UNIT_MS = 10;
+const MAX_PACE = 9999;
+
+type Log = Records['WorkoutLog'];
+
+/** How one operation went in one workout. */
+export interface Result {
+  day: Day;
+  level: Level;
+  right: number;
+  /** Null without a right answer. */
+  paceMs: number | null;
+}
+
+export const isPackedWorkouts = (value: unknown) => typeof value === 'string' && PACKED.test(value);
+
+function packedResult(own: readonly Attempt[]): string {
+  if (own.length !== TASKS_PER_OPERATION) return UNKNOWN;
+  const pace = Math.min(MAX_PACE, Math.round((paceMs(own) ?? 0) / PACE_UNIT_MS));
+  const right = own.filter((attempt) => attempt.correct).length;
+  return `${own.at(-1)?.level}${right}${String(pace).padStart(4, '0')}`;
+}
+
+const packedWorkout = (attempts: readonly Attempt[]) =>
+  OPERATIONS.map((op) => packedResult(attempts.filter((attempt) => attempt.op === op))).join('');
+
+/** Adds a finished workout. An operation that lacks any of its five answers is left unknown. */
+export function withWorkoutLogged(log: Log, date: Day, attempts: readonly Attempt[]): Log {
+  const workout = packedWorkout(attempts);
+  if (workout === UNKNOWN.repeat(OPERATIONS.length)) return log;
+  const earlier = rowOn(log, date)?.workouts;
+  return withDatedRow(log, { date, workouts: earlier ? `${earlier} ${workout}` : workout });
+}
+
+/** The log as it stood before the workout of these attempts. */
+export function logBefore(log: Log, date: Day, attempts: readonly Attempt[]): Log {
+  const workouts = rowOn(log, date)?.workouts ?? '';
+  const end = workouts.lastIndexOf(packedWorkout(attempts));
+  const earlier = rowsUpTo(log, shiftDay(date, -1), Infinity);
+  return end > 0 ? [...earlier, { date, workouts: workouts.slice(0, end - 1) }] : earlier;
+}
+
+function unpacked(day: Day, workouts: string, at: number): Result | undefined {
+  const level = LEVELS[Number(workouts[at]) - 1];
+  const paceMs = Number(workouts.slice(at + 2, at + UNKNOWN.length)) * PACE_UNIT_MS || null;
+  return level && { day, level, right: Number(workouts[at + 1]), paceMs };
+}
+
+const placeOf = (op: Operation) => OPERATIONS.indexOf(op) * UNKNOWN.length;
+
+/** One operation's results, oldest first. */
+export function resultsIn(log: Log, op: Operation): Result[] {
+  const results: Result[] = [];
+  for (const { date, workouts } of log) {
+    for (let at = placeOf(op); at < workouts.length; at += WORKOUT_STRIDE) {
+      const result = unpacked(date, workouts, at);
+      if (result) results.push(result);
+    }
+  }
+  return results;
+}
+
+/** The quickest workout with every answer right. Unpacks only that one, since it reads all years. */
+export function bestResult(log: Log, op: Operation, level: Level): Result | undefined {
+  const place = placeOf(op);
+  const allRight = `${level}${TASKS_PER_OPERATION}`;
+  let best = { date: '', packed: `${allRight}~` };
+  for (const { date, workouts } of log) {
+    for (let at = place; at < workouts.length; at += WORKOUT_STRIDE) {
+      if (!workouts.startsWith(allRight, at)) continue;
+      const packed = workouts.slice(at, at + UNKNOWN.length);
+      if (packed < best.packed) best = { date, packed };
+    }
+  }
+  return best.date ? unpacked(best.date, best.packed, 0) : undefined;
+}
+
+/** The result that these attempts of one operation have in the log. */
+export const resultOf = (day: Day, own: readonly Attempt[]) => unpacked(day, packedResult(own), 0);
