@@ -1,5 +1,5 @@
-import { widthOf } from '../src/services/coaching/pictures/drawing';
 import { solve } from '../src/__tests__/support/arithmetic';
+import { widthOf } from '../src/services/coaching/pictures/drawing';
 import { expect, test, type Learner } from './learner';
 
 /** Every task of this trick carries in the ones. The first answer begins 715 for 47 + 38. */

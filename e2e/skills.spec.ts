@@ -1,7 +1,7 @@
 import { solve } from '../src/__tests__/support/arithmetic';
 import { Pupil, weakAt } from '../src/__tests__/support/pupil';
-import { effortOf } from '../src/services/tasks/effort';
 import { usesSkill } from '../src/services/skills/skills';
+import { effortOf } from '../src/services/tasks/effort';
 import { problemOf, type Operation } from '../src/services/tasks/task';
 import { expect, test } from './learner';
 

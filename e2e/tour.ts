@@ -1,6 +1,6 @@
+import { solve, wrongFor } from '../src/__tests__/support/arithmetic';
 import { course, evenPace } from '../src/__tests__/support/courses';
 import { at, played } from '../src/__tests__/support/histories';
-import { solve, wrongFor } from '../src/__tests__/support/arithmetic';
 import { seededRandom } from '../src/__tests__/support/seeded';
 import { usesSkill } from '../src/services/skills/skills';
 import { problemOf } from '../src/services/tasks/task';

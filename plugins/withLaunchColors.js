@@ -1,6 +1,6 @@
+const plugins = require('expo/config-plugins');
 const { mkdirSync, writeFileSync } = require('node:fs');
 const path = require('node:path');
-const plugins = require('expo/config-plugins');
 
 const { Colors, Styles } = plugins.AndroidConfig;
 const ANDROID_COLOR = 'splashscreen_background';

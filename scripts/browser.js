@@ -1,7 +1,7 @@
+const { chromium } = require('@playwright/test');
 const { execSync } = require('node:child_process');
 const { existsSync } = require('node:fs');
 const path = require('node:path');
-const { chromium } = require('@playwright/test');
 
 const onPath = (process.env.PATH ?? '')
   .split(path.delimiter)

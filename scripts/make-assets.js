@@ -1,7 +1,7 @@
 // Draws the icons and synthesises the two tones in assets/.
+const { chromium } = require('@playwright/test');
 const { Buffer } = require('node:buffer');
 const { mkdirSync, writeFileSync } = require('node:fs');
-const { chromium } = require('@playwright/test');
 const { launchOptions } = require('./browser');
 
 const RATE = 22050;

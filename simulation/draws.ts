@@ -1,13 +1,13 @@
 import { dayOf } from '@/services/calendar/days';
+import { weakSkill } from '@/services/focus/diagnosis';
 import { currentLevels, TASKS_PER_OPERATION } from '@/services/levels/levelRule';
 import { levelPool, liesInLevel } from '@/services/levels/levelTable';
-import type { Records } from '@/services/records/records';
 import { newSession, type PlanSources, type RoundPlan } from '@/services/planning/newSession';
+import { isDue, openMisses } from '@/services/planning/returningMisses';
 import { planRound } from '@/services/planning/roundPlan';
-import { weakSkill } from '@/services/focus/diagnosis';
+import type { Records } from '@/services/records/records';
 import { drawProblems } from '@/services/tasks/pool';
 import { factKey, OPERATIONS, taskOf } from '@/services/tasks/task';
-import { isDue, openMisses } from '@/services/planning/returningMisses';
 
 export type Draw = (records: Records, sources: PlanSources) => RoundPlan;
 

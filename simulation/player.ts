@@ -1,9 +1,9 @@
 import { pick } from '@/__tests__/support/seeded';
 import { DAY_MS, type Moment } from '@/services/calendar/days';
 import { withAnswer, withRoundFinished, withSession } from '@/services/history/bookkeeping';
-import { EMPTY_RECORDS, type Records } from '@/services/records/records';
 import type { RoundPlan } from '@/services/planning/newSession';
 import { planRound } from '@/services/planning/roundPlan';
+import { EMPTY_RECORDS, type Records } from '@/services/records/records';
 import type { Random } from '@/services/tasks/random';
 import { OPERATIONS, type Level } from '@/services/tasks/task';
 import { scatter } from './chance';

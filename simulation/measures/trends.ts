@@ -1,8 +1,8 @@
 import { dayOf } from '@/services/calendar/days';
-import { attemptsIn } from '@/services/records/rows';
-import { LEVELS, OPERATIONS } from '@/services/tasks/task';
 import { trendOf } from '@/services/progress/trend';
 import { workoutPace } from '@/services/progress/workoutPace';
+import { attemptsIn } from '@/services/records/rows';
+import { LEVELS, OPERATIONS } from '@/services/tasks/task';
 import type { Table } from '../../bench/report';
 import { randomFor } from '../chance';
 import { percent, shareOf, times } from '../figures';

@@ -8,8 +8,8 @@ import { Page } from '@/components/shared/Page';
 import { useRecords } from '@/hooks/useRecords';
 import type { ScreenProps } from '@/navigation/routes';
 import { operationOverview } from '@/services/overviews/operationOverview';
-import { OPERATION_WORDS } from '@/services/tasks/taskWords';
 import type { TimeSpan } from '@/services/progress/timeline';
+import { OPERATION_WORDS } from '@/services/tasks/taskWords';
 import { trainer } from '@/store/trainerStore';
 
 export function OperationPage({ navigation, route: { params } }: ScreenProps<'Operation'>) {

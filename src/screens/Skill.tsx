@@ -7,8 +7,8 @@ import { useRecords } from '@/hooks/useRecords';
 import { useStartRound } from '@/hooks/useStartRound';
 import type { ScreenProps } from '@/navigation/routes';
 import { skillLesson } from '@/services/focus/skillLesson';
-import { SKILLS } from '@/services/skills/skills';
 import { evidenceWords, figureWords } from '@/services/focus/skillWords';
+import { SKILLS } from '@/services/skills/skills';
 
 export function Skill({ navigation, route: { params } }: ScreenProps<'Skill'>) {
   const { skill } = params;

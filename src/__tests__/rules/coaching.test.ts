@@ -5,8 +5,8 @@ import { stepEffort } from '@/services/coaching/workings';
 import { effortOf } from '@/services/tasks/effort';
 import { writtenTask } from '@/services/tasks/taskWords';
 import { trickProblem } from '@/services/tricks/trickTasks';
-import { faultInDrawing, faultInSteps } from '../support/workingFaults';
 import { ALL_POOLS, problemFrom, problemsOf } from '../support/taskSamples';
+import { faultInDrawing, faultInSteps } from '../support/workingFaults';
 import { knownSlips } from '../support/wrongAnswers';
 
 const linesFor = (problem, typed?: number) =>

@@ -1,8 +1,8 @@
 import * as fc from 'fast-check';
-import { EMPTY_RECORDS } from '@/services/records/records';
+import { meanMs } from '@/services/numbers/times';
 import { lastFortnight } from '@/services/progress/fortnight';
 import { operationFigures } from '@/services/progress/operationFigures';
-import { meanMs } from '@/services/numbers/times';
+import { EMPTY_RECORDS } from '@/services/records/records';
 import { at, played } from '../support/histories';
 
 const stat = (date, rightCount) => ({

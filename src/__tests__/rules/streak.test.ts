@@ -1,8 +1,8 @@
 import * as fc from 'fast-check';
 import { DAY_MS, dayOf } from '@/services/calendar/days';
 import { withRoundFinished } from '@/services/history/bookkeeping';
-import { EMPTY_RECORDS, type Records } from '@/services/records/records';
 import { newSession } from '@/services/planning/newSession';
+import { EMPTY_RECORDS, type Records } from '@/services/records/records';
 import { streakToShow, workoutToday } from '@/services/streak/workoutDay';
 import { at } from '../support/histories';
 

@@ -1,7 +1,7 @@
 import { summarizeRound } from '@/services/overviews/roundSummary';
 import { levelResultWords, praiseFor, unchangedWords } from '@/services/overviews/summaryWords';
-import { effortOf } from '@/services/tasks/effort';
 import { usualPaceWords } from '@/services/progress/trendWords';
+import { effortOf } from '@/services/tasks/effort';
 import { course, evenPace } from '../support/courses';
 import { played } from '../support/histories';
 

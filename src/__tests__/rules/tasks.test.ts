@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import { levelPool, targetMsOf } from '@/services/levels/levelTable';
-import { EMPTY_RECORDS } from '@/services/records/records';
 import { planRound } from '@/services/planning/roundPlan';
+import { EMPTY_RECORDS } from '@/services/records/records';
 import { drawProblem } from '@/services/tasks/pool';
 import { factKey, LEVELS, OPERATIONS, TRICK_IDS } from '@/services/tasks/task';
 import { spokenTask, writtenTask } from '@/services/tasks/taskWords';

@@ -1,16 +1,16 @@
 import * as fc from 'fast-check';
 import { DAY_MS, dayOf } from '@/services/calendar/days';
+import { typicalEffort } from '@/services/levels/levelEffort';
 import { levelPool } from '@/services/levels/levelTable';
 import { monthOverview } from '@/services/overviews/monthOverview';
 import { operationOverview } from '@/services/overviews/operationOverview';
 import { progressOverview } from '@/services/overviews/progressOverview';
-import { effortOf } from '@/services/tasks/effort';
-import { typicalEffort } from '@/services/levels/levelEffort';
-import { LEVELS, OPERATIONS, TRICK_IDS } from '@/services/tasks/task';
 import { trendWords } from '@/services/progress/trendWords';
+import { effortOf } from '@/services/tasks/effort';
+import { LEVELS, OPERATIONS, TRICK_IDS } from '@/services/tasks/task';
+import { course, evenPace } from '../support/courses';
 import { at, played } from '../support/histories';
 import { pick, seededRandom } from '../support/seeded';
-import { course, evenPace } from '../support/courses';
 
 const sentence = ({ records, now }, op = 'mul') =>
   trendWords(progressOverview(records, now).operations.find((row) => row.op === op).trend);

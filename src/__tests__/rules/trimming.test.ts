@@ -1,10 +1,10 @@
 import * as fc from 'fast-check';
 import { DAY_MS, daysEnding } from '@/services/calendar/days';
 import { trimHistory } from '@/services/history/trimming';
+import { openMisses } from '@/services/planning/returningMisses';
 import { EMPTY_RECORDS, type Records } from '@/services/records/records';
 import { workoutAnswers } from '@/services/records/rows';
 import { factKey, OPERATIONS, TRICK_IDS } from '@/services/tasks/task';
-import { openMisses } from '@/services/planning/returningMisses';
 import { figures } from '../support/figures';
 import { asStored, at, history, played } from '../support/histories';
 import { pick, seededRandom } from '../support/seeded';

@@ -1,5 +1,5 @@
-import { withLeftRoundsClosed } from '@/services/history/bookkeeping';
 import { currentMoment } from '@/services/device/clock';
+import { withLeftRoundsClosed } from '@/services/history/bookkeeping';
 import { trainer, useTrainer } from '@/store/trainerStore';
 import { disk } from '../support/fakeDisk';
 import { figures } from '../support/figures';

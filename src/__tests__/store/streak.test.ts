@@ -1,7 +1,7 @@
-import { currentMoment } from '@/services/device/clock';
 import { DAY_MS } from '@/services/calendar/days';
-import { factKey, OPERATIONS, taskOf } from '@/services/tasks/task';
+import { currentMoment } from '@/services/device/clock';
 import { countedForDayBefore } from '@/services/streak/workoutDay';
+import { factKey, OPERATIONS, taskOf } from '@/services/tasks/task';
 import { trainer } from '@/store/trainerStore';
 import { disk } from '../support/fakeDisk';
 import { figures } from '../support/figures';

@@ -1,7 +1,7 @@
 import { DAY_MS } from '@/services/calendar/days';
+import { typicalEffort } from '@/services/levels/levelEffort';
 import { EMPTY_RECORDS } from '@/services/records/records';
 import { effortOf } from '@/services/tasks/effort';
-import { typicalEffort } from '@/services/levels/levelEffort';
 import { OPERATIONS } from '@/services/tasks/task';
 import { at, played, SUBSCRIBED } from './histories';
 import { seededRandom } from './seeded';

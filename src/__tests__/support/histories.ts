@@ -7,8 +7,8 @@ import {
 } from '@/services/history/bookkeeping';
 import { levelAfter } from '@/services/levels/levelRule';
 import { targetMsOf } from '@/services/levels/levelTable';
-import { EMPTY_RECORDS, type Records } from '@/services/records/records';
 import { planRound, type RoundRequest } from '@/services/planning/roundPlan';
+import { EMPTY_RECORDS, type Records } from '@/services/records/records';
 import { FORMAT_VERSION } from '@/services/storage/migrations';
 import { OPERATIONS, TRICK_IDS, type Levels } from '@/services/tasks/task';
 import { pick, seededRandom } from './seeded';

@@ -1,9 +1,9 @@
 import { DAY_MS } from '@/services/calendar/days';
-import { EMPTY_RECORDS, type Records } from '@/services/records/records';
 import type { RoundRequest } from '@/services/planning/roundPlan';
-import { effortOf } from '@/services/tasks/effort';
+import { EMPTY_RECORDS, type Records } from '@/services/records/records';
 import type { SkillId } from '@/services/skills/skillIds';
 import { usesSkill } from '@/services/skills/skills';
+import { effortOf } from '@/services/tasks/effort';
 import { OPERATIONS, type Level } from '@/services/tasks/task';
 import { at, played } from './histories';
 import { seededRandom } from './seeded';

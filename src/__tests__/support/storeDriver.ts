@@ -1,7 +1,8 @@
-import { monotonicMs } from '@/services/device/clock';
 import { forgetLastPress } from '@/hooks/pressInput/presses';
-import { msUntilKeysCount, type PadKey } from '@/services/round/roundMachine';
+import { monotonicMs } from '@/services/device/clock';
+import type { PadKey } from '@/services/pad/padGrid';
 import type { RoundRequest } from '@/services/planning/roundPlan';
+import { msUntilKeysCount } from '@/services/round/roundMachine';
 import { trainer, trainerState, useTrainer } from '@/store/trainerStore';
 import { wrongFor } from './arithmetic';
 import { device } from './fakeDevice';

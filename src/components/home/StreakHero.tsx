@@ -4,8 +4,8 @@ import { Icon } from '@/components/shared/Icon';
 import { Text } from '@/components/shared/Text';
 import { useIsTall } from '@/hooks/useIsTall';
 import { weekdayInitial } from '@/services/calendar/dayNames';
+import { counted } from '@/services/numbers/numberWords';
 import type { HomeOverview } from '@/services/overviews/homeOverview';
-import { counted } from '@/services/progress/figureWords';
 import { RADIUS, SPACE, themedStyles } from '@/theme';
 import { Flame } from './Flame';
 

@@ -7,8 +7,8 @@ import { Tappable } from '@/components/shared/Tappable';
 import { Heading, Text } from '@/components/shared/Text';
 import { WORKOUT_LENGTH } from '@/services/levels/levelRule';
 import type { HomeOverview } from '@/services/overviews/homeOverview';
-import type { Operation } from '@/services/tasks/task';
 import { MIDNIGHT_GRACE_MINUTES } from '@/services/streak/workoutDay';
+import type { Operation } from '@/services/tasks/task';
 import { RADIUS, SPACE } from '@/theme';
 import { LevelTiles } from './LevelTiles';
 

@@ -2,8 +2,8 @@ import { Card } from '@/components/shared/Card';
 import { Heading, Text } from '@/components/shared/Text';
 import { ValueRow } from '@/components/shared/ValueRow';
 import { TASKS_PER_OPERATION } from '@/services/levels/levelRule';
+import { inSeconds, NO_FIGURE } from '@/services/numbers/numberWords';
 import type { OperationOverview } from '@/services/overviews/operationOverview';
-import { inSeconds, NO_FIGURE } from '@/services/numbers/times';
 
 export const BestsCard = ({ bestPace, sprintBests }: OperationOverview) => (
   <Card>

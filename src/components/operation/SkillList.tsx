@@ -3,9 +3,9 @@ import { Card } from '@/components/shared/Card';
 import { Icon } from '@/components/shared/Icon';
 import { Tappable } from '@/components/shared/Tappable';
 import { Heading, Text } from '@/components/shared/Text';
-import type { SkillId } from '@/services/skills/skillIds';
 import { figureWords } from '@/services/focus/skillWords';
 import type { SkillStanding } from '@/services/focus/standings';
+import type { SkillId } from '@/services/skills/skillIds';
 import { RADIUS, SPACE } from '@/theme';
 
 function standingWords(standing: SkillStanding): string {

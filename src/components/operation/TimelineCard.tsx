@@ -6,7 +6,6 @@ import { Card } from '@/components/shared/Card';
 import { Choices } from '@/components/shared/Choices';
 import { Group } from '@/components/shared/Group';
 import { Text } from '@/components/shared/Text';
-import type { Operation } from '@/services/tasks/task';
 import type { Timeline, TimeSpan } from '@/services/progress/timeline';
 import type { Trend } from '@/services/progress/trend';
 import {
@@ -15,6 +14,7 @@ import {
   stretchWords,
   timelineWords,
 } from '@/services/progress/trendWords';
+import type { Operation } from '@/services/tasks/task';
 import { PLOT_HEIGHT, TimelinePlot } from './TimelinePlot';
 
 const SPANS = [

@@ -3,9 +3,9 @@ import { ChartLabel, roundTop, ScaleLine } from '@/components/charts/scale';
 import { GUTTER, type Columns } from '@/components/charts/TouchChart';
 import { shortDate } from '@/services/calendar/dayNames';
 import { targetMsOf } from '@/services/levels/levelTable';
-import type { Operation } from '@/services/tasks/task';
 import { runsOf } from '@/services/progress/paceSeries';
 import type { Stretch, Timeline } from '@/services/progress/timeline';
+import type { Operation } from '@/services/tasks/task';
 import { usePalette } from '@/theme';
 
 const TOP = 8;

@@ -4,7 +4,8 @@ import { TouchChart } from '@/components/charts/TouchChart';
 import { Card } from '@/components/shared/Card';
 import { Heading, Text } from '@/components/shared/Text';
 import { dayInWords } from '@/services/calendar/dayNames';
-import { counted, dayResultWords, daySentence } from '@/services/progress/figureWords';
+import { counted } from '@/services/numbers/numberWords';
+import { dayResultWords, daySentence } from '@/services/progress/figureWords';
 import type { Fortnight } from '@/services/progress/fortnight';
 import { BARS_HEIGHT, DayBars } from './DayBars';
 

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { Card, TappableCard } from '@/components/shared/Card';
 import { Icon } from '@/components/shared/Icon';
 import { Text } from '@/components/shared/Text';
-import { counted } from '@/services/progress/figureWords';
+import { counted } from '@/services/numbers/numberWords';
 import { SPACE } from '@/theme';
 
 interface TileProps {

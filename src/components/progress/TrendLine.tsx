@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import { Sparkline } from '@/components/charts/Sparkline';
 import { Text } from '@/components/shared/Text';
-import type { Operation } from '@/services/tasks/task';
 import type { Trend } from '@/services/progress/trend';
 import { trendWords } from '@/services/progress/trendWords';
+import type { Operation } from '@/services/tasks/task';
 import { SPACE } from '@/theme';
 
 const LOOKS = {

@@ -5,7 +5,7 @@ import { Text } from '@/components/shared/Text';
 import type { Fingers } from '@/hooks/padInput/usePadTouches';
 import { activationProps } from '@/hooks/padInput/useTouchSource';
 import { monotonicMs } from '@/services/device/clock';
-import type { PadKey } from '@/services/round/roundMachine';
+import type { PadKey } from '@/services/pad/padGrid';
 import { RADIUS, themedStyles } from '@/theme';
 import { KeyHighlight } from './KeyEcho';
 

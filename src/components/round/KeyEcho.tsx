@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { holds, type Fingers } from '@/hooks/padInput/usePadTouches';
-import type { PadKey } from '@/services/round/roundMachine';
+import type { PadKey } from '@/services/pad/padGrid';
 import { useTrainer } from '@/store/trainerStore';
 import { RADIUS, themedStyles } from '@/theme';
 

@@ -1,5 +1,5 @@
 import { holds, type Fingers } from '@/hooks/padInput/usePadTouches';
-import type { PadKey } from '@/services/round/roundMachine';
+import type { PadKey } from '@/services/pad/padGrid';
 import { trainer, useTrainer } from '@/store/trainerStore';
 import { usePalette } from '@/theme';
 

@@ -2,8 +2,8 @@ import { useRef, type ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { usePadTouches } from '@/hooks/padInput/usePadTouches';
 import { PAD_ROWS } from '@/services/pad/padGrid';
+import type { PadKey } from '@/services/pad/padGrid';
 import type { PadLayout } from '@/services/pad/roundLayout';
-import type { PadKey } from '@/services/round/roundMachine';
 import { SIZE } from '@/theme';
 import { Key } from './Key';
 

@@ -2,9 +2,9 @@ import { Card } from '@/components/shared/Card';
 import { Group } from '@/components/shared/Group';
 import { MathText, Text } from '@/components/shared/Text';
 import { WorkedSteps } from '@/components/working/WorkedSteps';
-import type { Attempt } from '@/services/records/records';
 import type { SkillLesson } from '@/services/focus/skillLesson';
-import { inSeconds } from '@/services/numbers/times';
+import { inSeconds } from '@/services/numbers/numberWords';
+import type { Attempt } from '@/services/records/records';
 import { spokenTask, typedDigits, writtenTask } from '@/services/tasks/taskWords';
 
 function outcomeWords(attempt: Attempt): string {

@@ -3,8 +3,8 @@ import { Icon } from '@/components/shared/Icon';
 import { Tappable } from '@/components/shared/Tappable';
 import { Text } from '@/components/shared/Text';
 import type { Finding } from '@/services/focus/diagnosis';
-import { SKILLS } from '@/services/skills/skills';
 import { evidenceWords } from '@/services/focus/skillWords';
+import { SKILLS } from '@/services/skills/skills';
 import { SPACE, themedStyles } from '@/theme';
 import { SkillBadges } from './SkillBadges';
 

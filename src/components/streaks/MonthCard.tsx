@@ -6,9 +6,9 @@ import { Spread } from '@/components/shared/Spread';
 import { Heading, Text } from '@/components/shared/Text';
 import { dayInWords, monthInWords } from '@/services/calendar/dayNames';
 import type { Day } from '@/services/calendar/days';
+import { counted } from '@/services/numbers/numberWords';
 import type { MonthOverview } from '@/services/overviews/monthOverview';
 import type { DayStat } from '@/services/records/records';
-import { counted } from '@/services/progress/figureWords';
 import { RADIUS, SIZE, SPACE, themedStyles } from '@/theme';
 
 const WEEKDAYS = [...'MTWTFSS'];

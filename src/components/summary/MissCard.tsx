@@ -1,7 +1,7 @@
 import { Text } from '@/components/shared/Text';
 import { TaskCard } from '@/components/working/TaskCard';
+import { NO_FIGURE } from '@/services/numbers/numberWords';
 import type { Attempt } from '@/services/records/records';
-import { NO_FIGURE } from '@/services/numbers/times';
 import { typedDigits } from '@/services/tasks/taskWords';
 
 export function MissCard({ miss, startsOpen }: { miss: Attempt; startsOpen: boolean }) {

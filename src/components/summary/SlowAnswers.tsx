@@ -1,8 +1,8 @@
 import { Button } from '@/components/shared/Button';
 import { Heading, Text } from '@/components/shared/Text';
 import { TaskCard } from '@/components/working/TaskCard';
+import { inSeconds } from '@/services/numbers/numberWords';
 import type { Attempt } from '@/services/records/records';
-import { inSeconds } from '@/services/numbers/times';
 
 interface Props {
   slow: readonly Attempt[];

@@ -1,4 +1,4 @@
-import type { PadKey } from '@/services/round/roundMachine';
+import type { PadKey } from '@/services/pad/padGrid';
 
 export interface KeyboardHandlers {
   enabled: boolean;

@@ -1,5 +1,5 @@
 import { useLayoutEffect } from 'react';
-import type { Digit, PadKey } from '@/services/round/roundMachine';
+import type { Digit, PadKey } from '@/services/pad/padGrid';
 import type { KeyboardHandlers } from './useKeyboard';
 
 const NAMED_KEYS: Record<string, PadKey> = {

@@ -1,10 +1,10 @@
 import { useMemo, useState, type RefObject } from 'react';
 import type { View } from 'react-native';
 import { createStore, type StoreApi } from 'zustand';
-import { monotonicMs } from '@/services/device/clock';
 import { admitPress } from '@/hooks/pressInput/presses';
+import { monotonicMs } from '@/services/device/clock';
 import { keyAt } from '@/services/pad/padGrid';
-import type { PadKey } from '@/services/round/roundMachine';
+import type { PadKey } from '@/services/pad/padGrid';
 import type { TouchSink } from './touchSink';
 import { useTouchSource } from './useTouchSource';
 

@@ -1,5 +1,5 @@
 import { dayOf, dayOfTimestamp, daysBetween, type Moment } from '@/services/calendar/days';
-import { counted } from '@/services/progress/figureWords';
+import { counted } from '@/services/numbers/numberWords';
 import { grantsAccess, type Access } from './billingService';
 
 function trialWords(expiresAt: Access['expiresAt'], now: Moment): string {

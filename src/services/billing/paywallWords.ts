@@ -1,6 +1,6 @@
 import { dayInWords } from '@/services/calendar/dayNames';
 import { dayOf, dayOfTimestamp, type Moment } from '@/services/calendar/days';
-import { counted } from '@/services/progress/figureWords';
+import { counted } from '@/services/numbers/numberWords';
 import type { Access, Offer, Period, Refusal } from './billingService';
 import type { BillingState, ErrandResult } from './purchaseWorkflow';
 

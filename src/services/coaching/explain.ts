@@ -1,8 +1,8 @@
 import { effortOf } from '@/services/tasks/effort';
 import type { Problem, TrickId } from '@/services/tasks/task';
-import { focusOnHardest, focusOnSlip, type Focus } from './openedStep';
 import type { Working } from './methods/method';
 import { trickFor } from './methods/tricks';
+import { focusOnHardest, focusOnSlip, type Focus } from './openedStep';
 import type { Drawing } from './pictures/drawing';
 import { pictureOf } from './pictures/picture';
 import type { Slip } from './slips';

@@ -1,6 +1,6 @@
+import type { Working } from '@/services/coaching/methods/method';
 import { effortOf } from '@/services/tasks/effort';
 import { factKey, type Operation, type Problem } from '@/services/tasks/task';
-import type { Working } from '@/services/coaching/methods/method';
 import { crossingPlaces, isOnePlace, roundUnit } from './places';
 import type { Slip } from './slips';
 import { askedIn, isAwkward, writtenOperands, type Step } from './steps';

@@ -35,5 +35,3 @@ export const crossesAwkwardly = (op: 'add' | 'sub', a: number, b: number) =>
       ? top + bottom > 10 && Math.max(a, b) > above
       : a % above > 0 && a > 2 * above;
   });
-
-export const total = (values: number[]) => values.reduce((sum, value) => sum + value, 0);

@@ -1,10 +1,10 @@
+import { total } from '@/services/numbers/averages';
 import { PAD_ROWS } from '@/services/pad/padGrid';
 import type { Problem } from '@/services/tasks/task';
 import { typedDigits } from '@/services/tasks/taskWords';
 import * as inColumns from './mistakes/inColumns';
 import * as inFacts from './mistakes/inFacts';
 import type { Mistake, Mistakes } from './mistakes/mistake';
-import { total } from './places';
 
 /** How common each slip is among the wrong answers to a task that allows it. Only ratios matter. */
 const SLIPS = [

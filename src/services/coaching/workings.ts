@@ -1,3 +1,4 @@
+import { total } from '@/services/numbers/averages';
 import { effortOf } from '@/services/tasks/effort';
 import { calculate, type Operation, type Problem } from '@/services/tasks/task';
 import type { Method, Working } from './methods/method';
@@ -5,7 +6,6 @@ import { MULTIPLICATION } from './methods/products';
 import { DIVISION } from './methods/quotients';
 import { ADDITION, SUBTRACTION } from './methods/sums';
 import { TRICK_METHODS } from './methods/tricks';
-import { total } from './places';
 import type { Step } from './steps';
 
 const METHODS: Record<Operation, Method[]> = {

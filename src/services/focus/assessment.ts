@@ -1,10 +1,10 @@
-import type { Session } from '@/services/records/records';
-import { chanceOf, firstBelief, supportFrom, updated } from './belief';
 import { isWorkout, type RoundEvidence } from '@/services/learner/evidence';
 import { missChancesIn } from '@/services/learner/missChances';
+import { recentExcess, slownessIn, type Slowness } from '@/services/learner/slowness';
+import type { Session } from '@/services/records/records';
 import { SKILL_IDS, type SkillId } from '@/services/skills/skillIds';
 import { SKILLS } from '@/services/skills/skills';
-import { recentExcess, slownessIn, type Slowness } from '@/services/learner/slowness';
+import { chanceOf, firstBelief, supportFrom, updated } from './belief';
 
 /** The chance of a weakness at which a skill is named. */
 export const NAMED = 0.8;

@@ -1,7 +1,7 @@
 import type { MissChance } from '@/services/learner/missChances';
+import type { Slowness } from '@/services/learner/slowness';
 import type { SkillId } from '@/services/skills/skillIds';
 import { SKILLS } from '@/services/skills/skills';
-import type { Slowness } from '@/services/learner/slowness';
 
 /** The ways to be weak at a skill: how much slower in log time, and the further share missed. */
 const WEAKNESSES = [

@@ -1,9 +1,9 @@
-import type { Records } from '@/services/records/records';
-import { assessSkills, NAMED, type Assessment } from './assessment';
 import { isWorkout, recentEvidence, type RoundEvidence } from '@/services/learner/evidence';
+import type { Records } from '@/services/records/records';
+import type { SkillId } from '@/services/skills/skillIds';
+import { assessSkills, NAMED, type Assessment } from './assessment';
 import { FEWEST_ANSWERS, isSlower, missesMore, skillFigures } from './skillFigures';
 import type { SkillFigures } from './skillFigures';
-import type { SkillId } from '@/services/skills/skillIds';
 
 /** The chances of a weakness at which a skill is looked into, and at which a named one is let go. */
 const DOUBTED = 0.002;

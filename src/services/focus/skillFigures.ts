@@ -1,9 +1,10 @@
-import type { Attempt } from '@/services/records/records';
-import { median, medianMs } from '@/services/numbers/times';
-import { LEVELS, type Operation } from '@/services/tasks/task';
 import type { RoundEvidence } from '@/services/learner/evidence';
+import { median } from '@/services/numbers/averages';
+import { medianMs } from '@/services/numbers/times';
+import type { Attempt } from '@/services/records/records';
 import type { SkillId } from '@/services/skills/skillIds';
 import { SKILLS } from '@/services/skills/skills';
+import { LEVELS, type Operation } from '@/services/tasks/task';
 
 /** Rounds are read back until they hold this many of the skill's answers. */
 const ANSWERS_SHOWN = 20;

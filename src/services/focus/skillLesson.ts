@@ -1,10 +1,10 @@
 import type { Attempt, Records } from '@/services/records/records';
-import type { Problem } from '@/services/tasks/task';
-import { roundsShowing, weakSkill, type Finding } from './diagnosis';
-import { effortOf, msPerEffort } from '@/services/tasks/effort';
-import { newestAnswers, skillFigures, type SkillFigures } from './skillFigures';
 import type { SkillId } from '@/services/skills/skillIds';
 import { SKILLS } from '@/services/skills/skills';
+import { effortOf, msPerEffort } from '@/services/tasks/effort';
+import type { Problem } from '@/services/tasks/task';
+import { roundsShowing, weakSkill, type Finding } from './diagnosis';
+import { newestAnswers, skillFigures, type SkillFigures } from './skillFigures';
 
 /** What a skill's page shows. */
 export interface SkillLesson {

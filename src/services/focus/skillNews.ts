@@ -1,11 +1,11 @@
+import { isWorkout, recentEvidence } from '@/services/learner/evidence';
 import { currentLevels } from '@/services/levels/levelRule';
 import type { Attempt, Records, Session } from '@/services/records/records';
 import { attemptsIn } from '@/services/records/rows';
-import { diagnose, roundsShowing, type Finding } from './diagnosis';
-import { isWorkout, recentEvidence } from '@/services/learner/evidence';
-import { FEWEST_ANSWERS, figuresOf, newestAnswers, skillFigures } from './skillFigures';
 import type { SkillId } from '@/services/skills/skillIds';
 import { SKILLS } from '@/services/skills/skills';
+import { diagnose, roundsShowing, type Finding } from './diagnosis';
+import { FEWEST_ANSWERS, figuresOf, newestAnswers, skillFigures } from './skillFigures';
 import { figureWords } from './skillWords';
 
 /** As few as can show a recovery, so that the figures are from after it. */

@@ -1,9 +1,9 @@
-import { inSeconds } from '@/services/numbers/times';
+import { inSeconds } from '@/services/numbers/numberWords';
+import type { SkillId } from '@/services/skills/skillIds';
+import { SKILLS } from '@/services/skills/skills';
 import type { Operation } from '@/services/tasks/task';
 import type { Finding } from './diagnosis';
 import { isSlower, missesMore, type Figures } from './skillFigures';
-import type { SkillId } from '@/services/skills/skillIds';
-import { SKILLS } from '@/services/skills/skills';
 
 const TASKS_OF: Record<Operation, string> = {
   add: 'additions',

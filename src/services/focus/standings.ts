@@ -1,10 +1,10 @@
+import { recentEvidence } from '@/services/learner/evidence';
+import { recentExcess, slownessIn } from '@/services/learner/slowness';
 import type { Records } from '@/services/records/records';
+import { SKILLS, skillsIn } from '@/services/skills/skills';
 import type { Operation } from '@/services/tasks/task';
 import { roundsShowing, weakSkill } from './diagnosis';
-import { recentEvidence } from '@/services/learner/evidence';
 import { FEWEST_ANSWERS, skillFigures, type SkillFigures } from './skillFigures';
-import { SKILLS, skillsIn } from '@/services/skills/skills';
-import { recentExcess, slownessIn } from '@/services/learner/slowness';
 
 /** Missing a quarter of the tasks ranks like being half as slow again. */
 const MISS_WEIGHT = Math.log(1.5) / 0.25;

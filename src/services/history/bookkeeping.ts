@@ -1,15 +1,15 @@
 import { dayOf, timestampOf, type Moment } from '@/services/calendar/days';
 import { judgeWorkout } from '@/services/levels/levelRule';
+import { withDayChanged } from '@/services/progress/dayFigures';
+import { withSprintScore } from '@/services/progress/sprintBest';
+import { withWorkoutLogged } from '@/services/progress/workoutLog';
 import type { Attempt, Records, Session } from '@/services/records/records';
 import { attemptDay, attemptsIn, findSession, tallied, withRow } from '@/services/records/rows';
 import type { Decision } from '@/services/round/roundMachine';
-import { withSprintScore } from '@/services/progress/sprintBest';
-import { withDayChanged } from '@/services/progress/dayFigures';
 import { streakAfterWorkout } from '@/services/streak/streak';
-import { withTrickScore } from '@/services/tricks/trickProgress';
 import { creditedDay, resumableWorkout } from '@/services/streak/workoutDay';
+import { withTrickScore } from '@/services/tricks/trickProgress';
 import { trimHistory } from './trimming';
-import { withWorkoutLogged } from '@/services/progress/workoutLog';
 
 export const withSession = (records: Records, session: Session): Records => ({
   ...records,

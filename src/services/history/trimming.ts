@@ -1,12 +1,12 @@
 import { dayOf, daysEnding, shiftDay, type Moment } from '@/services/calendar/days';
+import { READ_PER_OPERATION } from '@/services/learner/evidence';
+import { ANSWERS_THAT_DECIDE, openMisses } from '@/services/planning/returningMisses';
+import { newestAnswered } from '@/services/progress/operationFigures';
 import type { Attempt, Records } from '@/services/records/records';
 import { isMiss, workoutAnswers } from '@/services/records/rows';
-import { READ_PER_OPERATION } from '@/services/learner/evidence';
-import { newestAnswered } from '@/services/progress/operationFigures';
-import { factKey, OPERATIONS } from '@/services/tasks/task';
-import { ANSWERS_THAT_DECIDE, openMisses } from '@/services/planning/returningMisses';
 import { MAX_DAYS_AHEAD } from '@/services/streak/streak';
 import { finishedWorkoutOn } from '@/services/streak/workoutDay';
+import { factKey, OPERATIONS } from '@/services/tasks/task';
 
 const MAX_ATTEMPTS = 2000;
 const RECENT_SESSIONS = 30;

@@ -1,10 +1,10 @@
-import { median } from '@/services/numbers/times';
+import { median } from '@/services/numbers/averages';
+import type { SkillId } from '@/services/skills/skillIds';
+import { skillsIn } from '@/services/skills/skills';
 import { columnsOf } from '@/services/tasks/columns';
 import { OPERATIONS, partsOf, type Operation } from '@/services/tasks/task';
 import { oncePerRound, type Answer } from './evidence';
 import { meanOf, type Observation } from './leastSquares';
-import type { SkillId } from '@/services/skills/skillIds';
-import { skillsIn } from '@/services/skills/skills';
 
 // Times are compared as logarithms, and only within one operation of one round. That cancels the
 // learner's speed, their level, a tired day and a month's improvement alike.

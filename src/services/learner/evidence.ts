@@ -1,10 +1,10 @@
 import { isKeySlip } from '@/services/coaching/slips';
 import { targetMsOf } from '@/services/levels/levelTable';
 import type { Attempt, Records, Session } from '@/services/records/records';
-import type { Operation } from '@/services/tasks/task';
-import { effortOf } from '@/services/tasks/effort';
 import type { SkillId } from '@/services/skills/skillIds';
 import { skillsOf } from '@/services/skills/skills';
+import { effortOf } from '@/services/tasks/effort';
+import type { Operation } from '@/services/tasks/task';
 
 /** How far back each operation is read. Trimming keeps this much, so it changes no finding. */
 export const READ_PER_OPERATION = { answers: 200, workoutAnswers: 150 } as const;

@@ -1,6 +1,6 @@
-import { oncePerRound, type Answer, type RoundEvidence } from './evidence';
 import { SKILL_IDS, type SkillId } from '@/services/skills/skillIds';
 import { SKILLS } from '@/services/skills/skills';
+import { oncePerRound, type Answer, type RoundEvidence } from './evidence';
 
 /** Misses for each unit of work. */
 const USUAL_RATE = 0.02;

@@ -1,7 +1,8 @@
+import { typicalEffort } from '@/services/levels/levelEffort';
+import { mean } from '@/services/numbers/averages';
+import { medianMs } from '@/services/numbers/times';
 import type { Attempt } from '@/services/records/records';
 import { effortOf } from '@/services/tasks/effort';
-import { typicalEffort } from '@/services/levels/levelEffort';
-import { mean, medianMs } from '@/services/numbers/times';
 
 /** An answer counts as at most this many times the median, or that part of it: a pause says nothing. */
 const OUTLIER = 2;

@@ -1,6 +1,7 @@
+import { median } from '@/services/numbers/averages';
+import { TIME_CAP_MS } from '@/services/numbers/times';
 import type { Attempt } from '@/services/records/records';
 import { effortOf, msPerEffort } from '@/services/tasks/effort';
-import { median, TIME_CAP_MS } from '@/services/numbers/times';
 
 const MOST_SHOWN = 3;
 const SLOW = { times: 1.5, leastMs: 1000, overQuickest: 1.2 };

@@ -1,9 +1,9 @@
+import type { SkillId } from '@/services/skills/skillIds';
+import { SKILLS } from '@/services/skills/skills';
 import type { Operation } from '@/services/tasks/task';
 import { comparisonsIn, type Comparison } from './comparisons';
 import type { RoundEvidence } from './evidence';
 import { meanOf, regression, withObservations } from './leastSquares';
-import type { SkillId } from '@/services/skills/skillIds';
-import { SKILLS } from '@/services/skills/skills';
 
 /** Until answers show otherwise, time follows effort and scatters by about a third. */
 const PRIOR = { pull: 0.5, variance: 0.33 ** 2, varianceWeight: 10 };

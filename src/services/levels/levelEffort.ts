@@ -1,6 +1,6 @@
-import { levelPool } from './levelTable';
-import type { Level, Operation, Problem } from '@/services/tasks/task';
 import { effortOf } from '@/services/tasks/effort';
+import type { Level, Operation, Problem } from '@/services/tasks/task';
+import { levelPool } from './levelTable';
 
 const SAMPLE_SIZE = 200;
 /** Steps of this share of a pool spread evenly over it, and fall in with no pattern of digits. */

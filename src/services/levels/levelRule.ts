@@ -1,5 +1,5 @@
-import type { Attempt, OperationLevel } from '@/services/records/records';
 import { medianMs } from '@/services/numbers/times';
+import type { Attempt, OperationLevel } from '@/services/records/records';
 import { LEVELS, OPERATIONS, type Level, type Levels, type Operation } from '@/services/tasks/task';
 import { targetMsOf } from './levelTable';
 

@@ -1,4 +1,4 @@
-import { inSeconds } from '@/services/numbers/times';
+import { inSeconds } from '@/services/numbers/numberWords';
 import type { Level, Operation } from '@/services/tasks/task';
 import { OPERATION_WORDS, writtenTask } from '@/services/tasks/taskWords';
 import { TASKS_PER_OPERATION, TOP_LEVEL, type Verdict } from './levelRule';

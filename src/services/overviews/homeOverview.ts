@@ -1,10 +1,10 @@
 import { dayOf, type Moment } from '@/services/calendar/days';
 import { currentLevels } from '@/services/levels/levelRule';
-import type { DayStat, Records } from '@/services/records/records';
 import { statsEnding } from '@/services/progress/dayFigures';
-import type { Levels } from '@/services/tasks/task';
+import type { DayStat, Records } from '@/services/records/records';
 import type { StreakFigures } from '@/services/streak/streak';
 import { streakToShow, workoutToday, type WorkoutToday } from '@/services/streak/workoutDay';
+import type { Levels } from '@/services/tasks/task';
 
 export interface HomeOverview {
   streak: StreakFigures;

@@ -1,6 +1,6 @@
 import { daysBetween, shiftDay, type Day } from '@/services/calendar/days';
-import type { DayStat } from '@/services/records/records';
 import { statsEnding, wasTrained } from '@/services/progress/dayFigures';
+import type { DayStat } from '@/services/records/records';
 
 const firstOfMonth = (day: Day) => `${day.slice(0, 8)}01`;
 

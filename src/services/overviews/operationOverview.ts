@@ -1,12 +1,12 @@
 import { dayOf, type Moment } from '@/services/calendar/days';
-import { bestResult, type Result } from '@/services/progress/workoutLog';
-import { currentLevels, levelBeside } from '@/services/levels/levelRule';
-import type { Records } from '@/services/records/records';
-import { bestSprint } from '@/services/progress/sprintBest';
 import { skillStandings, type SkillStanding } from '@/services/focus/standings';
-import { LEVELS, type Level, type Operation } from '@/services/tasks/task';
+import { currentLevels, levelBeside } from '@/services/levels/levelRule';
+import { bestSprint } from '@/services/progress/sprintBest';
 import { timelineOf, type Timeline, type TimeSpan } from '@/services/progress/timeline';
 import { trendOf, type Trend } from '@/services/progress/trend';
+import { bestResult, type Result } from '@/services/progress/workoutLog';
+import type { Records } from '@/services/records/records';
+import { LEVELS, type Level, type Operation } from '@/services/tasks/task';
 
 export interface OperationOverview {
   level: Level;

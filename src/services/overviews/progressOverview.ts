@@ -1,14 +1,14 @@
 import { dayOf, type Moment } from '@/services/calendar/days';
-import { currentLevels } from '@/services/levels/levelRule';
-import type { Records } from '@/services/records/records';
-import { hasTrained } from '@/services/records/rows';
 import { weakSkill, type Finding } from '@/services/focus/diagnosis';
+import { currentLevels } from '@/services/levels/levelRule';
 import { lastFortnight, type Fortnight } from '@/services/progress/fortnight';
 import { operationFigures, type OperationFigures } from '@/services/progress/operationFigures';
-import { OPERATIONS, type Level, type Operation } from '@/services/tasks/task';
 import { trendOf, type Trend } from '@/services/progress/trend';
+import type { Records } from '@/services/records/records';
+import { hasTrained } from '@/services/records/rows';
 import type { StreakFigures } from '@/services/streak/streak';
 import { streakToShow } from '@/services/streak/workoutDay';
+import { OPERATIONS, type Level, type Operation } from '@/services/tasks/task';
 
 export interface OperationRow {
   op: Operation;

@@ -1,14 +1,14 @@
 import type { Moment } from '@/services/calendar/days';
-import { judgeWorkout, type Verdict } from '@/services/levels/levelRule';
-import type { Attempt, Records, Session } from '@/services/records/records';
-import { attemptsIn, findSession, isMiss, sessionDay } from '@/services/records/rows';
-import { bestSprint } from '@/services/progress/sprintBest';
 import { skillNews, type SkillNews } from '@/services/focus/skillNews';
 import { slowAnswers } from '@/services/learner/slowAnswers';
+import { judgeWorkout, type Verdict } from '@/services/levels/levelRule';
 import { meanMs } from '@/services/numbers/times';
+import { bestSprint } from '@/services/progress/sprintBest';
 import { workoutPace, type Standing, type WorkoutPace } from '@/services/progress/workoutPace';
-import { trickProgressOf } from '@/services/tricks/trickProgress';
+import type { Attempt, Records, Session } from '@/services/records/records';
+import { attemptsIn, findSession, isMiss, sessionDay } from '@/services/records/rows';
 import { countedForDayBefore, streakToShow } from '@/services/streak/workoutDay';
+import { trickProgressOf } from '@/services/tricks/trickProgress';
 import { suggestionAfter, type Suggestion } from './suggestion';
 
 export type LevelResult = Verdict & { standing?: Standing };

@@ -1,7 +1,7 @@
-import { levelBeside } from '@/services/levels/levelRule';
-import type { Session } from '@/services/records/records';
-import { requestLike, type RoundRequest } from '@/services/planning/roundPlan';
 import type { Finding } from '@/services/focus/diagnosis';
+import { levelBeside } from '@/services/levels/levelRule';
+import { requestLike, type RoundRequest } from '@/services/planning/roundPlan';
+import type { Session } from '@/services/records/records';
 import type { Level, Operation } from '@/services/tasks/task';
 import type { LevelResult } from './roundSummary';
 

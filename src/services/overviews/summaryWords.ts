@@ -1,6 +1,6 @@
 import { TASKS_PER_OPERATION, TOP_LEVEL } from '@/services/levels/levelRule';
 import { verdictWords } from '@/services/levels/levelWords';
-import { inSeconds } from '@/services/numbers/times';
+import { inSeconds } from '@/services/numbers/numberWords';
 import { OPERATION_WORDS } from '@/services/tasks/taskWords';
 import { MASTERED_AT } from '@/services/tricks/trickProgress';
 import type { LevelResult, RoundSummary } from './roundSummary';

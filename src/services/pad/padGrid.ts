@@ -1,4 +1,5 @@
-import type { PadKey } from '@/services/round/roundMachine';
+export type Digit = '0' | '1' | '2' | '3' | '4' | '5' | '6' | '7' | '8' | '9';
+export type PadKey = Digit | 'backspace' | 'skip';
 
 export const PAD_ROWS: readonly (readonly PadKey[])[] = [
   ['1', '2', '3'],

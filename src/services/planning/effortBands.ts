@@ -1,7 +1,7 @@
-import { TASKS_PER_OPERATION } from '@/services/levels/levelRule';
-import { effortOf } from '@/services/tasks/effort';
 import { levelSample, oncePerLevel } from '@/services/levels/levelEffort';
+import { TASKS_PER_OPERATION } from '@/services/levels/levelRule';
 import { carriesOrBorrows } from '@/services/skills/skills';
+import { effortOf } from '@/services/tasks/effort';
 import type { Problem } from '@/services/tasks/task';
 
 /** About a fifth of a level's tasks, alike in effort. A workout asks one from each band. */

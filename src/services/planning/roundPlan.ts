@@ -1,19 +1,19 @@
 import { currentLevels } from '@/services/levels/levelRule';
 import { levelPool } from '@/services/levels/levelTable';
-import { interleaved, shuffled } from '@/services/tasks/random';
 import type { OperationChoice, Records, Session } from '@/services/records/records';
 import { attemptsIn, isMiss } from '@/services/records/rows';
+import { PAUSE_MS, SPRINT_MS } from '@/services/round/roundMachine';
 import type { SkillId } from '@/services/skills/skillIds';
-import { drawSkillPractice } from './skillPractice';
 import { SKILLS } from '@/services/skills/skills';
 import { drawProblems, type Pool } from '@/services/tasks/pool';
+import { interleaved, shuffled } from '@/services/tasks/random';
 import { spaced } from '@/services/tasks/spacing';
 import { factKey, OPERATIONS, taskOf } from '@/services/tasks/task';
 import type { Level, Task, TrickId } from '@/services/tasks/task';
 import { TRICK_ROUND_LENGTH, trickOperation, trickPool } from '@/services/tricks/trickTasks';
-import { planWorkout } from './workoutPlan';
 import { newSession, type PlanSources, type RoundPlan } from './newSession';
-import { PAUSE_MS, SPRINT_MS } from '@/services/round/roundMachine';
+import { drawSkillPractice } from './skillPractice';
+import { planWorkout } from './workoutPlan';
 
 const PRACTICE_LENGTH = 20;
 /** As many tasks as the pauses alone leave room for, so a sprint never runs out. */

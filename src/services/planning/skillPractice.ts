@@ -1,10 +1,10 @@
 import { levelPool } from '@/services/levels/levelTable';
+import type { SkillId } from '@/services/skills/skillIds';
+import { isTrivial, SKILLS, usesSkill } from '@/services/skills/skills';
+import { effortOf } from '@/services/tasks/effort';
 import { drawProblems } from '@/services/tasks/pool';
 import type { Random } from '@/services/tasks/random';
 import { LEVELS, type Level, type Levels, type Operation, type Task } from '@/services/tasks/task';
-import { effortOf } from '@/services/tasks/effort';
-import type { SkillId } from '@/services/skills/skillIds';
-import { isTrivial, SKILLS, usesSkill } from '@/services/skills/skills';
 
 /** The share of the round that is spent at the learner's own level, at least. */
 const AT_THE_TOP = 0.4;

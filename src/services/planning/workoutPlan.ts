@@ -2,9 +2,9 @@ import { WORKOUT_LENGTH } from '@/services/levels/levelRule';
 import { liesInLevel } from '@/services/levels/levelTable';
 import type { Attempt, Records } from '@/services/records/records';
 import { attemptsIn } from '@/services/records/rows';
-import { newSession, type PlanSources, type RoundPlan } from './newSession';
-import { LEVELS, OPERATIONS, problemOf, type Task } from '@/services/tasks/task';
 import { resumableWorkout } from '@/services/streak/workoutDay';
+import { LEVELS, OPERATIONS, problemOf, type Task } from '@/services/tasks/task';
+import { newSession, type PlanSources, type RoundPlan } from './newSession';
 import { drawWorkout } from './workoutTasks';
 
 // A plan lists its tasks in order, parted by spaces. "47add38@3" is 47 + 38 at level 3.

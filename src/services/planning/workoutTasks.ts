@@ -1,8 +1,8 @@
 import { dayOf, type Moment } from '@/services/calendar/days';
+import { diagnose } from '@/services/focus/diagnosis';
 import { currentLevels } from '@/services/levels/levelRule';
 import { liesInLevel } from '@/services/levels/levelTable';
 import type { Attempt, Records } from '@/services/records/records';
-import { diagnose } from '@/services/focus/diagnosis';
 import type { SkillId } from '@/services/skills/skillIds';
 import { shuffled, type Random } from '@/services/tasks/random';
 import { spaced } from '@/services/tasks/spacing';

@@ -1,8 +1,6 @@
 import { dayInWords } from '@/services/calendar/dayNames';
 import type { ChartDay } from './fortnight';
 
-export const counted = (count: number, noun: string) => `${count} ${noun}${count === 1 ? '' : 's'}`;
-
 const WORKOUT_WORDS = {
   done: 'workout done',
   unfinished: 'workout unfinished',

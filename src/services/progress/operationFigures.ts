@@ -1,6 +1,6 @@
+import { medianMs } from '@/services/numbers/times';
 import type { Attempt } from '@/services/records/records';
 import type { Operation } from '@/services/tasks/task';
-import { medianMs } from '@/services/numbers/times';
 
 export const FIGURES_WINDOW = 100;
 

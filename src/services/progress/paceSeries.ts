@@ -1,9 +1,9 @@
 import { shiftDay, type Day } from '@/services/calendar/days';
-import { resultsIn, type Result } from './workoutLog';
 import { rowsUpTo } from '@/services/records/datedRows';
 import type { Records } from '@/services/records/records';
-import type { Level, Operation } from '@/services/tasks/task';
 import { MAX_DAYS_AHEAD } from '@/services/streak/streak';
+import type { Level, Operation } from '@/services/tasks/task';
+import { resultsIn, type Result } from './workoutLog';
 
 /** Comparisons look back over this many days with a workout. */
 const RECENT_DAYS = 60;

@@ -1,9 +1,9 @@
 import { daysBetween, shiftDay, type Day } from '@/services/calendar/days';
-import { resultsIn } from './workoutLog';
 import { rowsUpTo } from '@/services/records/datedRows';
 import type { Records } from '@/services/records/records';
 import type { Level, Operation } from '@/services/tasks/task';
 import { meanPace, pacedAt } from './paceSeries';
+import { resultsIn } from './workoutLog';
 
 const SPAN_DAYS = { month: 30, year: 364, all: Infinity };
 const MOST_SLOTS = 52;

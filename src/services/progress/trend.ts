@@ -1,9 +1,9 @@
 import { daysBetween, type Day } from '@/services/calendar/days';
-import type { Result } from './workoutLog';
 import type { Records } from '@/services/records/records';
 import type { Level, Operation } from '@/services/tasks/task';
 import { changeOf, meanPace, pacedAt, recentResults, runsOf, scatter, sumOf } from './paceSeries';
 import type { Change, Paced } from './paceSeries';
+import type { Result } from './workoutLog';
 
 export const WORKOUTS_FOR_A_TREND = 6;
 /**

@@ -1,8 +1,7 @@
 import { shortDate } from '@/services/calendar/dayNames';
 import type { Day } from '@/services/calendar/days';
 import { targetWords } from '@/services/levels/levelWords';
-import { counted } from './figureWords';
-import { inSeconds } from '@/services/numbers/times';
+import { counted, inSeconds } from '@/services/numbers/numberWords';
 import type { Stretch, Timeline } from './timeline';
 import { WORKOUTS_FOR_A_TREND, type Trend } from './trend';
 import type { WorkoutPace } from './workoutPace';

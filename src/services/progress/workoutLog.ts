@@ -1,8 +1,8 @@
 import { shiftDay, type Day } from '@/services/calendar/days';
+import { paceMs } from '@/services/learner/pace';
 import { TASKS_PER_OPERATION } from '@/services/levels/levelRule';
 import { rowOn, rowsUpTo, withDatedRow } from '@/services/records/datedRows';
 import type { Attempt, Records } from '@/services/records/records';
-import { paceMs } from '@/services/learner/pace';
 import { LEVELS, OPERATIONS, type Level, type Operation } from '@/services/tasks/task';
 
 // A workout is six digits for each operation: its level, its right answers, and four for the pace

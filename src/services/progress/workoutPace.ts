@@ -1,10 +1,10 @@
 import type { Day } from '@/services/calendar/days';
-import { bestResult, logBefore, resultOf, type Result } from './workoutLog';
 import { TASKS_PER_OPERATION, TOP_LEVEL } from '@/services/levels/levelRule';
 import type { Attempt, Records } from '@/services/records/records';
 import { OPERATIONS, type Operation } from '@/services/tasks/task';
 import { changeOf, meanPace, pacedAt, recentResults, scatter, sumOf } from './paceSeries';
 import type { Change } from './paceSeries';
+import { bestResult, logBefore, resultOf, type Result } from './workoutLog';
 
 const USUAL_WORKOUTS = { least: 4, most: 10 };
 const SURE = { faster: 1.8, slower: 2.3 };

@@ -1,3 +1,4 @@
+import type { PadKey } from '@/services/pad/padGrid';
 import type { RoundKind } from '@/services/records/records';
 import type { Task } from '@/services/tasks/task';
 
@@ -9,8 +10,6 @@ export const READING_MS = 250;
 const RUN_OF_KEYS_MS = 300;
 const STALL_MS = 3000;
 
-export type Digit = '0' | '1' | '2' | '3' | '4' | '5' | '6' | '7' | '8' | '9';
-export type PadKey = Digit | 'backspace' | 'skip';
 export type Outcome = keyof typeof PAUSE_MS;
 /** Completed, given up, or left in the background for too long. */
 export type Ending = 'over' | 'quit' | 'lapsed';

@@ -1,6 +1,6 @@
 import { daysEnding, type Day, type Moment } from '@/services/calendar/days';
-import { resultsIn } from '@/services/progress/workoutLog';
 import { TASKS_PER_OPERATION } from '@/services/levels/levelRule';
+import { resultsIn } from '@/services/progress/workoutLog';
 import type { DayStat, Records } from '@/services/records/records';
 import { attemptDay, finishedRounds, sessionDay, tallied } from '@/services/records/rows';
 import { OPERATIONS } from '@/services/tasks/task';

@@ -1,5 +1,5 @@
-import { resultsIn } from '@/services/progress/workoutLog';
 import { judgeWorkout, levelAfter } from '@/services/levels/levelRule';
+import { resultsIn } from '@/services/progress/workoutLog';
 import type { OperationLevel, Records, Session } from '@/services/records/records';
 import { attemptsIn, endOf } from '@/services/records/rows';
 import type { Operation } from '@/services/tasks/task';

@@ -1,4 +1,5 @@
 import type { Moment } from '@/services/calendar/days';
+import { withSprintScore } from '@/services/progress/sprintBest';
 import { withWorkoutLogged } from '@/services/progress/workoutLog';
 import { inDateOrder, rowOn } from '@/services/records/datedRows';
 import type { Records, RecordType } from '@/services/records/records';
@@ -10,11 +11,10 @@ import {
   tallied,
   withRow,
 } from '@/services/records/rows';
-import { withSprintScore } from '@/services/progress/sprintBest';
-import { OPERATIONS } from '@/services/tasks/task';
-import { withLessonSeen, withTrickScore } from '@/services/tricks/trickProgress';
 import { streakFromDays } from '@/services/streak/streak';
 import { unfinishedWorkout } from '@/services/streak/workoutDay';
+import { OPERATIONS } from '@/services/tasks/task';
+import { withLessonSeen, withTrickScore } from '@/services/tricks/trickProgress';
 import { impliedDays } from './impliedDays';
 import { impliedLevel } from './impliedLevel';
 import { impliedWorkouts } from './impliedWorkouts';

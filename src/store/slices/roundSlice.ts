@@ -8,11 +8,12 @@ import {
   withRoundFinished,
   withSession,
 } from '@/services/history/bookkeeping';
+import type { PadKey } from '@/services/pad/padGrid';
+import { planRound, type RoundRequest } from '@/services/planning/roundPlan';
 import { hasTrained } from '@/services/records/rows';
 import { awayLimitMs } from '@/services/round/awayLimit';
 import { endingOf, isLive, msUntilTick, openRound, stepRound } from '@/services/round/roundMachine';
-import type { PadKey, Round, RoundEvent, Transition } from '@/services/round/roundMachine';
-import { planRound, type RoundRequest } from '@/services/planning/roundPlan';
+import type { Round, RoundEvent, Transition } from '@/services/round/roundMachine';
 import type { Slice } from '../storeShape';
 
 export interface RoundSlice {

@@ -1,5 +1,6 @@
+import { total } from '@/services/numbers/averages';
 import type { TrickId } from '@/services/tasks/task';
-import { crossingPlaces, total } from '../places';
+import { crossingPlaces } from '../places';
 import type { Step } from '../steps';
 
 /** A rectangle of height `side`, cut along its length. A negative piece is taken off again. */

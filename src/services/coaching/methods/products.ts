@@ -1,4 +1,5 @@
-import { crossingPlaces, isOnePlace, placeParts, roundUnit, total } from '../places';
+import { total } from '@/services/numbers/averages';
+import { crossingPlaces, isOnePlace, placeParts, roundUnit } from '../places';
 import { chain, step, type Move, type Step } from '../steps';
 import {
   bothWays,

@@ -1,4 +1,5 @@
-import { isOnePlace, placeParts, roundUnit, total } from '../places';
+import { total } from '@/services/numbers/averages';
+import { isOnePlace, placeParts, roundUnit } from '../places';
 import { chain, step, type Move } from '../steps';
 import {
   countFrom,

@@ -1,4 +1,4 @@
-import { total } from '../places';
+import { total } from '@/services/numbers/averages';
 
 /** A card's inside on a phone 320 wide. Wider cards scale the drawing up. */
 export const DRAWING_WIDTH = 256;

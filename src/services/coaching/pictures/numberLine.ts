@@ -1,4 +1,4 @@
-import { total } from '../places';
+import { total } from '@/services/numbers/averages';
 import { DRAWING_WIDTH, shareOut, widthOf, type Drawing, type Label, type Stroke } from './drawing';
 
 export interface Jump {

@@ -1,5 +1,5 @@
+import { total } from '@/services/numbers/averages';
 import type { Area } from '../methods/method';
-import { total } from '../places';
 import { DRAWING_WIDTH, shareOut, widthOf, type Drawing, type Label, type Stroke } from './drawing';
 
 const TOP = 20;
