@@ -1,3 +1,4 @@
+import { ROUND_RULES } from '@/services/records/roundKinds';
 import { Keypad } from '@/components/round/Keypad';
 import { QuitDialog } from '@/components/round/QuitDialog';
 import { RoundHeader } from '@/components/round/RoundHeader';
@@ -18,7 +19,7 @@ export function Round() {
 
   return (
     <PageFrame>
-      <Keypad layout={layout.pad} canSkip={kind === 'sprint'} onKey={pressKey}>
+      <Keypad layout={layout.pad} canSkip={!!ROUND_RULES[kind].isSprint} onKey={pressKey}>
         <RoundHeader isTight={layout.isTight} onBack={askToQuit} />
         <TaskPanel layout={layout} onTaskDrawn={taskDrawn} />
       </Keypad>

@@ -1,5 +1,5 @@
 import { Dialog } from '@/components/shared/Dialog';
-import type { RoundKind } from '@/services/records/records';
+import { ROUND_RULES, type RoundKind } from '@/services/records/roundKinds';
 import { MIDNIGHT_GRACE_MINUTES, workoutOutlook } from '@/services/streak/workoutDay';
 import type { Outlook } from '@/services/streak/workoutDay';
 import { useTrainer } from '@/store/trainerStore';
@@ -29,7 +29,9 @@ interface Props {
 export function QuitDialog({ kind, onKeepGoing, onQuit }: Props) {
   // Follows the store, since midnight can pass while the dialog is open.
   const message = useTrainer(({ records, today }) =>
-    kind === 'daily' ? workoutWords(workoutOutlook(records, today)) : 'This round will not count.'
+    ROUND_RULES[kind].isWorkout
+      ? workoutWords(workoutOutlook(records, today))
+      : 'This round will not count.'
   );
   return (
     <Dialog

@@ -5,7 +5,7 @@ import { Group } from '@/components/shared/Group';
 import { ProgressBar } from '@/components/shared/ProgressBar';
 import { Text } from '@/components/shared/Text';
 import { useRound } from '@/hooks/useRound';
-import { SPRINT_MS, type Round } from '@/services/round/roundMachine';
+import { isSprint, SPRINT_MS, type Round } from '@/services/round/roundMachine';
 import { SPACE } from '@/theme';
 
 interface Counts {
@@ -17,13 +17,13 @@ interface Counts {
 }
 
 const countsOf = (round: Round): Counts =>
-  round.kind === 'sprint'
+  isSprint(round)
     ? { count: round.secondsLeft, outOf: SPRINT_MS / 1000, score: round.score }
     : { count: round.decided, outOf: round.length };
 
 function Meter({ isTight }: { isTight: boolean }) {
   const { count, outOf, score } = useRound(useShallow(countsOf));
-  const isSprint = score !== undefined;
+  const hasClock = score !== undefined;
   const held = (size: number) => (isTight ? size : undefined);
   return (
     <>
@@ -33,17 +33,17 @@ function Meter({ isTight }: { isTight: boolean }) {
       <Group
         style={styles.counts}
         sentence={
-          isSprint ? `${count} seconds left, ${score} right` : `${count} of ${outOf} answered`
+          hasClock ? `${count} seconds left, ${score} right` : `${count} of ${outOf} answered`
         }
       >
         <Text
-          preset={isSprint ? 'heading' : 'strong'}
-          fixedSize={held(isSprint ? 20 : 16)}
+          preset={hasClock ? 'heading' : 'strong'}
+          fixedSize={held(hasClock ? 20 : 16)}
           testID="round-progress"
         >
-          {isSprint ? `${count} s` : `${count}/${outOf}`}
+          {hasClock ? `${count} s` : `${count}/${outOf}`}
         </Text>
-        {isSprint && (
+        {hasClock && (
           <Text preset="caption" fixedSize={held(12)} tone="quietText">
             {score} right
           </Text>

@@ -1,3 +1,4 @@
+import { isWorkout, rulesOf } from '@/services/records/roundKinds';
 import { dayOf, timestampOf, type Moment } from '@/services/calendar/days';
 import { judgeWorkout } from '@/services/levels/levelRule';
 import { withDayChanged } from '@/services/progress/dayFigures';
@@ -58,7 +59,7 @@ export function withAnswer(
   };
   const session = tallied(sessionOf(records, ids.sessionId), attempt);
   const next = withSession({ ...records, Attempt: [...records.Attempt, attempt] }, session);
-  return session.kind === 'daily' ? withDayCounts(next, [attempt], now) : next;
+  return isWorkout(session) ? withDayCounts(next, [attempt], now) : next;
 }
 
 function withWorkoutCredited(records: Records, workout: Session, now: Moment): Records {
@@ -82,9 +83,9 @@ function withWorkoutCredited(records: Records, workout: Session, now: Moment): R
 export function withRoundFinished(records: Records, sessionId: string, now: Moment): Records {
   const session = sessionOf(records, sessionId);
   let next = withSession(records, ended(session, 'finished', now));
-  if (session.kind === 'daily') next = withWorkoutCredited(next, session, now);
+  if (isWorkout(session)) next = withWorkoutCredited(next, session, now);
   else next = withDayCounts(next, attemptsIn(next, sessionId), now);
-  if (session.kind === 'sprint') next = withSprintScore(next, session, timestampOf(now));
+  if (rulesOf(session).isSprint) next = withSprintScore(next, session, timestampOf(now));
   if (session.trickId) next = withTrickScore(next, session.trickId, session.rightCount);
   return trimHistory(next, now);
 }
@@ -97,7 +98,7 @@ export function withLeftRoundsClosed(records: Records, now: Moment): Records {
   const resumable = resumableWorkout(records, now);
   const left = records.Session.filter((s) => s.status === 'active' && s !== resumable);
   if (left.length === 0) return records;
-  const discarded = new Set(left.filter((s) => s.kind !== 'daily').map((s) => s.id));
+  const discarded = new Set(left.filter((s) => !isWorkout(s)).map((s) => s.id));
   const closed = left.reduce<Records>(
     (next, session) => withSession(next, ended(session, 'abandoned', now)),
     { ...records, Attempt: records.Attempt.filter((a) => !discarded.has(a.sessionId)) }

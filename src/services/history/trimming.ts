@@ -1,3 +1,4 @@
+import { isWorkout } from '@/services/records/roundKinds';
 import { dayOf, daysEnding, shiftDay, type Moment } from '@/services/calendar/days';
 import { READ_PER_OPERATION } from '@/services/learner/evidence';
 import { ANSWERS_THAT_DECIDE, openMisses } from '@/services/planning/returningMisses';
@@ -77,7 +78,7 @@ export function trimHistory(records: Records, now: Moment): Records {
   const whole = sessionsKeptWhole(records, now);
   const kept = keptAttempts(records, whole, now);
   // The chart tells a day with an unfinished workout from a day without one.
-  const unfinished = Session.filter((s) => s.kind === 'daily' && s.status !== 'finished');
+  const unfinished = Session.filter((s) => isWorkout(s) && s.status !== 'finished');
   const recent = [Session, unfinished].flatMap((sessions) => sessions.slice(-RECENT_SESSIONS));
   const needed = new Set([
     ...whole,

@@ -1,3 +1,4 @@
+import { rulesOf } from '@/services/records/roundKinds';
 import { isKeySlip } from '@/services/coaching/slips';
 import { targetMsOf } from '@/services/levels/levelTable';
 import type { Attempt, Records, Session } from '@/services/records/records';
@@ -44,11 +45,12 @@ function answerOf(attempt: Attempt): Answer | null {
   return answer;
 }
 
-export const isWorkout = ({ session }: Pick<RoundEvidence, 'session'>) => session.kind === 'daily';
+export const isWorkout = ({ session }: Pick<RoundEvidence, 'session'>) =>
+  !!rulesOf(session).isWorkout;
 
-/** Tricks, reviews and rounds on one skill ask what was just shown or rehearsed. */
-const isUnrehearsed = ({ kind, skill, status }: Session) =>
-  kind === 'daily' || ((kind === 'practice' || kind === 'sprint') && !skill && status !== 'active');
+/** Any round but a workout may yet be quit, and then never counts. */
+const isUnrehearsed = (session: Session) =>
+  rulesOf(session).testsLearner && (isWorkout({ session }) || session.status !== 'active');
 
 /** The recent rounds that test the learner, in the order of their last answers. */
 export function recentEvidence({ Attempt, Session }: Records): RoundEvidence[] {

@@ -1,3 +1,4 @@
+import { rulesOf } from '@/services/records/roundKinds';
 import type { Moment } from '@/services/calendar/days';
 import { skillNews, type SkillNews } from '@/services/focus/skillNews';
 import { slowAnswers } from '@/services/learner/slowAnswers';
@@ -60,11 +61,11 @@ export function summarizeRound(
 ): RoundSummary | undefined {
   const session = findSession(records, sessionId);
   if (session?.status !== 'finished') return undefined;
-  const { kind } = session;
+  const rules = rulesOf(session);
   const attempts = attemptsIn(records, sessionId);
   const answered = attempts.filter((attempt) => !attempt.skipped);
   const whole = answered.length === session.totalCount ? answered : [];
-  const workout = kind === 'daily' ? summarizeWorkout(records, session, answered, now) : undefined;
+  const workout = rules.isWorkout ? summarizeWorkout(records, session, answered, now) : undefined;
   const { weak, ...skillNotes } = skillNews(records, session);
   const best = bestSprint(records.SprintBest, session);
   return {
@@ -73,11 +74,11 @@ export function summarizeRound(
     meanMs: meanMs(whole),
     skipped: attempts.length - answered.length,
     misses: answered.filter(isMiss),
-    slow: kind === 'daily' || kind === 'practice' ? slowAnswers(whole) : [],
+    slow: rules.listsSlowAnswers ? slowAnswers(whole) : [],
     suggestion: suggestionAfter(session, workout?.levels ?? [], weak),
     workout,
     ...skillNotes,
-    ...(kind === 'sprint' && {
+    ...(rules.isSprint && {
       sprint: { best: best?.score ?? 0, isNewBest: best?.achievedAt === session.endedAt },
     }),
     ...(session.trickId && { trick: trickProgressOf(records.TrickProgress, session.trickId) }),

@@ -1,3 +1,4 @@
+import { isWorkout } from '@/services/records/roundKinds';
 import { dayOf, type Moment } from '@/services/calendar/days';
 import type { DayStat, Records } from '@/services/records/records';
 import { sessionDay } from '@/services/records/rows';
@@ -17,7 +18,7 @@ export interface Fortnight {
 
 export function lastFortnight(records: Records, now: Moment): Fortnight {
   const unfinished = records.Session.filter(
-    ({ kind, status, totalCount }) => kind === 'daily' && status !== 'finished' && totalCount > 0
+    (session) => isWorkout(session) && session.status !== 'finished' && session.totalCount > 0
   ).map((session) => sessionDay(session, now));
   const days = statsEnding(records.DayStat, dayOf(now), CHART_DAYS).map((stat): ChartDay => ({
     ...stat,

@@ -2,12 +2,11 @@ import type { Day } from '@/services/calendar/days';
 import type { SkillId } from '@/services/skills/skillIds';
 import type { Level, Operation, Task, TrickId } from '@/services/tasks/task';
 
-export const ROUND_KINDS = ['daily', 'practice', 'sprint', 'trick', 'review'] as const;
+export const SESSION_KINDS = ['daily', 'practice', 'sprint', 'trick', 'review'] as const;
 export const SESSION_STATUSES = ['active', 'finished', 'abandoned'] as const;
 export const PRACTICE_MODES = ['practice', 'sprint'] as const;
 export const ACCESS_STATUSES = ['none', 'trial', 'active', 'expired'] as const;
 
-export type RoundKind = (typeof ROUND_KINDS)[number];
 export type AccessStatus = (typeof ACCESS_STATUSES)[number];
 export type OperationChoice = Operation | 'mix';
 
@@ -19,7 +18,7 @@ export interface OperationLevel {
 
 export interface Session {
   id: string;
-  kind: RoundKind;
+  kind: (typeof SESSION_KINDS)[number];
   op: OperationChoice;
   level?: Level | null;
   trickId?: TrickId | null;
@@ -34,7 +33,7 @@ export interface Session {
   day?: Day;
   /** A workout's time zone: where it began, and once finished, where it ended. */
   utcOffsetMinutes?: number;
-  /** An unfinished workout's tasks, packed as `workout/workoutPlan.ts` describes. */
+  /** An unfinished workout's tasks, packed as `planning/workoutPlan.ts` describes. */
   plan?: string;
 }
 
@@ -57,7 +56,7 @@ export interface DayStat {
   dailyDone: boolean;
 }
 
-/** The workouts that counted for one date, packed as `history/workoutLog.ts` describes. */
+/** The workouts that counted for one date, packed as `progress/workoutLog.ts` describes. */
 export interface WorkoutLog {
   date: Day;
   workouts: string;

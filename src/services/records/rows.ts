@@ -1,3 +1,4 @@
+import { isWorkout } from './roundKinds';
 import { dayOfTimestamp, type Day, type Moment } from '@/services/calendar/days';
 import type { Attempt, Records, Session } from './records';
 
@@ -18,7 +19,7 @@ export const attemptsIn = (records: Records, sessionId: string) =>
 
 /** The answers given in daily workouts, finished or not. */
 export function workoutAnswers(records: Records): Attempt[] {
-  const workouts = new Set(records.Session.filter((s) => s.kind === 'daily').map((s) => s.id));
+  const workouts = new Set(records.Session.filter(isWorkout).map((s) => s.id));
   return records.Attempt.filter((attempt) => workouts.has(attempt.sessionId));
 }
 

@@ -1,5 +1,5 @@
 import type { PadKey } from '@/services/pad/padGrid';
-import type { RoundKind } from '@/services/records/records';
+import { ROUND_RULES, type RoundKind } from '@/services/records/roundKinds';
 import type { Task } from '@/services/tasks/task';
 
 export const PAUSE_MS = { right: 150, skipped: 150, wrong: 600 } as const;
@@ -92,6 +92,8 @@ export function openRound(
   };
 }
 
+export const isSprint = ({ kind }: Round) => ROUND_RULES[kind].isSprint === true;
+
 const roundTime = (round: Round, at: number) =>
   Math.min(at, round.away?.at ?? at) - round.backgroundMs;
 
@@ -128,7 +130,7 @@ export function msUntilTick(round: Round, at: number): number {
   return Math.min(
     pauseMsLeft(round, at),
     msUntilStall(round, at),
-    round.kind === 'sprint' ? untilNextSecond : Infinity
+    isSprint(round) ? untilNextSecond : Infinity
   );
 }
 
@@ -165,7 +167,7 @@ export function msUntilKeysCount(round: Round, at: number): number {
 }
 
 function press(round: Round, key: PadKey, at: number): Transition {
-  if (key === 'skip' && round.kind !== 'sprint') return { round };
+  if (key === 'skip' && !isSprint(round)) return { round };
   const time = roundTime(round, at);
   if (msUntilKeysCount(round, at) > 0) return { round: { ...round, ignoredAt: time } };
   return { ...enter(round, key, time), isKeyTaken: true };
@@ -192,7 +194,7 @@ const tick = (round: Round, at: number): Round => ({
 
 function comeBack(round: Round, event: Extract<RoundEvent, { type: 'returned' }>): Round {
   if (!round.away) return round;
-  const isUnseenSprint = round.kind === 'sprint' && sprintMsLeft(round, event.at) === SPRINT_MS;
+  const isUnseenSprint = isSprint(round) && sprintMsLeft(round, event.at) === SPRINT_MS;
   // The wall clock, because the monotonic one stops while a phone sleeps.
   const wasLong = event.epochMs - round.away.epochMs > event.awayLimitMs;
   const lapsed = wasLong && hasTasksLeft(round) && !isUnseenSprint;
@@ -203,7 +205,7 @@ function comeBack(round: Round, event: Extract<RoundEvent, { type: 'returned' }>
 /** The one state machine behind every kind of round. */
 export function stepRound(round: Round, event: RoundEvent): Transition {
   if (endingOf(round)) return { round };
-  if (round.kind === 'sprint' && sprintMsLeft(round, event.at) === 0) {
+  if (isSprint(round) && sprintMsLeft(round, event.at) === 0) {
     return { round: { ...round, phase: 'over' }, finished: hasTasksLeft(round) };
   }
   switch (event.type) {

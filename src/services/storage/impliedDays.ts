@@ -1,3 +1,4 @@
+import { isWorkout } from '@/services/records/roundKinds';
 import { daysEnding, type Day, type Moment } from '@/services/calendar/days';
 import { TASKS_PER_OPERATION } from '@/services/levels/levelRule';
 import { resultsIn } from '@/services/progress/workoutLog';
@@ -12,7 +13,7 @@ export function impliedDays(records: Records, now: Moment): DayStat[] {
     days.get(date) ?? { date, rightCount: 0, totalCount: 0, dailyDone: false };
 
   // Rounds other than workouts count only once they are finished.
-  const underWay = records.Session.filter((s) => s.status === 'active' && s.kind !== 'daily');
+  const underWay = records.Session.filter((s) => s.status === 'active' && !isWorkout(s));
   for (const attempt of records.Attempt) {
     if (attempt.skipped || underWay.some(({ id }) => id === attempt.sessionId)) continue;
     const date = attemptDay(attempt, now);

@@ -1,17 +1,16 @@
+import { isWorkout, rulesOf } from '@/services/records/roundKinds';
 import { judgeWorkout, levelAfter } from '@/services/levels/levelRule';
 import { resultsIn } from '@/services/progress/workoutLog';
 import type { OperationLevel, Records, Session } from '@/services/records/records';
 import { attemptsIn, endOf } from '@/services/records/rows';
 import type { Operation } from '@/services/tasks/task';
 
-/** Workouts, tricks and rounds without a chosen level are set at the learner's own. */
-const showsOwnLevel = ({ kind, level, skill }: Session) =>
-  kind === 'daily' || (kind !== 'review' && !level && !skill);
+const showsOwnLevel = (session: Session) => rulesOf(session).usesOwnLevels && !session.level;
 
 function fromRounds(records: Records, op: Operation): OperationLevel | undefined {
   for (const session of records.Session.filter(showsOwnLevel).reverse()) {
     const own = attemptsIn(records, session.id).filter((attempt) => attempt.op === op);
-    const movedLevels = session.kind === 'daily' && session.status === 'finished';
+    const movedLevels = isWorkout(session) && session.status === 'finished';
     const level = movedLevels ? judgeWorkout(own)[0]?.to : own[0]?.level;
     // What came before a workout whose answers are gone is out of date.
     if (level || movedLevels) return level && { op, level, updatedAt: endOf(session) };

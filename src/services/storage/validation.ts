@@ -3,7 +3,7 @@ import {
   ACCESS_STATUSES,
   EMPTY_RECORDS,
   PRACTICE_MODES,
-  ROUND_KINDS,
+  SESSION_KINDS,
   SESSION_STATUSES,
 } from '@/services/records/records';
 import type { Attempt, DayStat, Records, RecordType, Session } from '@/services/records/records';
@@ -50,7 +50,7 @@ const CHECKS: { [Type in RecordType]: Record<keyof RowOf<Records[Type]>, Check> 
   OperationLevel: { op, level, updatedAt: timestamp },
   Session: {
     id: text,
-    kind: oneOf(ROUND_KINDS),
+    kind: oneOf(SESSION_KINDS),
     op: opChoice,
     level: optional(level),
     trickId: optional(trickId),

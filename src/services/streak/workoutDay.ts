@@ -1,3 +1,4 @@
+import { isWorkout } from '@/services/records/roundKinds';
 import { dayOf, MINUTE_MS, msSinceEndOf, shiftDay } from '@/services/calendar/days';
 import type { Day, Moment } from '@/services/calendar/days';
 import { WORKOUT_LENGTH } from '@/services/levels/levelRule';
@@ -39,7 +40,7 @@ export const creditedDay = (records: Records, workout: Session, now: Moment): Da
   savesYesterday(records, workout, now) ? yesterdayOf(now) : dayOf(now);
 
 export const unfinishedWorkout = (records: Records) =>
-  records.Session.findLast((s) => s.kind === 'daily' && s.status === 'active');
+  records.Session.findLast((s) => isWorkout(s) && s.status === 'active');
 
 export interface Outlook {
   /** How long the workout can be taken up again once it is left. */
@@ -67,13 +68,13 @@ export const resumableWorkout = (records: Records, now: Moment) =>
 /** The newest workout that was finished for `day`. */
 export const finishedWorkoutOn = (records: Records, day: Day, now: Moment) =>
   records.Session.findLast(
-    (s) => s.kind === 'daily' && s.status === 'finished' && sessionDay(s, now) === day
+    (s) => isWorkout(s) && s.status === 'finished' && sessionDay(s, now) === day
   );
 
 /** Whether this is a workout that ended just after midnight and counted for the day before. */
 export function countedForDayBefore(session: Session, now: Moment): boolean {
-  const { kind, status, endedAt } = session;
-  if (kind !== 'daily' || status !== 'finished' || !endedAt) return false;
+  const { status, endedAt } = session;
+  if (!isWorkout(session) || status !== 'finished' || !endedAt) return false;
   const end = inZoneOf(session, { ...now, epochMs: Date.parse(endedAt) });
   return session.day === yesterdayOf(end);
 }

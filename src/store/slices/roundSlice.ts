@@ -1,3 +1,4 @@
+import { kindOf } from '@/services/records/roundKinds';
 import { randomUUID } from 'expo-crypto';
 import { grantsAccess } from '@/services/billing/billingService';
 import { currentMoment, monotonicMs } from '@/services/device/clock';
@@ -12,7 +13,14 @@ import type { PadKey } from '@/services/pad/padGrid';
 import { planRound, type RoundRequest } from '@/services/planning/roundPlan';
 import { hasTrained } from '@/services/records/rows';
 import { awayLimitMs } from '@/services/round/awayLimit';
-import { endingOf, isLive, msUntilTick, openRound, stepRound } from '@/services/round/roundMachine';
+import {
+  endingOf,
+  isLive,
+  isSprint,
+  msUntilTick,
+  openRound,
+  stepRound,
+} from '@/services/round/roundMachine';
 import type { Round, RoundEvent, Transition } from '@/services/round/roundMachine';
 import type { Slice } from '../storeShape';
 
@@ -61,7 +69,7 @@ export const roundSlice: Slice<RoundSlice> = (set, get) => {
     if (isKeyTaken) giveKeyFeedback(get().records.Settings, decision?.outcome);
     if (ending) get().followDate();
     if (ending === 'lapsed') {
-      get().tell({ about: round.kind === 'sprint' ? 'sprintLapsed' : 'workoutClosed' });
+      get().tell({ about: isSprint(round) ? 'sprintLapsed' : 'workoutClosed' });
     }
   }
 
@@ -77,7 +85,7 @@ export const roundSlice: Slice<RoundSlice> = (set, get) => {
       const { session, tasks, answeredBefore } = planRound(records, request, sources);
       const about = {
         sessionId: session.id,
-        kind: session.kind,
+        kind: kindOf(session),
         isFirstEver: !hasTrained(records),
         decided: answeredBefore,
       };
