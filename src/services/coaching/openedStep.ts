@@ -1,6 +1,6 @@
 import type { Working } from '@/services/coaching/methods/method';
 import { effortOf } from '@/services/tasks/effort';
-import { factKey, type Operation, type Problem } from '@/services/tasks/task';
+import { factKey, isSum, type Problem } from '@/services/tasks/task';
 import { crossingPlaces, isOnePlace, roundUnit } from './places';
 import type { Slip } from './slips';
 import { askedIn, isAwkward, writtenOperands, type Step } from './steps';
@@ -21,8 +21,6 @@ export interface Focus {
   /** The working has a round number where the slip had a carry or a borrow. */
   avoidsSlip?: boolean;
 }
-
-const isSum = (op: Operation) => op === 'add' || op === 'sub';
 
 /** The working of a task such as 32 − 7 is already that one step, opened. */
 const isOneJump = ({ op, a, b }: Problem) => isSum(op) && isOnePlace(Math.min(a, b));

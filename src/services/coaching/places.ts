@@ -1,3 +1,4 @@
+import type { SumOperation } from '@/services/tasks/task';
 import { columnsOf } from '@/services/tasks/columns';
 
 /** 407 is [400, 7]. */
@@ -20,14 +21,14 @@ export const gapUpTo = (value: number, unit: number) => unit - (value % unit);
 export const digitAt = (value: number, place: number) => Math.floor(value / 10 ** place) % 10;
 
 /** The places that pass a carry on, or that borrow. */
-export const crossingPlaces = (op: 'add' | 'sub', a: number, b: number) =>
+export const crossingPlaces = (op: SumOperation, a: number, b: number) =>
   columnsOf(op, a, b).flatMap(({ crosses }, place) => (crosses ? [place] : []));
 
 /**
  * A carry or borrow that is more than a basic fact. 70 + 50 and 160 − 70 are facts in tens, and
  * 46 + 4 and 300 − 20 are pairs of ten.
  */
-export const crossesAwkwardly = (op: 'add' | 'sub', a: number, b: number) =>
+export const crossesAwkwardly = (op: SumOperation, a: number, b: number) =>
   columnsOf(op, a, b).some(({ top, bottom, crosses }, place) => {
     const above = 10 ** (place + 1);
     if (!crosses || bottom === 0) return false;

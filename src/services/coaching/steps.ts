@@ -1,4 +1,4 @@
-import { calculate, type Operation } from '@/services/tasks/task';
+import { calculate, isSum, type Operation } from '@/services/tasks/task';
 import { OPERATION_WORDS } from '@/services/tasks/taskWords';
 import { crossesAwkwardly } from './places';
 
@@ -31,7 +31,7 @@ export const askedIn = ({ op, operands: [a = 0, b = 0] }: Step) => ({ op, a, b }
 
 export function isAwkward(line: Step): boolean {
   const { op, a, b } = askedIn(line);
-  return (op === 'add' || op === 'sub') && crossesAwkwardly(op, a, b);
+  return isSum(op) && crossesAwkwardly(op, a, b);
 }
 
 export const writtenOperands = ({ op, operands }: Step) =>

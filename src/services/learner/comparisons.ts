@@ -2,7 +2,7 @@ import { median } from '@/services/numbers/averages';
 import type { SkillId } from '@/services/skills/skillIds';
 import { skillsIn } from '@/services/skills/skills';
 import { columnsOf } from '@/services/tasks/columns';
-import { OPERATIONS, partsOf, type Operation } from '@/services/tasks/task';
+import { isSum, OPERATIONS, partsOf, type Operation } from '@/services/tasks/task';
 import { oncePerRound, type Answer } from './evidence';
 import { meanOf, type Observation } from './leastSquares';
 
@@ -34,7 +34,7 @@ const sizeOf = (value: number, sizes: readonly number[]): number =>
 function traitsOf({ attempt, effort }: Answer): number[] {
   const { op, a, b } = attempt;
   const [x, y] = partsOf(attempt);
-  if (op === 'mul' || op === 'div') {
+  if (!isSum(op)) {
     const size = sizeOf(x, DIGIT_SIZES.product) * sizeOf(y, DIGIT_SIZES.product);
     return [Math.log(effort), Math.log1p(size / TYPICAL_SIZE.product)];
   }

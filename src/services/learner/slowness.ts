@@ -1,6 +1,6 @@
 import type { SkillId } from '@/services/skills/skillIds';
 import { SKILLS } from '@/services/skills/skills';
-import type { Operation } from '@/services/tasks/task';
+import { isSum, type Operation } from '@/services/tasks/task';
 import { comparisonsIn, type Comparison } from './comparisons';
 import type { RoundEvidence } from './evidence';
 import { meanOf, regression, withObservations } from './leastSquares';
@@ -18,8 +18,6 @@ export interface Slowness {
   precision: number;
 }
 
-const isAdditive = (op: Operation) => op === 'add' || op === 'sub';
-
 function pooled(comparisons: readonly Comparison[]) {
   const answers = comparisons.flatMap((comparison) => comparison.answers);
   return { moments: withObservations([], answers), freedom: answers.length - comparisons.length };
@@ -28,15 +26,15 @@ function pooled(comparisons: readonly Comparison[]) {
 /** Learns how this learner's time depends on the task, and gives a skill's slowness by round. */
 export function slownessIn(rounds: readonly RoundEvidence[]) {
   const byRound = rounds.map(comparisonsIn);
-  const sums = pooled(byRound.flat().filter(({ op }) => isAdditive(op)));
-  const products = pooled(byRound.flat().filter(({ op }) => !isAdditive(op)));
+  const sums = pooled(byRound.flat().filter(({ op }) => isSum(op)));
+  const products = pooled(byRound.flat().filter(({ op }) => !isSum(op)));
 
   return (skill: SkillId, ops: readonly Operation[] = SKILLS[skill].ops): Slowness[] => {
     const gapsByRound = byRound.map((comparisons) =>
       comparisons.flatMap(({ op, gaps }) => (ops.includes(op) && gaps[skill]) || [])
     );
     const gaps = gapsByRound.flat();
-    const { moments, freedom } = ops.some(isAdditive) ? sums : products;
+    const { moments, freedom } = ops.some(isSum) ? sums : products;
     // Fitted without the skill's own gaps, or a weakness would explain itself away.
     const fit = regression(withObservations(moments, gaps, -1), PRIOR.pull);
     const scatter =

@@ -1,5 +1,12 @@
 import { pairPool, type Pool, type Span } from '@/services/tasks/pool';
-import { problemOf, type Level, type Operation, type Problem } from '@/services/tasks/task';
+import {
+  isSum,
+  partsOf,
+  problemOf,
+  type Level,
+  type Operation,
+  type Problem,
+} from '@/services/tasks/task';
 
 type Operands = readonly [Span, Span];
 
@@ -24,10 +31,7 @@ const EXAMPLES: Record<Level, Record<'addends' | 'factors', [number, number]>> =
   6: { addends: [3476, 582], factors: [326, 7] },
 };
 
-const isAdditive = (op: Operation) => op === 'add' || op === 'sub';
-
-const operandsOf = (op: Operation, level: Level) =>
-  TABLE[level][isAdditive(op) ? 'addends' : 'factors'];
+const operandsOf = (op: Operation, level: Level) => TABLE[level][isSum(op) ? 'addends' : 'factors'];
 
 export const targetMsOf = (level: Level) => TABLE[level].targetMs;
 
@@ -41,12 +45,12 @@ function tableProblem(op: Operation, x: number, y: number): Problem {
 export const levelPool = (op: Operation, level: Level): Pool =>
   pairPool(...operandsOf(op, level), (x, y) => tableProblem(op, x, y));
 
-export function liesInLevel({ op, a, b, answer }: Problem, level: Level): boolean {
-  const [xs, ys] = operandsOf(op, level);
-  const x = op === 'sub' || op === 'div' ? answer : a;
-  return x >= xs.min && x <= xs.max && b >= ys.min && b <= ys.max;
+export function liesInLevel(problem: Problem, level: Level): boolean {
+  const [xs, ys] = operandsOf(problem.op, level);
+  const [x, y] = partsOf(problem);
+  return x >= xs.min && x <= xs.max && y >= ys.min && y <= ys.max;
 }
 
 /** A task that shows what the level asks. */
 export const levelExample = (op: Operation, level: Level): Problem =>
-  tableProblem(op, ...EXAMPLES[level][isAdditive(op) ? 'addends' : 'factors']);
+  tableProblem(op, ...EXAMPLES[level][isSum(op) ? 'addends' : 'factors']);

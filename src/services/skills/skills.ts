@@ -1,5 +1,5 @@
 import { columnsOf } from '@/services/tasks/columns';
-import { OPERATIONS, partsOf, problemOf } from '@/services/tasks/task';
+import { isSum, OPERATIONS, partsOf, problemOf } from '@/services/tasks/task';
 import type { Level, Operation, Problem } from '@/services/tasks/task';
 import { SKILL_IDS, type SkillId } from './skillIds';
 
@@ -17,8 +17,7 @@ interface Skill {
   isIn(problem: Problem): boolean;
 }
 
-const columns = ({ op, a, b }: Problem) =>
-  op === 'add' || op === 'sub' ? columnsOf(op, a, b) : [];
+const columns = ({ op, a, b }: Problem) => (isSum(op) ? columnsOf(op, a, b) : []);
 
 export const carriesOrBorrows = (problem: Problem) =>
   columns(problem).some((column) => column.crosses);
@@ -124,6 +123,6 @@ export const skillsOf = (problem: Problem) =>
 export function isTrivial(problem: Problem): boolean {
   const hasRoundPartOr = (easy: number) =>
     partsOf(problem).some((part) => part === easy || part % 10 === 0);
-  if (problem.op === 'mul' || problem.op === 'div') return hasRoundPartOr(2);
+  if (!isSum(problem.op)) return hasRoundPartOr(2);
   return hasRoundPartOr(1) && !carriesOrBorrows(problem);
 }

@@ -1,3 +1,5 @@
+import type { SumOperation } from './task';
+
 /** One place of a written sum or difference. */
 export interface Column {
   top: number;
@@ -7,7 +9,7 @@ export interface Column {
 }
 
 /** The places of `a + b` or `a − b`, ones first. */
-export function columnsOf(op: 'add' | 'sub', a: number, b: number): Column[] {
+export function columnsOf(op: SumOperation, a: number, b: number): Column[] {
   const columns: Column[] = [];
   for (let x = a, y = b, owed = 0; x > 0 || y > 0; x = Math.floor(x / 10), y = Math.floor(y / 10)) {
     const top = x % 10;

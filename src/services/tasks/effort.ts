@@ -1,5 +1,5 @@
 import { columnsOf } from './columns';
-import type { Problem } from './task';
+import { isSum, type Problem, type SumOperation } from './task';
 
 // The unit is one easy fact, such as 3 + 4.
 const READ_AND_ANSWER = 1;
@@ -18,7 +18,7 @@ const UNDOING = 1.15;
 /** How hard each digit's table is; a fact costs the product of its two. */
 const TABLE_WEIGHTS = [0, 0.25, 0.8, 1.2, 1.25, 1.15, 1.5, 1.7, 1.7, 1.45];
 
-function columnWork(op: 'add' | 'sub', a: number, b: number): number {
+function columnWork(op: SumOperation, a: number, b: number): number {
   let work = 0;
   let facts = 0;
   let owed = false;
@@ -70,7 +70,7 @@ function productWork(a: number, b: number): number {
 /** How much mental work a task, or one step of it, takes. Time grows about in proportion. */
 export function effortOf({ op, a, b, trickId }: Omit<Problem, 'answer'>): number {
   if (trickId === 'square-ending-5') return READ_AND_ANSWER + HOLDING + productWork(a - 5, a + 5);
-  if (op === 'add' || op === 'sub') return READ_AND_ANSWER + columnWork(op, a, b);
+  if (isSum(op)) return READ_AND_ANSWER + columnWork(op, a, b);
   return READ_AND_ANSWER + (op === 'mul' ? productWork(a, b) : UNDOING * productWork(a / b, b));
 }
 

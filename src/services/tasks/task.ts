@@ -1,5 +1,9 @@
 export const OPERATIONS = ['add', 'sub', 'mul', 'div'] as const;
 export type Operation = (typeof OPERATIONS)[number];
+export type SumOperation = 'add' | 'sub';
+
+/** A subtraction rests on a sum, as a division rests on a product. */
+export const isSum = (op: Operation): op is SumOperation => op === 'add' || op === 'sub';
 
 export const LEVELS = [1, 2, 3, 4, 5, 6] as const;
 export type Level = (typeof LEVELS)[number];
@@ -73,6 +77,6 @@ export const partsOf = ({ op, a, b, answer }: Problem): [number, number] =>
 /** Equal for tasks that give each other away: 7 × 8, 8 × 7 and 56 ÷ 7. */
 export function familyKey(problem: Problem): string {
   const [x, y] = partsOf(problem);
-  const sign = problem.op === 'add' || problem.op === 'sub' ? '+' : '×';
+  const sign = isSum(problem.op) ? '+' : '×';
   return x < y ? `${x}${sign}${y}` : `${y}${sign}${x}`;
 }

@@ -1,5 +1,5 @@
 import { total } from '@/services/numbers/averages';
-import type { TrickId } from '@/services/tasks/task';
+import type { SumOperation, TrickId } from '@/services/tasks/task';
 import { crossingPlaces } from '../places';
 import type { Step } from '../steps';
 
@@ -30,7 +30,6 @@ export interface Working {
 /** Offers a working for `a` and `b`, if it suits them. */
 export type Method = (a: number, b: number) => Working | false;
 
-export type SumOperation = 'add' | 'sub';
 /** A method that serves for adding and for taking away. */
 export type SumMethod = (op: SumOperation, a: number, b: number) => Working | false;
 

@@ -8,7 +8,8 @@ import {
 } from '../places';
 import { chain, isAwkward, step, type Move } from '../steps';
 import { bothWays, countFrom, counting } from './method';
-import type { Method, SumMethod, SumOperation } from './method';
+import type { Method, SumMethod } from './method';
+import type { SumOperation } from '@/services/tasks/task';
 import { moveAcross, ROUNDINGS } from './rounding';
 
 const COUNTS = ['none', 'one', 'two', 'three', 'four'];

@@ -1,3 +1,4 @@
+import { isSum, type SumOperation } from '@/services/tasks/task';
 import type { Working } from '../methods/method';
 import { crossingPlaces, digitAt } from '../places';
 import { askedIn } from '../steps';
@@ -28,7 +29,7 @@ function withLostCarries(columns: number[]): { value: number; place: number }[] 
 /** Each column's whole result written beside the next, as 47 + 38 gives 715. */
 const sideBySide = (columns: number[]) => Number([...columns].reverse().join(''));
 
-function crossingIn(op: 'add' | 'sub', place: number) {
+function crossingIn(op: SumOperation, place: number) {
   return ({ steps, rewrites, roundStep }: Working) => {
     const crossings = steps
       .filter((line) => line.op === op && !rewrites?.includes(line))
@@ -117,7 +118,7 @@ export const droppedRemainder: Mistakes = ({ op, a, b, answer }) => {
 
 /** The ones of a short number are added to the tens of a longer one, or taken from them. */
 export const wrongPlace: Mistakes = ({ op, a, b }) =>
-  (op === 'add' || op === 'sub') && b < 10 && a >= 20
+  isSum(op) && b < 10 && a >= 20
     ? [
         {
           value: op === 'add' ? a + 10 * b : a - 10 * b,

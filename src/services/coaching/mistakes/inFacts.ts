@@ -1,4 +1,4 @@
-import { calculate, type Operation } from '@/services/tasks/task';
+import { calculate, isSum, type Operation } from '@/services/tasks/task';
 import { OPERATION_WORDS } from '@/services/tasks/taskWords';
 import { crossingPlaces, gapUpTo, placeParts, roundUnit } from '../places';
 import type { Mistake, Mistakes } from './mistake';
@@ -66,7 +66,7 @@ export const oneGroupOff: Mistakes = ({ op, b, answer }) =>
 
 /** Only a small number is counted on or back. */
 export const miscounts: Mistakes = ({ op, a, b, answer }) =>
-  (op === 'add' || op === 'sub') && Math.min(a, b) < 10
+  isSum(op) && Math.min(a, b) < 10
     ? eitherSide(answer).map((value) => ({ value, name: 'a count that is off by one' }))
     : [];
 
@@ -86,7 +86,7 @@ export const missingParts: Mistakes = ({ op, a, b }) => {
 /** A number was rounded up, and the gap then went the same way again. */
 export const reversedCorrection: Mistakes = ({ op, a, b, answer }) => {
   const gap = gapUpTo(b, 10);
-  if ((op !== 'add' && op !== 'sub') || gap > 2 || b < 10) return [];
+  if (!isSum(op) || gap > 2 || b < 10) return [];
   if (!crossingPlaces(op, a, b).includes(0)) return [];
   const isAdding = op === 'add';
   return [

@@ -1,3 +1,4 @@
+import { isSum } from '@/services/tasks/task';
 import type { Working } from '../methods/method';
 import { askedIn, type Step } from '../steps';
 import type { Drawing } from './drawing';
@@ -12,9 +13,7 @@ function jumpsOf(start: number | undefined, steps: Step[], marked: Step[]): Jump
     isMarked: marked.includes(line),
   }));
   const followsOn = jumps.every(({ from }, at) => from === (jumps[at - 1]?.to ?? start));
-  const isWalk = steps.every(
-    ({ op, operands }) => (op === 'add' || op === 'sub') && operands.length === 2
-  );
+  const isWalk = steps.every(({ op, operands }) => isSum(op) && operands.length === 2);
   const turns = steps.filter(({ op }, at) => at > 0 && op !== steps[at - 1]?.op).length;
   return followsOn && isWalk && turns <= 1 ? jumps : undefined;
 }
