@@ -55,21 +55,14 @@ function keptAttempts(records: Records, whole: Set<unknown>, now: Moment): Set<A
   return kept;
 }
 
-/** A full log thins its oldest days to their last workout, and only then drops any. */
+/** A full log loses its oldest days. */
 function boundedLog(log: Records['WorkoutLog']): Records['WorkoutLog'] {
-  let excess = -MAX_LOG_LENGTH;
-  for (const { workouts } of log) excess += LOG_ROW_LENGTH + workouts.length;
-  if (excess <= 0) return log;
-  const thinned = log.map((row) => {
-    const cut = excess > 0 ? row.workouts.lastIndexOf(' ') + 1 : 0;
-    excess -= cut;
-    return cut ? { ...row, workouts: row.workouts.slice(cut) } : row;
+  let length = 0;
+  const lastTooMany = log.findLastIndex(({ workouts }) => {
+    length += LOG_ROW_LENGTH + workouts.length;
+    return length > MAX_LOG_LENGTH;
   });
-  return thinned.filter(({ workouts }) => {
-    const isKept = excess <= 0;
-    excess -= LOG_ROW_LENGTH + workouts.length;
-    return isKept;
-  });
+  return lastTooMany < 0 ? log : log.slice(lastTooMany + 1);
 }
 
 /** Drops what no figure needs, since Android cannot read back a value of 2 MB. */

@@ -1,3 +1,4 @@
+import { logUpTo } from '@/services/progress/workoutLog';
 import { rulesOf } from '@/services/records/roundKinds';
 import type { Moment } from '@/services/calendar/days';
 import { skillNews, type SkillNews } from '@/services/focus/skillNews';
@@ -7,7 +8,13 @@ import { meanMs } from '@/services/numbers/times';
 import { bestSprint } from '@/services/progress/sprintBest';
 import { workoutPace, type Standing, type WorkoutPace } from '@/services/progress/workoutPace';
 import type { Attempt, Records, Session } from '@/services/records/records';
-import { attemptsIn, findSession, isMiss, sessionDay } from '@/services/records/rows';
+import {
+  attemptsIn,
+  findSession,
+  finishedRounds,
+  isMiss,
+  sessionDay,
+} from '@/services/records/rows';
 import { countedForDayBefore, streakToShow } from '@/services/streak/workoutDay';
 import { trickProgressOf } from '@/services/tricks/trickProgress';
 import { suggestionAfter, type Suggestion } from './suggestion';
@@ -41,7 +48,11 @@ function summarizeWorkout(
   attempts: readonly Attempt[],
   now: Moment
 ): WorkoutSummary {
-  const { usual, standings } = workoutPace(records.WorkoutLog, sessionDay(session, now), attempts);
+  const day = sessionDay(session, now);
+  // Counted from the day's end, since its first sessions may have been trimmed.
+  const ofDay = finishedRounds(records, 'daily').filter((one) => sessionDay(one, now) === day);
+  const before = logUpTo(records.WorkoutLog, day, ofDay.length - ofDay.indexOf(session));
+  const { usual, standings } = workoutPace(before, day, attempts);
   return {
     levels: judgeWorkout(attempts).map((verdict) => ({
       ...verdict,

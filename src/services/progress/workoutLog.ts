@@ -46,12 +46,12 @@ export function withWorkoutLogged(log: Log, date: Day, attempts: readonly Attemp
   return withDatedRow(log, { date, workouts: earlier ? `${earlier} ${workout}` : workout });
 }
 
-/** The log as it stood before the workout of these attempts. */
-export function logBefore(log: Log, date: Day, attempts: readonly Attempt[]): Log {
-  const workouts = rowOn(log, date)?.workouts ?? '';
-  const end = workouts.lastIndexOf(packedWorkout(attempts));
+/** The log up to `date`, without the newest `dropped` workouts of that day. */
+export function logUpTo(log: Log, date: Day, dropped: number): Log {
+  const ofDay = rowOn(log, date)?.workouts.split(' ') ?? [];
+  const kept = ofDay.slice(0, Math.max(0, ofDay.length - dropped));
   const earlier = rowsUpTo(log, shiftDay(date, -1), Infinity);
-  return end > 0 ? [...earlier, { date, workouts: workouts.slice(0, end - 1) }] : earlier;
+  return kept.length ? [...earlier, { date, workouts: kept.join(' ') }] : earlier;
 }
 
 function unpacked(day: Day, workouts: string, at: number): Result | undefined {

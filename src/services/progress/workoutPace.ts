@@ -4,7 +4,7 @@ import type { Attempt, Records } from '@/services/records/records';
 import { OPERATIONS, type Operation } from '@/services/tasks/task';
 import { changeOf, meanPace, pacedAt, recentResults, scatter, sumOf } from './paceSeries';
 import type { Change } from './paceSeries';
-import { bestResult, logBefore, resultOf, type Result } from './workoutLog';
+import { bestResult, resultOf, type Result } from './workoutLog';
 
 const USUAL_WORKOUTS = { least: 4, most: 10 };
 const SURE = { faster: 1.8, slower: 2.3 };
@@ -60,11 +60,10 @@ const tenths = (ms: number) => Math.round(ms / 100);
 
 /** Compares a finished workout with those before it, like for like. */
 export function workoutPace(
-  log: Records['WorkoutLog'],
+  before: Records['WorkoutLog'],
   day: Day,
   attempts: readonly Attempt[]
 ): WorkoutPace {
-  const before = logBefore(log, day, attempts);
   const gaps: Gap[] = [];
   const standings = OPERATIONS.flatMap((op): Standing[] => {
     const own = attempts.filter((attempt) => attempt.op === op);

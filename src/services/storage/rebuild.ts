@@ -17,7 +17,6 @@ import { OPERATIONS } from '@/services/tasks/task';
 import { withLessonSeen, withTrickScore } from '@/services/tricks/trickProgress';
 import { impliedDays } from './impliedDays';
 import { impliedLevel } from './impliedLevel';
-import { impliedWorkouts } from './impliedWorkouts';
 
 /** The damaged record types, by whether the intact records gave anything back. */
 export interface Damage {
@@ -36,14 +35,6 @@ export function filledLog(records: Records, now: Moment): Records['WorkoutLog'] 
 
 /** Each may read what those before it have rebuilt. */
 const REBUILDERS: { [Type in RecordType]?: (records: Records, now: Moment) => Records[Type] } = {
-  Session(records, now) {
-    const workouts = impliedWorkouts(records, now);
-    if (workouts.length === 0) return records.Session;
-    return [...records.Session, ...workouts].sort(
-      (x, y) => Date.parse(x.startedAt) - Date.parse(y.startedAt)
-    );
-  },
-
   WorkoutLog: filledLog,
 
   DayStat: (records, now) =>
