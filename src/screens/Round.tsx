@@ -1,4 +1,3 @@
-import { ROUND_RULES } from '@/services/records/roundKinds';
 import { Keypad } from '@/components/round/Keypad';
 import { QuitDialog } from '@/components/round/QuitDialog';
 import { RoundHeader } from '@/components/round/RoundHeader';
@@ -7,6 +6,7 @@ import { PageFrame } from '@/components/shared/PageFrame';
 import { useKeyboard } from '@/hooks/padInput/useKeyboard';
 import { useRoundExit } from '@/hooks/useRoundExit';
 import { useRoundLayout } from '@/hooks/useRoundLayout';
+import { ROUND_RULES } from '@/services/records/roundKinds';
 import { trainer, useTrainer } from '@/store/trainerStore';
 
 export function Round() {

@@ -15,18 +15,18 @@ const linesFor = (problem, typed?: number) =>
     .join(', ');
 
 function faultIn(problem, slip?): string | undefined {
-  const { method, steps, focus, picture } = explain(problem, slip);
+  const { method, steps, openedStep, picture } = explain(problem, slip);
   if (method === 'Work it out') return 'no method';
-  if (steps.length + Number(focus?.lines.length > 1) > 5) return 'more than five lines';
+  if (steps.length + Number(openedStep?.lines.length > 1) > 5) return 'more than five lines';
   if (steps.some((line) => stepEffort(line) > effortOf(problem) + 1e-6)) return 'a harder step';
   if (
     ['carry', 'borrow'].includes(slip?.kind) &&
     steps.length > 1 &&
-    !focus?.isSlip &&
-    !focus?.avoidsSlip
+    !openedStep?.isSlip &&
+    !openedStep?.avoidsSlip
   )
     return 'the slip is not marked';
-  return faultInSteps(problem, steps, focus) ?? (picture && faultInDrawing(picture, steps));
+  return faultInSteps(problem, steps, openedStep) ?? (picture && faultInDrawing(picture, steps));
 }
 
 // WORKINGS=100000 takes in every task, but for sums and differences of levels 5 and 6.
@@ -100,15 +100,15 @@ test.each([
 });
 
 test('a hard step is opened under its own name', () => {
-  const { focus } = explain(problemFrom('326 × 9'));
-  expect([writtenOperands(focus.step), focus.isSlip]).toEqual(['3260 − 326', false]);
+  const { openedStep } = explain(problemFrom('326 × 9'));
+  expect([writtenOperands(openedStep.step), openedStep.isSlip]).toEqual(['3260 − 326', false]);
 });
 
 test.each([
   ['3672 − 933', '600 down to 3000, then 300 more'],
   ['4714 + 602', '300 up to 5000, then 300 more'],
 ])('%s crosses the thousand at the thousand itself', (task, note) => {
-  expect(explain(problemFrom(task)).focus.lines[0].note).toBe(note);
+  expect(explain(problemFrom(task)).openedStep.lines[0].note).toBe(note);
 });
 
 test('a division says where its chunks come from', () => {
@@ -132,16 +132,16 @@ test.each([
   ['376 ÷ 8', 40, '320 ÷ 8', '320 ÷ 8 = 40'],
 ])('%s typed %i marks %s as %s', (task, typed, marked, lines) => {
   const problem = problemFrom(task);
-  const { focus } = explain(problem, nameSlip(problem, typed));
-  expect(focus.isSlip).toBe(true);
-  expect(writtenOperands(focus.step)).toBe(marked);
-  expect(focus.lines.map(writtenStep).join(', ')).toBe(lines);
+  const { openedStep } = explain(problem, nameSlip(problem, typed));
+  expect(openedStep.isSlip).toBe(true);
+  expect(writtenOperands(openedStep.step)).toBe(marked);
+  expect(openedStep.lines.map(writtenStep).join(', ')).toBe(lines);
 });
 
 test('a slip keeps the easy method that avoids it, and opens a one-line working', () => {
   const problem = problemFrom('603 − 188');
   expect(linesFor(problem, 585)).toBe(linesFor(problem));
-  expect(explain(problem, nameSlip(problem, 585)).focus.avoidsSlip).toBe(true);
+  expect(explain(problem, nameSlip(problem, 585)).openedStep.avoidsSlip).toBe(true);
   expect(linesFor(problemFrom('699 × 5'), 3490)).toBe('700 × 5 = 3500, 3500 − 5 = 3495');
   expect(linesFor(problemFrom('172 × 2'), 244)).toContain('70 × 2 = 140');
 });

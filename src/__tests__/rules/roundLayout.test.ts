@@ -8,7 +8,7 @@ test.each([
   [390, 420, { isTight: true, pad: { keyHeight: 64 }, panel: { size: 32, isOneLine: true } }],
   [360, 380, { isTight: true, pad: { keyHeight: 64 }, panel: { size: 23, isOneLine: true } }],
   [360, 320, { isTight: true, pad: { keyHeight: 49 }, panel: { size: 23, isOneLine: true } }],
-  [740, 360, { isTight: false, pad: { keyHeight: 64, isBeside: true } }],
+  [740, 360, { isTight: false, pad: { keyHeight: 64, isBesideTask: true } }],
 ])('in %i × %i', (width, height, layout) => {
   expect(roundLayout({ width, height })).toMatchObject(layout);
 });
@@ -26,10 +26,10 @@ test('in any window the task, the answer, the correction and the pad fit, at a u
         ? [TASK_EMS.width + SLOT_EMS.width, SLOT_EMS.height]
         : [TASK_EMS.width, TASK_EMS.height + SLOT_EMS.height];
       const above = 52 + panel.size * emsDown + panel.noteHeight;
-      expect(pad.isBeside ? Math.max(above, padHeight) : above + padHeight).toBeLessThanOrEqual(
+      expect(pad.isBesideTask ? Math.max(above, padHeight) : above + padHeight).toBeLessThanOrEqual(
         height
       );
-      expect(panel.size * emsAcross).toBeLessThan(pad.isBeside ? width / 2 : width);
+      expect(panel.size * emsAcross).toBeLessThan(pad.isBesideTask ? width / 2 : width);
       expect(panel.size).toBeGreaterThanOrEqual(22);
       expect(pad.keyHeight).toBeGreaterThanOrEqual(height >= 380 ? 64 : 44);
     }),

@@ -1,4 +1,4 @@
-import { resultsIn } from '@/services/progress/workoutLog';
+import { loggedOperations } from '@/services/progress/workoutLog';
 import { EMPTY_RECORDS, RECORD_TYPES } from '@/services/records/records';
 import { FORMAT_VERSION } from '@/services/storage/migrations';
 import { OPERATIONS } from '@/services/tasks/task';
@@ -74,9 +74,9 @@ test('format 1 gets a log of every workout whose answers survive', async () => {
   disk.reset(Object.entries(asStored(records, 1)));
   await reopen();
   for (const op of OPERATIONS) {
-    const filled = resultsIn(disk.data('WorkoutLog'), op);
+    const filled = loggedOperations(disk.data('WorkoutLog'), op);
     expect(filled.length).toBeGreaterThanOrEqual(30);
-    expect(filled).toEqual(resultsIn(records.WorkoutLog, op).slice(-filled.length));
+    expect(filled).toEqual(loggedOperations(records.WorkoutLog, op).slice(-filled.length));
   }
 });
 

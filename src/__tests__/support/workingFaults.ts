@@ -10,7 +10,7 @@ const APPLY = {
 export const isTrue = ({ op, operands, result }) =>
   operands.length > 1 && operands.reduce(APPLY[op]) === result;
 
-export function faultInSteps(problem, steps, focus): string | undefined {
+export function faultInSteps(problem, steps, openedStep): string | undefined {
   if (steps.at(-1)?.result !== problem.answer || steps.at(-1).note) return 'ends elsewhere';
   for (const [index, line] of steps.entries()) {
     const { op, operands, result } = line;
@@ -20,7 +20,7 @@ export function faultInSteps(problem, steps, focus): string | undefined {
     if ((op === 'mul' || op === 'div') && operands.at(-1) === 1) return 'times or divided by 1';
     // An opened step stands above its lines, as their name.
     const later = steps.slice(index + 1);
-    if (later.includes(focus?.lines[0])) later.push(focus.step);
+    if (later.includes(openedStep?.lines[0])) later.push(openedStep.step);
     const isUsed = later.some((next) => next.operands.includes(result));
     if (index < steps.length - 1 && !isUsed) return 'leads nowhere';
   }

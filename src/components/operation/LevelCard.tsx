@@ -3,7 +3,7 @@ import { LevelLadder } from '@/components/progress/LevelLadder';
 import { Card } from '@/components/shared/Card';
 import { Group } from '@/components/shared/Group';
 import { MathText, Text } from '@/components/shared/Text';
-import { levelBeside, TOP_LEVEL } from '@/services/levels/levelRule';
+import { shiftedLevel, TOP_LEVEL } from '@/services/levels/levelRule';
 import { levelExample } from '@/services/levels/levelTable';
 import { levelMeaning, nextLevelWords } from '@/services/levels/levelWords';
 import type { Level, Operation } from '@/services/tasks/task';
@@ -31,7 +31,7 @@ function Example({ op, level, isNext }: Props & { isNext?: boolean }) {
 }
 
 export function LevelCard({ op, level }: Props) {
-  const next = levelBeside(level, 1);
+  const next = shiftedLevel(level, 1);
   return (
     <Card>
       <View style={styles.examples}>

@@ -21,16 +21,19 @@ interface Props {
 export function Keypad({ layout, canSkip, onKey, children }: Props) {
   const pad = useRef<View>(null);
   const { touchProps, fingers } = usePadTouches(pad, onKey);
-  const { isBeside, keyHeight, keyGap, marginBelow } = layout;
+  const { isBesideTask, keyHeight, keyGap, marginBelow } = layout;
   const cell = { flex: 1, height: keyHeight + keyGap, padding: keyGap / 2 };
 
   return (
-    <View style={[styles.surface, isBeside ? styles.sideBySide : styles.stacked]} {...touchProps}>
+    <View
+      style={[styles.surface, isBesideTask ? styles.sideBySide : styles.stacked]}
+      {...touchProps}
+    >
       <View style={styles.rest}>{children}</View>
       <View
         ref={pad}
         collapsable={false}
-        style={[styles.pad, isBeside ? styles.padBeside : { marginBottom: marginBelow }]}
+        style={[styles.pad, isBesideTask ? styles.padBeside : { marginBottom: marginBelow }]}
       >
         {PAD_ROWS.map((row) => (
           <View key={row[0]} style={styles.row}>

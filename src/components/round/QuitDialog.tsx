@@ -1,13 +1,13 @@
 import { Dialog } from '@/components/shared/Dialog';
 import { ROUND_RULES, type RoundKind } from '@/services/records/roundKinds';
 import { MIDNIGHT_GRACE_MINUTES, workoutOutlook } from '@/services/streak/workoutDay';
-import type { Outlook } from '@/services/streak/workoutDay';
+import type { WorkoutOutlook } from '@/services/streak/workoutDay';
 import { useTrainer } from '@/store/trainerStore';
 
 const DEADLINE = `${MIDNIGHT_GRACE_MINUTES} minutes after midnight`;
 
 /** What is at stake comes first, since large text shows only the first lines. */
-function workoutWords({ resumes, canCountForYesterday }: Outlook): string {
+function workoutWords({ resumes, canCountForYesterday }: WorkoutOutlook): string {
   if (resumes === 'never') {
     return 'Quitting closes this workout, since a new day has begun. Keep going and it counts for today.';
   }

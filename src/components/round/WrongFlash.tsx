@@ -1,12 +1,12 @@
 import Animated, { type CSSAnimationProperties } from 'react-native-reanimated';
 import { useReducedMotion } from '@/hooks/useReducedMotion';
 import { useRound } from '@/hooks/useRound';
-import { PAUSE_MS } from '@/services/round/roundMachine';
+import { FEEDBACK_MS } from '@/services/round/roundMachine';
 import { RADIUS, SPACE, themedStyles } from '@/theme';
 
 const FADE = {
   animationName: { from: { opacity: 1 }, to: { opacity: 0.25 } },
-  animationDuration: PAUSE_MS.wrong,
+  animationDuration: FEEDBACK_MS.wrong,
   animationTimingFunction: 'ease-in',
   animationFillMode: 'forwards',
 } satisfies CSSAnimationProperties;

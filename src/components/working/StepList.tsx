@@ -1,16 +1,19 @@
 import { View } from 'react-native';
 import { StepLine } from '@/components/shared/StepLine';
 import type { Explanation } from '@/services/coaching/explain';
-import type { Focus } from '@/services/coaching/openedStep';
+import type { OpenedStep } from '@/services/coaching/openedStep';
 import { SPACE, themedStyles } from '@/theme';
 import { MathSentence } from './MathSentence';
 
 export const SIDE_BAR = { paddingLeft: SPACE.sm, borderLeftWidth: 3 };
 
-function FocusedLines({ focus: { caption, lines, isSlip } }: { focus: Focus }) {
+function OpenedLines({ openedStep: { caption, lines, isSlip } }: { openedStep: OpenedStep }) {
   const styles = useStyles();
   return (
-    <View style={[styles.focus, isSlip && styles.slip]} testID={isSlip ? 'slip-step' : undefined}>
+    <View
+      style={[styles.openedStep, isSlip && styles.slip]}
+      testID={isSlip ? 'slip-step' : undefined}
+    >
       {caption && <MathSentence tone="quietText">{`${caption}:`}</MathSentence>}
       {lines.map((line, index) => (
         <StepLine key={index} step={line} preset="strong" isMarked={isSlip} />
@@ -19,12 +22,12 @@ function FocusedLines({ focus: { caption, lines, isSlip } }: { focus: Focus }) {
   );
 }
 
-export function StepList({ steps, focus }: Pick<Explanation, 'steps' | 'focus'>) {
+export function StepList({ steps, openedStep }: Pick<Explanation, 'steps' | 'openedStep'>) {
   return (
     <View testID="worked-steps">
       {steps.map((line, index) =>
-        focus?.lines.includes(line) ? (
-          line === focus.lines[0] && <FocusedLines key={index} focus={focus} />
+        openedStep?.lines.includes(line) ? (
+          line === openedStep.lines[0] && <OpenedLines key={index} openedStep={openedStep} />
         ) : (
           <StepLine key={index} step={line} preset="strong" />
         )
@@ -34,7 +37,7 @@ export function StepList({ steps, focus }: Pick<Explanation, 'steps' | 'focus'>)
 }
 
 const useStyles = themedStyles((colors) => ({
-  focus: {
+  openedStep: {
     marginVertical: SPACE.xs,
     ...SIDE_BAR,
     borderLeftColor: colors.hairline,

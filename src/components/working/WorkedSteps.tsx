@@ -17,18 +17,18 @@ interface Props {
 export function WorkedSteps({ problem, typed }: Props) {
   const styles = useStyles();
   const slip = typeof typed === 'number' ? nameSlip(problem, typed) : undefined;
-  const { method, steps, focus, picture, trickId } = explain(problem, slip);
+  const { method, steps, openedStep, picture, trickId } = explain(problem, slip);
   return (
     <View style={styles.parts}>
       {slip && (
-        <View style={focus?.isSlip && styles.linkedToMark}>
+        <View style={openedStep?.isSlip && styles.linkedToMark}>
           <MathSentence>
-            {focus?.avoidsSlip ? `${slip.words} This way avoids that.` : slip.words}
+            {openedStep?.avoidsSlip ? `${slip.words} This way avoids that.` : slip.words}
           </MathSentence>
         </View>
       )}
       <MathSentence tone="accent">{`${method}.`}</MathSentence>
-      <StepList steps={steps} focus={focus} />
+      <StepList steps={steps} openedStep={openedStep} />
       {picture && <MethodPicture drawing={picture} op={problem.op} />}
       {trickId && <LessonLink trickId={trickId} />}
     </View>

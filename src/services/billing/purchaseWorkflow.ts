@@ -1,7 +1,7 @@
 import { createAccessCache, type CacheHost } from './accessCache';
 import { grantsAccess, type BillingService, type Offer, type Refusal } from './billingService';
 import { isoPeriod } from './periods';
-import { startReachLimit } from './storeTimeout';
+import { startStoreTimeout } from './storeTimeout';
 
 /** How the learner's last errand at the store ended. */
 export type ErrandResult =
@@ -70,7 +70,7 @@ export function createPurchaseWorkflow(billing: BillingService, host: WorkflowHo
     const end = (result: ErrandResult | null) => isLatest() && show({ isBusy: false, result });
 
     show({ isBusy: true, result: null });
-    const stopLimit = startReachLimit(() => end(UNAVAILABLE));
+    const stopLimit = startStoreTimeout(() => end(UNAVAILABLE));
     end(await errand(isLatest).catch(() => UNAVAILABLE));
     stopLimit();
   }

@@ -1,16 +1,16 @@
 import { AppState } from 'react-native';
 
-const REACH_LIMIT_MS = 10_000;
+const STORE_TIMEOUT_MS = 10_000;
 
 /**
  * Calls `onTimeUp` once the learner has watched the app wait for 10 s. The store's sheet and its
  * sign-in take the app out of the foreground, so their time has no limit. Returns a way to stop.
  */
-export function startReachLimit(onTimeUp: () => void): () => void {
-  let timer = setTimeout(timeUp, REACH_LIMIT_MS);
+export function startStoreTimeout(onTimeUp: () => void): () => void {
+  let timer = setTimeout(timeUp, STORE_TIMEOUT_MS);
   const presence = AppState.addEventListener('change', (state) => {
     clearTimeout(timer);
-    if (state === 'active') timer = setTimeout(timeUp, REACH_LIMIT_MS);
+    if (state === 'active') timer = setTimeout(timeUp, STORE_TIMEOUT_MS);
   });
 
   function stop() {

@@ -2,7 +2,7 @@ import { effortOf } from '@/services/tasks/effort';
 import type { Problem, TrickId } from '@/services/tasks/task';
 import type { Working } from './methods/method';
 import { trickFor } from './methods/tricks';
-import { focusOnHardest, focusOnSlip, type Focus } from './openedStep';
+import { openHardestStep, openSlipStep, type OpenedStep } from './openedStep';
 import type { Drawing } from './pictures/drawing';
 import { pictureOf } from './pictures/picture';
 import type { Slip } from './slips';
@@ -14,23 +14,33 @@ const SLACK = 1e-9;
 
 export interface Explanation {
   method: string;
-  /** The lines to show, with those of the focus in its step's place. */
+  /** The lines to show, with those of the opened step in its place. */
   steps: Step[];
-  focus?: Focus;
+  openedStep?: OpenedStep;
   picture?: Drawing;
   /** A trick that fits the task. */
   trickId?: TrickId;
 }
 
 /** Nothing, if one of the lines would be harder than the task. */
-function laidOut(problem: Problem, working: Working, focus?: Focus): Explanation | undefined {
-  const steps = working.steps.flatMap((line) => (line === focus?.step ? focus.lines : [line]));
+function laidOut(
+  problem: Problem,
+  working: Working,
+  openedStep?: OpenedStep
+): Explanation | undefined {
+  const steps = working.steps.flatMap((line) =>
+    line === openedStep?.step ? openedStep.lines : [line]
+  );
   if (steps.some((line) => stepEffort(line) > effortOf(problem) + SLACK)) return undefined;
   return {
     method: working.method,
     steps,
-    focus,
-    picture: pictureOf(working, steps, focus?.isSlip ? [focus.step, ...focus.lines] : []),
+    openedStep,
+    picture: pictureOf(
+      working,
+      steps,
+      openedStep?.isSlip ? [openedStep.step, ...openedStep.lines] : []
+    ),
     trickId:
       problem.trickId ?? working.trickId ?? (steps.length > 1 ? trickFor(problem) : undefined),
   };
@@ -40,12 +50,12 @@ function laidOut(problem: Problem, working: Working, focus?: Focus): Explanation
 export function explain(problem: Problem, slip?: Slip): Explanation {
   const workings = workingsFor(problem);
   for (const working of workings) {
-    const focus = focusOnSlip(problem, working, slip);
-    const explanation = focus && laidOut(problem, working, focus);
+    const openedStep = openSlipStep(problem, working, slip);
+    const explanation = openedStep && laidOut(problem, working, openedStep);
     if (explanation) return explanation;
   }
   for (const working of workings) {
-    const explanation = laidOut(problem, working, focusOnHardest(problem, working));
+    const explanation = laidOut(problem, working, openHardestStep(problem, working));
     if (explanation) return explanation;
   }
   // Only for numbers that no level or trick asks.

@@ -11,7 +11,7 @@ const MOST_LINES = 5;
 const HARD = 4.7;
 
 /** One step of a working that is picked out, and the lines that stand for it. */
-export interface Focus {
+export interface OpenedStep {
   step: Step;
   /** The smaller steps that it was opened into, or the step itself. */
   lines: Step[];
@@ -37,7 +37,7 @@ const factIn = (step: Step) => factKey(askedIn(step));
 const shut = (step: Step) => ({ step, lines: [step] });
 
 /** The step worked in easier ones, if there is room for them under its name. */
-function opened(step: Step, { steps, roundStep }: Working): Omit<Focus, 'isSlip'> {
+function opened(step: Step, { steps, roundStep }: Working): Omit<OpenedStep, 'isSlip'> {
   const limit = Math.min(stepEffort(step), HARD);
   const shown = steps.map(factIn);
   // Going too far and back loses the thread with two parts still to come, or off the running total.
@@ -58,7 +58,7 @@ function opened(step: Step, { steps, roundStep }: Working): Omit<Focus, 'isSlip'
 }
 
 /** The hardest step that needs opening, and can be opened. */
-export function focusOnHardest(task: Problem, working: Working): Focus | undefined {
+export function openHardestStep(task: Problem, working: Working): OpenedStep | undefined {
   const limit = Math.min(effortOf(task), HARD);
   const goesByPlace = isSum(task.op) && !isOneJump(task) && !working.roundStep;
   const needsOpening = (step: Step) =>
@@ -71,7 +71,7 @@ export function focusOnHardest(task: Problem, working: Working): Focus | undefin
 }
 
 /** The step where the slip happened, or else the round number that avoids it. */
-export function focusOnSlip(task: Problem, working: Working, slip?: Slip): Focus | undefined {
+export function openSlipStep(task: Problem, working: Working, slip?: Slip): OpenedStep | undefined {
   if (!slip || working.steps.length === 1) return undefined;
   const step = slip.stepIn?.(working);
   if (step) {
@@ -81,6 +81,6 @@ export function focusOnSlip(task: Problem, working: Working, slip?: Slip): Focus
     return { ...(isPlain || isOneJump(task) ? shut(step) : opened(step, working)), isSlip: true };
   }
   if (!slip.isAvoidable || !working.roundStep) return undefined;
-  const focus = focusOnHardest(task, working) ?? { ...shut(working.roundStep), isSlip: true };
-  return { ...focus, avoidsSlip: true };
+  const openedStep = openHardestStep(task, working) ?? { ...shut(working.roundStep), isSlip: true };
+  return { ...openedStep, avoidsSlip: true };
 }

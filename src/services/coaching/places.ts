@@ -1,5 +1,5 @@
-import type { SumOperation } from '@/services/tasks/task';
 import { columnsOf } from '@/services/tasks/columns';
+import type { SumOperation } from '@/services/tasks/task';
 
 /** 407 is [400, 7]. */
 export const placeParts = (value: number) =>

@@ -1,10 +1,10 @@
-import { isWorkout, rulesOf } from '@/services/records/roundKinds';
 import { dayOf, timestampOf, type Moment } from '@/services/calendar/days';
 import { judgeWorkout } from '@/services/levels/levelRule';
 import { withDayChanged } from '@/services/progress/dayFigures';
 import { withSprintScore } from '@/services/progress/sprintBest';
 import { withWorkoutLogged } from '@/services/progress/workoutLog';
 import type { Attempt, Records, Session } from '@/services/records/records';
+import { isWorkout, rulesOf } from '@/services/records/roundKinds';
 import { attemptDay, attemptsIn, findSession, tallied, withRow } from '@/services/records/rows';
 import type { Decision } from '@/services/round/roundMachine';
 import { streakAfterWorkout } from '@/services/streak/streak';

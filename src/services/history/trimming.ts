@@ -1,9 +1,9 @@
-import { isWorkout } from '@/services/records/roundKinds';
 import { dayOf, daysEnding, shiftDay, type Moment } from '@/services/calendar/days';
 import { READ_PER_OPERATION } from '@/services/learner/evidence';
 import { ANSWERS_THAT_DECIDE, openMisses } from '@/services/planning/returningMisses';
 import { newestAnswered } from '@/services/progress/operationFigures';
 import type { Attempt, Records } from '@/services/records/records';
+import { isWorkout } from '@/services/records/roundKinds';
 import { isMiss, workoutAnswers } from '@/services/records/rows';
 import { MAX_DAYS_AHEAD } from '@/services/streak/streak';
 import { finishedWorkoutOn } from '@/services/streak/workoutDay';

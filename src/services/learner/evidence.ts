@@ -1,7 +1,7 @@
-import { rulesOf } from '@/services/records/roundKinds';
 import { isKeySlip } from '@/services/coaching/slips';
 import { targetMsOf } from '@/services/levels/levelTable';
 import type { Attempt, Records, Session } from '@/services/records/records';
+import { rulesOf } from '@/services/records/roundKinds';
 import type { SkillId } from '@/services/skills/skillIds';
 import { skillsOf } from '@/services/skills/skills';
 import { effortOf } from '@/services/tasks/effort';

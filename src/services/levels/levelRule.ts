@@ -8,7 +8,7 @@ export const WORKOUT_LENGTH = TASKS_PER_OPERATION * OPERATIONS.length;
 export const TOP_LEVEL = LEVELS.length;
 const FALLS_AT_OR_BELOW = 2;
 
-export interface Verdict {
+export interface LevelOutcome {
   op: Operation;
   from: Level;
   to: Level;
@@ -25,21 +25,21 @@ export function currentLevels(rows: readonly OperationLevel[]): Levels {
 }
 
 /** The level that lies `steps` higher, if there is one. */
-export const levelBeside = (level: Level, steps: number): Level | undefined =>
+export const shiftedLevel = (level: Level, steps: number): Level | undefined =>
   LEVELS[level - 1 + steps];
 
-function findingOf(right: number, median: number, level: Level): Verdict['finding'] {
+function findingOf(right: number, median: number, level: Level): LevelOutcome['finding'] {
   if (right <= FALLS_AT_OR_BELOW) return 'hard';
   if (right < TASKS_PER_OPERATION) return 'mixed';
   return median <= targetMsOf(level) ? 'quick' : 'slow';
 }
 
 export const levelAfter = (from: Level, right: number, median: number): Level =>
-  levelBeside(from, { quick: 1, slow: 0, mixed: 0, hard: -1 }[findingOf(right, median, from)]) ??
+  shiftedLevel(from, { quick: 1, slow: 0, mixed: 0, hard: -1 }[findingOf(right, median, from)]) ??
   from;
 
 /** The level rule, for each operation of a finished workout. */
-export function judgeWorkout(attempts: readonly Attempt[]): Verdict[] {
+export function judgeWorkout(attempts: readonly Attempt[]): LevelOutcome[] {
   return OPERATIONS.flatMap((op) => {
     const own = attempts.filter((attempt) => attempt.op === op);
     const from = own.at(-1)?.level;

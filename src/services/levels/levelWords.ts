@@ -1,7 +1,7 @@
 import { inSeconds } from '@/services/numbers/numberWords';
 import type { Level, Operation } from '@/services/tasks/task';
 import { OPERATION_WORDS, writtenTask } from '@/services/tasks/taskWords';
-import { TASKS_PER_OPERATION, TOP_LEVEL, type Verdict } from './levelRule';
+import { TASKS_PER_OPERATION, TOP_LEVEL, type LevelOutcome } from './levelRule';
 import { levelExample, targetMsOf } from './levelTable';
 
 const MEANINGS: Record<Operation, Record<Level, string>> = {
@@ -51,7 +51,7 @@ export const levelWithExample = (op: Operation, level: Level) =>
 
 export const targetWords = (level: Level) => `${targetMsOf(level) / 1000} s`;
 
-function reasonFor({ op, from, to, finding, right, medianMs }: Verdict): string {
+function reasonFor({ op, from, to, finding, right, medianMs }: LevelOutcome): string {
   const score = `${right} of ${TASKS_PER_OPERATION} right`;
   if (to > from) return `Next up: tasks like ${exampleWords(op, to)}`;
   if (to < from) return `${score}, so a step back`;
@@ -62,7 +62,7 @@ function reasonFor({ op, from, to, finding, right, medianMs }: Verdict): string 
   return `All right in about ${time}; rising takes ${targetWords(from)}`;
 }
 
-export function verdictWords(verdict: Verdict) {
+export function verdictWords(verdict: LevelOutcome) {
   const { from, to } = verdict;
   const { name } = OPERATION_WORDS[verdict.op];
   const stays = `${name} stays at ${from}`;

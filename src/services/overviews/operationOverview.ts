@@ -1,10 +1,10 @@
 import { dayOf, type Moment } from '@/services/calendar/days';
 import { skillStandings, type SkillStanding } from '@/services/focus/standings';
-import { currentLevels, levelBeside } from '@/services/levels/levelRule';
+import { currentLevels, shiftedLevel } from '@/services/levels/levelRule';
 import { bestSprint } from '@/services/progress/sprintBest';
 import { timelineOf, type Timeline, type TimeSpan } from '@/services/progress/timeline';
 import { trendOf, type Trend } from '@/services/progress/trend';
-import { bestResult, type Result } from '@/services/progress/workoutLog';
+import { bestLogged, type LoggedOperation } from '@/services/progress/workoutLog';
 import type { Records } from '@/services/records/records';
 import { LEVELS, type Level, type Operation } from '@/services/tasks/task';
 
@@ -14,7 +14,7 @@ export interface OperationOverview {
   timeline: Timeline;
   skills: SkillStanding[];
   /** At this level or, while it has none, at the one before. */
-  bestPace: Result | undefined;
+  bestPace: LoggedOperation | undefined;
   sprintBests: { level: Level; score: number }[];
 }
 
@@ -28,13 +28,13 @@ export function operationOverview(
   const { WorkoutLog: log } = records;
   const today = dayOf(now);
   const level = currentLevels(records.OperationLevel)[op];
-  const below = levelBeside(level, -1);
+  const below = shiftedLevel(level, -1);
   return {
     level,
     trend: trendOf(log, op, level, today),
     timeline: timelineOf(log, op, span, today),
     skills: skillStandings(records, op),
-    bestPace: bestResult(log, op, level) ?? (below && bestResult(log, op, below)),
+    bestPace: bestLogged(log, op, level) ?? (below && bestLogged(log, op, below)),
     sprintBests: LEVELS.flatMap((each) => {
       const best = bestSprint(records.SprintBest, { op, level: each });
       return best ? [{ level: each, score: best.score }] : [];

@@ -1,13 +1,13 @@
-import { logUpTo } from '@/services/progress/workoutLog';
-import { rulesOf } from '@/services/records/roundKinds';
 import type { Moment } from '@/services/calendar/days';
 import { skillNews, type SkillNews } from '@/services/focus/skillNews';
 import { slowAnswers } from '@/services/learner/slowAnswers';
-import { judgeWorkout, type Verdict } from '@/services/levels/levelRule';
+import { judgeWorkout, type LevelOutcome } from '@/services/levels/levelRule';
 import { meanMs } from '@/services/numbers/times';
 import { bestSprint } from '@/services/progress/sprintBest';
-import { workoutPace, type Standing, type WorkoutPace } from '@/services/progress/workoutPace';
+import { logUpTo } from '@/services/progress/workoutLog';
+import { workoutPace, type OperationPace, type WorkoutPace } from '@/services/progress/workoutPace';
 import type { Attempt, Records, Session } from '@/services/records/records';
+import { rulesOf } from '@/services/records/roundKinds';
 import {
   attemptsIn,
   findSession,
@@ -19,7 +19,7 @@ import { countedForDayBefore, streakToShow } from '@/services/streak/workoutDay'
 import { trickProgressOf } from '@/services/tricks/trickProgress';
 import { suggestionAfter, type Suggestion } from './suggestion';
 
-export type LevelResult = Verdict & { standing?: Standing };
+export type LevelResult = LevelOutcome & { standing?: OperationPace };
 
 export interface WorkoutSummary {
   levels: LevelResult[];

@@ -1,5 +1,5 @@
 import type { Finding } from '@/services/focus/diagnosis';
-import { levelBeside } from '@/services/levels/levelRule';
+import { shiftedLevel } from '@/services/levels/levelRule';
 import { requestLike, type RoundRequest } from '@/services/planning/roundPlan';
 import type { Session } from '@/services/records/records';
 import type { Level, Operation } from '@/services/tasks/task';
@@ -20,7 +20,7 @@ export function suggestionAfter(
   if (weak) return { kind: 'weakSkill', finding: weak };
   if (levels.some(({ from, to }) => to > from)) return { kind: 'anotherWorkout' };
   for (const { op, from, finding, standing } of levels) {
-    const level = levelBeside(from, 1);
+    const level = shiftedLevel(from, 1);
     if (level && finding === 'slow' && standing?.isHeldBack)
       return { kind: 'nextLevel', op, level };
   }

@@ -1,7 +1,7 @@
 import { PAD_ROWS } from './padGrid';
 
 export interface PadLayout {
-  isBeside: boolean;
+  isBesideTask: boolean;
   keyHeight: number;
   keyGap: number;
   marginBelow: number;
@@ -60,14 +60,14 @@ function panelIn(width: number, height: number): PanelLayout {
  * keys, then the task gets smaller, and only then the keys.
  */
 export function roundLayout({ width, height }: { width: number; height: number }): RoundLayout {
-  const isBeside = height < 500 && width >= 560;
+  const isBesideTask = height < 500 && width >= 560;
   const panelWith = (pad: PadLayout, spare: number) =>
-    isBeside
+    isBesideTask
       ? panelIn(width / 2, height - HEADER_HEIGHT - spare)
       : panelIn(width, height - HEADER_HEIGHT - spare - heightOf(pad));
 
   const roomy = {
-    isBeside,
+    isBesideTask,
     keyHeight: clamp(height / 9.5, KEY_HEIGHT),
     keyGap: 8,
     marginBelow: 12,
@@ -77,9 +77,9 @@ export function roundLayout({ width, height }: { width: number; height: number }
     return { isTight: false, pad: roomy, panel };
   }
 
-  const tight = { isBeside, keyHeight: KEY_HEIGHT.least, keyGap: 4, marginBelow: 4 };
+  const tight = { isBesideTask, keyHeight: KEY_HEIGHT.least, keyGap: 4, marginBelow: 4 };
   const leastAbove = HEADER_HEIGHT + TASK_SIZE.least * SLOT_EMS.height + NOTE_HEIGHT.least;
-  const excess = Math.max(0, heightOf(tight) + (isBeside ? 0 : leastAbove) - height);
+  const excess = Math.max(0, heightOf(tight) + (isBesideTask ? 0 : leastAbove) - height);
   const pad = { ...tight, keyHeight: tight.keyHeight - Math.ceil(excess / PAD_ROWS.length) };
   return { isTight: true, pad, panel: panelWith(pad, 0) };
 }

@@ -5,14 +5,14 @@ import { effortOf } from '@/services/tasks/effort';
 import type { Problem } from '@/services/tasks/task';
 
 /** About a fifth of a level's tasks, alike in effort. A workout asks one from each band. */
-export interface Band {
+export interface EffortBand {
   /** Whether its tasks carry or borrow. */
   crosses: boolean;
   least: number;
   most: number;
 }
 
-function cutIntoBands(efforts: number[], count: number, crosses: boolean): Band[] {
+function cutIntoBands(efforts: number[], count: number, crosses: boolean): EffortBand[] {
   efforts.sort((x, y) => x - y);
   const edge = (at: number) => efforts[Math.round((at * efforts.length) / count)] ?? Infinity;
   return Array.from({ length: count }, (_, at) => ({
@@ -23,7 +23,7 @@ function cutIntoBands(efforts: number[], count: number, crosses: boolean): Band[
 }
 
 /** Five bands that hold every task of the level between them. */
-export const effortBands = oncePerLevel((op, level): readonly Band[] => {
+export const effortBands = oncePerLevel((op, level): readonly EffortBand[] => {
   const sample = levelSample(op, level);
   const [plain, crossing]: [number[], number[]] = [[], []];
   for (const { problem, effort } of sample) {
@@ -38,7 +38,7 @@ export const effortBands = oncePerLevel((op, level): readonly Band[] => {
 });
 
 /** The band nearest to a problem, and by what share of its effort the problem lies outside it. */
-export function nearestBand(bands: readonly Band[], problem: Problem) {
+export function nearestBand(bands: readonly EffortBand[], problem: Problem) {
   const crosses = carriesOrBorrows(problem);
   const effort = effortOf(problem);
   const gaps = bands.map((band) =>

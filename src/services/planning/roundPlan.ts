@@ -2,7 +2,7 @@ import { currentLevels } from '@/services/levels/levelRule';
 import { levelPool } from '@/services/levels/levelTable';
 import type { OperationChoice, Records, Session } from '@/services/records/records';
 import { attemptsIn, isMiss } from '@/services/records/rows';
-import { PAUSE_MS, SPRINT_MS } from '@/services/round/roundMachine';
+import { FEEDBACK_MS, SPRINT_MS } from '@/services/round/roundMachine';
 import type { SkillId } from '@/services/skills/skillIds';
 import { SKILLS } from '@/services/skills/skills';
 import { drawProblems, type Pool } from '@/services/tasks/pool';
@@ -17,7 +17,7 @@ import { planWorkout } from './workoutPlan';
 
 const PRACTICE_LENGTH = 20;
 /** As many tasks as the pauses alone leave room for, so a sprint never runs out. */
-const SPRINT_LENGTH = SPRINT_MS / PAUSE_MS.right + OPERATIONS.length;
+const SPRINT_LENGTH = SPRINT_MS / FEEDBACK_MS.right + OPERATIONS.length;
 
 export type RoundRequest =
   | { kind: 'daily' }

@@ -1,6 +1,6 @@
-import { isWorkout } from '@/services/records/roundKinds';
 import { dayOf, type Moment } from '@/services/calendar/days';
 import type { DayStat, Records } from '@/services/records/records';
+import { isWorkout } from '@/services/records/roundKinds';
 import { sessionDay } from '@/services/records/rows';
 import { statsEnding, wasTrained } from './dayFigures';
 

@@ -3,19 +3,19 @@ import { rowsUpTo } from '@/services/records/datedRows';
 import type { Records } from '@/services/records/records';
 import { MAX_DAYS_AHEAD } from '@/services/streak/streak';
 import type { Level, Operation } from '@/services/tasks/task';
-import { resultsIn, type Result } from './workoutLog';
+import { loggedOperations, type LoggedOperation } from './workoutLog';
 
 /** Comparisons look back over this many days with a workout. */
 const RECENT_DAYS = 60;
 /** How far one workout's pace usually strays, until a learner's own workouts say. */
 const ASSUMED_SCATTER = { share: 0.17, weight: 4 };
 
-export type Paced = Result & { paceMs: number };
+export type Paced = LoggedOperation & { paceMs: number };
 
 export const recentResults = (log: Records['WorkoutLog'], op: Operation, today: Day) =>
-  resultsIn(rowsUpTo(log, shiftDay(today, MAX_DAYS_AHEAD), RECENT_DAYS), op);
+  loggedOperations(rowsUpTo(log, shiftDay(today, MAX_DAYS_AHEAD), RECENT_DAYS), op);
 
-export const pacedAt = (results: readonly Result[], level: Level) =>
+export const pacedAt = (results: readonly LoggedOperation[], level: Level) =>
   results.filter((result): result is Paced => result.level === level && result.paceMs !== null);
 
 export const sumOf = <Item>(items: readonly Item[], value: (item: Item, at: number) => number) =>

@@ -3,7 +3,7 @@ import { rowsUpTo } from '@/services/records/datedRows';
 import type { Records } from '@/services/records/records';
 import type { Level, Operation } from '@/services/tasks/task';
 import { meanPace, pacedAt } from './paceSeries';
-import { resultsIn } from './workoutLog';
+import { loggedOperations } from './workoutLog';
 
 const SPAN_DAYS = { month: 30, year: 364, all: Infinity };
 const MOST_SLOTS = 52;
@@ -45,7 +45,7 @@ export function timelineOf(
     const from = shiftDay(start, slot * slotDays);
     const to = shiftDay(from, slotDays - 1);
     const rows = rowsUpTo(log, to, slotDays).filter(({ date }) => date >= from);
-    const results = resultsIn(rows, op);
+    const results = loggedOperations(rows, op);
     const level = results.at(-1)?.level;
     if (!level) return [];
     const paced = pacedAt(results, level);

@@ -3,7 +3,7 @@ import type { Records } from '@/services/records/records';
 import type { Level, Operation } from '@/services/tasks/task';
 import { changeOf, meanPace, pacedAt, recentResults, runsOf, scatter, sumOf } from './paceSeries';
 import type { Change, Paced } from './paceSeries';
-import type { Result } from './workoutLog';
+import type { LoggedOperation } from './workoutLog';
 
 export const WORKOUTS_FOR_A_TREND = 6;
 /**
@@ -48,7 +48,7 @@ function slopeShift(days: readonly Paced[][]): number {
   return xx > 0 ? xy / Math.sqrt(xx) / scatter(yy - xy ** 2 / xx, points.length - 2) : 0;
 }
 
-function paceTrend(results: readonly Result[], level: Level): Trend {
+function paceTrend(results: readonly LoggedOperation[], level: Level): Trend {
   const paced = pacedAt(results, level);
   const days = runsOf(paced, ({ day }) => day);
   const stretches = runsOf(days, (_, at) => Math.floor((at * LINE_POINTS) / days.length));
@@ -65,7 +65,7 @@ function paceTrend(results: readonly Result[], level: Level): Trend {
   return { kind: shows ? change : 'steady', level, line, paceMs, earlierMs };
 }
 
-function climbTo(results: readonly Result[], level: Level, today: Day): Trend | undefined {
+function climbTo(results: readonly LoggedOperation[], level: Level, today: Day): Trend | undefined {
   const days = runsOf(results, ({ day }) => day);
   const climb = days.slice(-NEWS_DAYS.climb).flat();
   const [first, last] = [climb[0], climb.at(-1)];

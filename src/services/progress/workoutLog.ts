@@ -18,7 +18,7 @@ const MAX_PACE = 9999;
 type Log = Records['WorkoutLog'];
 
 /** How one operation went in one workout. */
-export interface Result {
+export interface LoggedOperation {
   day: Day;
   level: Level;
   right: number;
@@ -54,7 +54,7 @@ export function logUpTo(log: Log, date: Day, dropped: number): Log {
   return kept.length ? [...earlier, { date, workouts: kept.join(' ') }] : earlier;
 }
 
-function unpacked(day: Day, workouts: string, at: number): Result | undefined {
+function unpacked(day: Day, workouts: string, at: number): LoggedOperation | undefined {
   const level = LEVELS[Number(workouts[at]) - 1];
   const paceMs = Number(workouts.slice(at + 2, at + UNKNOWN.length)) * PACE_UNIT_MS || null;
   return level && { day, level, right: Number(workouts[at + 1]), paceMs };
@@ -63,8 +63,8 @@ function unpacked(day: Day, workouts: string, at: number): Result | undefined {
 const placeOf = (op: Operation) => OPERATIONS.indexOf(op) * UNKNOWN.length;
 
 /** One operation's results, oldest first. */
-export function resultsIn(log: Log, op: Operation): Result[] {
-  const results: Result[] = [];
+export function loggedOperations(log: Log, op: Operation): LoggedOperation[] {
+  const results: LoggedOperation[] = [];
   for (const { date, workouts } of log) {
     for (let at = placeOf(op); at < workouts.length; at += WORKOUT_STRIDE) {
       const result = unpacked(date, workouts, at);
@@ -75,7 +75,7 @@ export function resultsIn(log: Log, op: Operation): Result[] {
 }
 
 /** The quickest workout with every answer right. Unpacks only that one, since it reads all years. */
-export function bestResult(log: Log, op: Operation, level: Level): Result | undefined {
+export function bestLogged(log: Log, op: Operation, level: Level): LoggedOperation | undefined {
   const place = placeOf(op);
   const allRight = `${level}${TASKS_PER_OPERATION}`;
   let best = { date: '', packed: `${allRight}~` };

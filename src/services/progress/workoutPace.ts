@@ -4,7 +4,7 @@ import type { Attempt, Records } from '@/services/records/records';
 import { OPERATIONS, type Operation } from '@/services/tasks/task';
 import { changeOf, meanPace, pacedAt, recentResults, scatter, sumOf } from './paceSeries';
 import type { Change } from './paceSeries';
-import { bestResult, resultOf, type Result } from './workoutLog';
+import { bestLogged, resultOf, type LoggedOperation } from './workoutLog';
 
 const USUAL_WORKOUTS = { least: 4, most: 10 };
 const SURE = { faster: 1.8, slower: 2.3 };
@@ -14,7 +14,7 @@ const LEAST_RIGHT = 3;
 const HELD_BACK_WORKOUTS = 3;
 
 /** How one operation of a workout stands against the learner's earlier ones at its level. */
-export interface Standing {
+export interface OperationPace {
   op: Operation;
   paceMs: number | null;
   /** The best before this workout, where it is the goal or was beaten. */
@@ -27,7 +27,7 @@ export interface Standing {
 export interface WorkoutPace {
   /** `share` is the time saved or lost. Unset until there is a usual pace. */
   usual?: { change: Change; share: number };
-  standings: Standing[];
+  standings: OperationPace[];
 }
 
 interface Gap {
@@ -36,7 +36,10 @@ interface Gap {
   noise: number;
 }
 
-function gapToUsual({ level, right, paceMs }: Result, earlier: readonly Result[]): Gap | undefined {
+function gapToUsual(
+  { level, right, paceMs }: LoggedOperation,
+  earlier: readonly LoggedOperation[]
+): Gap | undefined {
   const usual = pacedAt(earlier, level).slice(-USUAL_WORKOUTS.most);
   if (!paceMs || right < LEAST_RIGHT || usual.length < USUAL_WORKOUTS.least) return undefined;
   const usualMs = meanPace(usual);
@@ -55,7 +58,7 @@ function againstUsual(gaps: readonly Gap[]): WorkoutPace['usual'] {
   return { change: changeOf(size / pooled, SURE), share: Math.abs(Math.expm1(size)) };
 }
 
-const isAllRight = (result: Result) => result.right === TASKS_PER_OPERATION;
+const isAllRight = (result: LoggedOperation) => result.right === TASKS_PER_OPERATION;
 const tenths = (ms: number) => Math.round(ms / 100);
 
 /** Compares a finished workout with those before it, like for like. */
@@ -65,7 +68,7 @@ export function workoutPace(
   attempts: readonly Attempt[]
 ): WorkoutPace {
   const gaps: Gap[] = [];
-  const standings = OPERATIONS.flatMap((op): Standing[] => {
+  const standings = OPERATIONS.flatMap((op): OperationPace[] => {
     const own = attempts.filter((attempt) => attempt.op === op);
     const result = resultOf(day, own);
     if (!result) return [];
@@ -76,7 +79,7 @@ export function workoutPace(
 
     const isFaster = isAllRight(result) && !!gap && againstUsual([gap])?.change === 'faster';
     const bestMs =
-      isFaster || level === TOP_LEVEL ? (bestResult(before, op, level)?.paceMs ?? null) : null;
+      isFaster || level === TOP_LEVEL ? (bestLogged(before, op, level)?.paceMs ?? null) : null;
     const running = [...earlier, result].slice(-HELD_BACK_WORKOUTS);
     return [
       {

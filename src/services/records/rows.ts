@@ -1,6 +1,6 @@
-import { isWorkout } from './roundKinds';
 import { dayOfTimestamp, type Day, type Moment } from '@/services/calendar/days';
 import type { Attempt, Records, Session } from './records';
+import { isWorkout } from './roundKinds';
 
 /** Replaces the row that has the same `field`, or appends. */
 export function withRow<Row>(rows: readonly Row[], field: keyof Row, row: Row): Row[] {

@@ -2,7 +2,7 @@ import type { PadKey } from '@/services/pad/padGrid';
 import { ROUND_RULES, type RoundKind } from '@/services/records/roundKinds';
 import type { Task } from '@/services/tasks/task';
 
-export const PAUSE_MS = { right: 150, skipped: 150, wrong: 600 } as const;
+export const FEEDBACK_MS = { right: 150, skipped: 150, wrong: 600 } as const;
 export const SPRINT_MS = 60_000;
 /** No task is read and answered sooner, so an earlier key was meant for the task before. */
 export const READING_MS = 250;
@@ -10,7 +10,7 @@ export const READING_MS = 250;
 const RUN_OF_KEYS_MS = 300;
 const STALL_MS = 3000;
 
-export type Outcome = keyof typeof PAUSE_MS;
+export type Outcome = keyof typeof FEEDBACK_MS;
 /** Completed, given up, or left in the background for too long. */
 export type Ending = 'over' | 'quit' | 'lapsed';
 
@@ -115,7 +115,7 @@ const sprintMsLeft = (round: Round, at: number) =>
 
 function pauseMsLeft(round: Round, at: number): number {
   const outcome = outcomeShown(round);
-  return outcome ? round.phaseSince + PAUSE_MS[outcome] - roundTime(round, at) : Infinity;
+  return outcome ? round.phaseSince + FEEDBACK_MS[outcome] - roundTime(round, at) : Infinity;
 }
 
 const msUntilStall = (round: Round, at: number) =>

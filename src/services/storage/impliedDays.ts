@@ -1,8 +1,8 @@
-import { isWorkout } from '@/services/records/roundKinds';
 import { daysEnding, type Day, type Moment } from '@/services/calendar/days';
 import { TASKS_PER_OPERATION } from '@/services/levels/levelRule';
-import { resultsIn } from '@/services/progress/workoutLog';
+import { loggedOperations } from '@/services/progress/workoutLog';
 import type { DayStat, Records } from '@/services/records/records';
+import { isWorkout } from '@/services/records/roundKinds';
 import { attemptDay, finishedRounds, sessionDay, tallied } from '@/services/records/rows';
 import { OPERATIONS } from '@/services/tasks/task';
 
@@ -21,7 +21,9 @@ export function impliedDays(records: Records, now: Moment): DayStat[] {
   }
 
   const answeredOn = new Set(days.keys());
-  for (const { day, right } of OPERATIONS.flatMap((op) => resultsIn(records.WorkoutLog, op))) {
+  for (const { day, right } of OPERATIONS.flatMap((op) =>
+    loggedOperations(records.WorkoutLog, op)
+  )) {
     if (answeredOn.has(day)) continue;
     const row = on(day);
     const totalCount = row.totalCount + TASKS_PER_OPERATION;

@@ -1,7 +1,7 @@
-import { isWorkout, rulesOf } from '@/services/records/roundKinds';
 import { judgeWorkout, levelAfter } from '@/services/levels/levelRule';
-import { resultsIn } from '@/services/progress/workoutLog';
+import { loggedOperations } from '@/services/progress/workoutLog';
 import type { OperationLevel, Records, Session } from '@/services/records/records';
+import { isWorkout, rulesOf } from '@/services/records/roundKinds';
 import { attemptsIn, endOf } from '@/services/records/rows';
 import type { Operation } from '@/services/tasks/task';
 
@@ -19,7 +19,7 @@ function fromRounds(records: Records, op: Operation): OperationLevel | undefined
 }
 
 function fromLog(records: Records, op: Operation): OperationLevel | undefined {
-  const last = resultsIn(records.WorkoutLog, op).at(-1);
+  const last = loggedOperations(records.WorkoutLog, op).at(-1);
   if (!last) return undefined;
   // The log has no median time, and its pace comes nearest.
   const level = levelAfter(last.level, last.right, last.paceMs ?? Infinity);

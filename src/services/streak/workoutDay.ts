@@ -1,8 +1,8 @@
-import { isWorkout } from '@/services/records/roundKinds';
 import { dayOf, MINUTE_MS, msSinceEndOf, shiftDay } from '@/services/calendar/days';
 import type { Day, Moment } from '@/services/calendar/days';
 import { WORKOUT_LENGTH } from '@/services/levels/levelRule';
 import type { Records, Session } from '@/services/records/records';
+import { isWorkout } from '@/services/records/roundKinds';
 import { attemptDay, attemptsIn, sessionDay } from '@/services/records/rows';
 import { isDayDone, streakOn, type StreakFigures } from './streak';
 
@@ -42,14 +42,14 @@ export const creditedDay = (records: Records, workout: Session, now: Moment): Da
 export const unfinishedWorkout = (records: Records) =>
   records.Session.findLast((s) => isWorkout(s) && s.status === 'active');
 
-export interface Outlook {
+export interface WorkoutOutlook {
   /** How long the workout can be taken up again once it is left. */
   resumes: 'today' | 'inGrace' | 'never';
   canCountForYesterday: boolean;
 }
 
 /** What can still become of the unfinished workout. */
-export function workoutOutlook(records: Records, now: Moment): Outlook {
+export function workoutOutlook(records: Records, now: Moment): WorkoutOutlook {
   const workout = unfinishedWorkout(records);
   if (!workout || workout.totalCount >= WORKOUT_LENGTH) {
     return { resumes: 'never', canCountForYesterday: false };

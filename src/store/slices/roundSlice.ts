@@ -1,4 +1,3 @@
-import { kindOf } from '@/services/records/roundKinds';
 import { randomUUID } from 'expo-crypto';
 import { grantsAccess } from '@/services/billing/billingService';
 import { currentMoment, monotonicMs } from '@/services/device/clock';
@@ -11,6 +10,7 @@ import {
 } from '@/services/history/bookkeeping';
 import type { PadKey } from '@/services/pad/padGrid';
 import { planRound, type RoundRequest } from '@/services/planning/roundPlan';
+import { kindOf } from '@/services/records/roundKinds';
 import { hasTrained } from '@/services/records/rows';
 import { awayLimitMs } from '@/services/round/awayLimit';
 import {

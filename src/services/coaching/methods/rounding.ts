@@ -1,7 +1,7 @@
+import type { SumOperation } from '@/services/tasks/task';
 import { crossingPlaces, gapUpTo, isOnePlace, placeParts, roundUnit } from '../places';
 import { chain, isAwkward, step, type Move } from '../steps';
 import type { Method, SumMethod, Working } from './method';
-import type { SumOperation } from '@/services/tasks/task';
 
 const isLonger = (x: number, y: number) => String(x).length > String(y).length;
 

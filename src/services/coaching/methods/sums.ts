@@ -1,3 +1,4 @@
+import type { SumOperation } from '@/services/tasks/task';
 import {
   crossesAwkwardly,
   crossingPlaces,
@@ -9,7 +10,6 @@ import {
 import { chain, isAwkward, step, type Move } from '../steps';
 import { bothWays, countFrom, counting } from './method';
 import type { Method, SumMethod } from './method';
-import type { SumOperation } from '@/services/tasks/task';
 import { moveAcross, ROUNDINGS } from './rounding';
 
 const COUNTS = ['none', 'one', 'two', 'three', 'four'];
