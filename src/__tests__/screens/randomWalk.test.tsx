@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { SETTLE_MS } from '@/hooks/pressInput/presses';
-import { ROUND_KINDS } from '@/services/records/records';
+import { SESSION_KINDS } from '@/services/records/records';
 import { isLive, READING_MS } from '@/services/round/roundMachine';
 import { LEVELS } from '@/services/tasks/task';
 import { trainer } from '@/store/trainerStore';
@@ -157,6 +157,6 @@ test('a random walk of 5,000 steps never crashes or breaks an invariant', async 
     for (const { kind, status } of trainer().records.Session)
       if (status === 'finished') kindsFinished.add(kind);
   }
-  expect(kindsFinished).toEqual(new Set(ROUND_KINDS));
+  expect(kindsFinished).toEqual(new Set(SESSION_KINDS));
   expect(errors).not.toHaveBeenCalled();
 });
