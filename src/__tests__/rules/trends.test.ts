@@ -96,7 +96,7 @@ test('a level’s typical effort is that of its whole range', () => {
 function paceOf(answers) {
   const times = answers
     .filter((one) => one.right)
-    .map(({ task, ms }) => (ms / effortOf(task)) * typicalEffort(task.op, task.level))
+    .map(({ task, ms }) => ms * (typicalEffort(task.op, task.level) / effortOf(task)) ** 0.6)
     .sort((x, y) => x - y);
   if (times.length === 0) return null;
   const median = (times[(times.length - 1) >> 1] + times[times.length >> 1]) / 2;

@@ -9,7 +9,7 @@ import { seededRandom } from './seeded';
 /** A right answer in the time that the task's effort takes at this pace. */
 export const evenPace = (task, paceMs: number) => ({
   outcome: 'right',
-  ms: Math.round((paceMs * effortOf(task)) / typicalEffort(task.op, task.level)),
+  ms: Math.round(paceMs * (effortOf(task) / typicalEffort(task.op, task.level)) ** 0.6),
 });
 
 const atLevel = (records, level) => ({

@@ -15,8 +15,13 @@ const ZERO_MOVED = 0.1;
 const DOUBLING = { digit: 0.45, carry: 0.55 };
 /** Subtraction and division take longer than the sum or product that they undo. */
 const UNDOING = 1.15;
+// The next three are fitted to real adults' times; `npm run people` checks them.
 /** How hard each digit's table is; a fact costs the product of its two. */
-const TABLE_WEIGHTS = [0, 0.25, 0.8, 1.2, 1.25, 1.15, 1.5, 1.7, 1.7, 1.45];
+const TABLE_WEIGHTS = [0, 0.25, 0.8, 1, 1.25, 1.15, 1.5, 1.7, 1.7, 1.7];
+/** Squares such as 7 × 7 come to mind sooner than their neighbours. */
+const SQUARE_SHARE = 0.8;
+/** Twice the effort takes people only about one and a half times as long. */
+export const EFFORT_POWER = 0.6;
 
 function columnWork(op: SumOperation, a: number, b: number): number {
   let work = 0;
@@ -59,7 +64,7 @@ function productWork(a: number, b: number): number {
       const [p, q] = [Math.floor(x / xUnit) % 10, Math.floor(y / yUnit) % 10];
       if (p * q === 0) continue;
       const part = p * q * xUnit * yUnit;
-      work += (TABLE_WEIGHTS[p] ?? 0) * (TABLE_WEIGHTS[q] ?? 0);
+      work += (TABLE_WEIGHTS[p] ?? 0) * (TABLE_WEIGHTS[q] ?? 0) * (p === q ? SQUARE_SHARE : 1);
       if (total > 0) work += HOLDING + columnWork('add', total, part);
       total += part;
     }
@@ -67,7 +72,7 @@ function productWork(a: number, b: number): number {
   return work;
 }
 
-/** How much mental work a task, or one step of it, takes. Time grows about in proportion. */
+/** How much mental work a task, or one step of it, takes. */
 export function effortOf({ op, a, b, trickId }: Omit<Problem, 'answer'>): number {
   if (trickId === 'square-ending-5') return READ_AND_ANSWER + HOLDING + productWork(a - 5, a + 5);
   if (isSum(op)) return READ_AND_ANSWER + columnWork(op, a, b);
