@@ -19,7 +19,7 @@ describe.each(Object.entries(PALETTES))('the %s palette', (_, colors) => {
     [4.5, ['onFlame'], ['flame']],
     [4.5, ['text', 'quietText', 'accent'], ['pressed', 'wrongWash']],
     [4.5, ['onFill'], ['fill', 'fillPressed']],
-    [3, ['mark', 'flame'], GROUNDS],
+    [3, ['mark', 'quietMark', 'flame'], GROUNDS],
   ])('has a contrast of %d for %j on %j', (least, inks, grounds) => {
     const faint = inks.flatMap((ink) =>
       grounds.flatMap((ground) => {
