@@ -1,0 +1,9 @@
+import { asMarkdown } from '../../bench/report';
+import { products } from './products';
+
+const CHECKS = [products];
+
+const [folder] = process.argv.slice(2);
+if (!folder) throw new Error('Name the folder that holds products.csv and sums.csv');
+
+console.log(CHECKS.flatMap((check) => check(folder).map(asMarkdown)).join('\n'));
