@@ -7,25 +7,34 @@ import { workOf, type Work } from './work';
 
 export interface Weakness {
   skill: SkillId;
-  /** At 1, such tasks take half as long again, and a further quarter of them are missed. */
-  strength: number;
-  /** Only in the facts from 6 × 6 upward. */
-  hardFactsOnly?: boolean;
-  /** The last day on which the learner has it, counted from 1. */
-  lastDay?: number;
+  /** The share by which such tasks take longer, and the further share of them that is missed. */
+  slower: number;
+  missed: number;
+  /** The days in which it fades to half. */
+  halfLife?: number;
 }
+
+export const WEAKNESSES = {
+  strong: { slower: 0.5, missed: 0.25 },
+  'only slow': { slower: 0.5, missed: 0 },
+  'only wrong': { slower: 0, missed: 0.25 },
+  'half strength': { slower: 0.25, missed: 0.125 },
+  'slowly recovering': { slower: 0.5, missed: 0.25, halfLife: 14 },
+} satisfies Record<string, Omit<Weakness, 'skill'>>;
 
 export interface Traits {
   /** Multiplies every time. */
   slowness: number;
-  /** The chance of a wrong result for each second of a typical learner's thinking. */
+  /** Seconds for each digit typed. */
+  keySeconds: number;
+  /** The chance of a wrong result in a table fact. Longer tasks go wrong more often. */
   errorRate: number;
   /** The chances, for each answer, of a neighbouring key and of looking away. */
   typoRate: number;
   pauseRate: number;
   /** The standard deviation of an answer's log time. */
   noise: number;
-  /** The share by which times fall in every 30 days. */
+  /** The share by which times have fallen on day 30. They fall as a power of the day. */
   gain: number;
   /** The chance of a practice round after a day's workout. */
   keenness: number;
@@ -34,7 +43,7 @@ export interface Traits {
 
 export interface Learner extends Traits {
   /** What the parts of a task cost this learner, in seconds or as a factor. */
-  costs: { start: number; key: number; carry: number; size: number; holding: number };
+  costs: { start: number; carry: number; size: number; holding: number };
   byOperation: Record<Operation, number>;
   /** Some facts just come easier than others: a factor for each pair of digits. */
   quirks: number[];
@@ -42,11 +51,11 @@ export interface Learner extends Traits {
 
 export const KINDS = {
   typical: {},
-  quick: { slowness: 0.55, errorRate: 0.003, typoRate: 0.005 },
+  quick: { slowness: 0.55, errorRate: 0.007 },
   slow: { slowness: 1.8 },
-  erratic: { noise: 0.42, pauseRate: 0.04, errorRate: 0.03 },
-  'many typos': { typoRate: 0.1 },
-  improving: { slowness: 1.3, gain: 0.3 },
+  erratic: { noise: 0.42, pauseRate: 0.04, errorRate: 0.08 },
+  'slow fingers': { keySeconds: 2 },
+  steady: { gain: 0 },
   keen: { keenness: 0.5 },
 } satisfies Record<string, Partial<Traits>>;
 
@@ -54,21 +63,22 @@ export const KINDS = {
 export const kindAt = (index: number): Partial<Traits> =>
   Object.values(KINDS)[index % Object.keys(KINDS).length];
 
+/** Errors, typos, noise and gains span what real adults show; docs/simulation.md has the sources. */
 export function inventLearner(random: Random, traits: Partial<Traits> = {}): Learner {
   const usual = { add: 1, sub: 1.15, mul: 1, div: 1.25 };
   return {
     slowness: scatter(0.2, random),
-    errorRate: 0.014 * scatter(0.4, random),
-    typoRate: between(0.005, 0.03, random),
+    keySeconds: 0.2 * scatter(0.2, random),
+    errorRate: 0.033 * scatter(0.5, random),
+    typoRate: 0.005,
     pauseRate: between(0, 0.02, random),
-    noise: between(0.2, 0.35, random),
-    gain: 0,
+    noise: between(0.2, 0.33, random),
+    gain: between(0.2, 0.48, random),
     keenness: 0,
     weaknesses: [],
     ...traits,
     costs: {
       start: 0.75 * scatter(0.2, random),
-      key: 0.2 * scatter(0.2, random),
       carry: 0.65 * scatter(0.25, random),
       size: scatter(0.25, random),
       holding: 0.12 * scatter(0.3, random),
@@ -98,27 +108,17 @@ function thinkingSeconds({ costs, quirks }: Learner, { sums, products, crossings
   return steps.reduce((sum, step) => sum + step) * (1 + costs.holding * (steps.length - 1));
 }
 
-function isMet({ skill, hardFactsOnly, lastDay = Infinity }: Weakness, work: Work, day: number) {
-  const isHard = (fact: number[]) =>
-    Math.min(...fact) >= 6 && fact.some((digit) => skill === `table-${digit}`);
-  return (
-    day <= lastDay && (hardFactsOnly ? work.products.some(isHard) : work.skills.includes(skill))
-  );
-}
-
 /** How long a task takes this learner without noise, and the chance of a wrong result. */
 export function expectation(learner: Learner, problem: Problem, day: number) {
   const work = workOf(problem);
   const thinking = thinkingSeconds(learner, work) * learner.byOperation[problem.op];
-  const seconds = learner.costs.start + learner.costs.key * `${problem.answer}`.length + thinking;
-  let ms = 1000 * seconds * learner.slowness * (1 - learner.gain) ** ((day - 1) / 30);
-  let right = Math.exp(-learner.errorRate * thinking);
-  const strength = Math.max(
-    0,
-    ...learner.weaknesses.map((one) => (isMet(one, work, day) ? one.strength : 0))
-  );
-  ms *= 1 + 0.5 * strength;
-  right *= 1 - 0.25 * strength;
+  const seconds = learner.costs.start + learner.keySeconds * `${problem.answer}`.length + thinking;
+  const practised = (1 - learner.gain) ** (Math.log(day) / Math.log(30));
+  const weakness = learner.weaknesses.find(({ skill }) => work.skills.includes(skill));
+  const { slower = 0, missed = 0, halfLife = Infinity } = weakness ?? {};
+  const strength = 0.5 ** ((day - 1) / halfLife);
+  const ms = 1000 * seconds * learner.slowness * practised * (1 + slower * strength);
+  const right = Math.exp(-learner.errorRate * Math.sqrt(thinking)) * (1 - missed * strength);
   return { ms, missChance: 1 - right, work };
 }
 

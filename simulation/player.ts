@@ -11,7 +11,7 @@ import { appDraw, type Draw } from './draws';
 import { respond, type Learner } from './learner';
 
 /** The standard deviation of a day's log speed: sleep, the bus, the hour. */
-const DAILY_FORM = 0.08;
+const DAILY_FORM = 0.05;
 
 export const momentOf = (day: number): Moment => ({
   epochMs: Date.UTC(2027, 0, 1, 17) + day * DAY_MS,
