@@ -7,8 +7,9 @@ import { LEVELS, OPERATIONS, type Level, type Operation } from '@/services/tasks
 
 // A workout is six digits for each operation: its level, its right answers, and four for the pace
 // in hundredths of a second. Zeros stand for what is unknown. Spaces part a day's workouts.
-// Spelled out: without a JIT, counted repeats take several times as long.
-const WORKOUT = '[0-6][0-5]\\d\\d\\d\\d'.repeat(OPERATIONS.length);
+// An operation has a pace exactly if it has a right answer. The digits are spelled out, because
+// without a JIT counted repeats take several times as long.
+const WORKOUT = '(?:[1-6][1-5](?!0000)\\d\\d\\d\\d|[0-6]00000)'.repeat(OPERATIONS.length);
 const PACKED = new RegExp(`^${WORKOUT}(?: ${WORKOUT})*$`);
 const UNKNOWN = '000000';
 const WORKOUT_STRIDE = UNKNOWN.length * OPERATIONS.length + 1;
@@ -32,6 +33,7 @@ function packedResult(own: readonly Attempt[]): string {
   if (own.length !== TASKS_PER_OPERATION) return UNKNOWN;
   const pace = Math.min(MAX_PACE, Math.round((paceMs(own) ?? 0) / PACE_UNIT_MS));
   const right = own.filter((attempt) => attempt.correct).length;
+  if (right > 0 && pace === 0) return UNKNOWN;
   return `${own.at(-1)?.level}${right}${String(pace).padStart(4, '0')}`;
 }
 

@@ -2,7 +2,7 @@ import type { Moment } from '@/services/calendar/days';
 import { withSprintScore } from '@/services/progress/sprintBest';
 import { withWorkoutLogged } from '@/services/progress/workoutLog';
 import { inDateOrder, rowOn } from '@/services/records/datedRows';
-import type { Records, RecordType } from '@/services/records/records';
+import { RECORD_TYPES, type Records, type RecordType } from '@/services/records/records';
 import {
   attemptsIn,
   endOf,
@@ -18,7 +18,7 @@ import { withLessonSeen, withTrickScore } from '@/services/tricks/trickProgress'
 import { impliedDays } from './impliedDays';
 import { impliedLevel } from './impliedLevel';
 
-/** The damaged record types, by whether the intact records gave anything back. */
+/** The damaged or missing record types, by whether the intact records gave anything back. */
 export interface Damage {
   rebuilt: RecordType[];
   lost: RecordType[];
@@ -79,20 +79,21 @@ function withWorkoutRecounted(records: Records): Records {
   return { ...records, Session: withRow(records.Session, 'id', counted) };
 }
 
-/** Restores what the intact records imply of the damaged ones. */
+/** Restores what the intact records imply of the damaged and the missing ones. */
 export function withLossesRebuilt(
   stored: Records,
-  damaged: readonly RecordType[],
+  { damaged, missing }: Record<'damaged' | 'missing', readonly RecordType[]>,
   now: Moment
 ): { records: Records; damage: Damage | null } {
+  const wanted = RECORD_TYPES.filter((type) => damaged.includes(type) || missing.includes(type));
   let records = withWorkoutRecounted(stored);
-  if (damaged.length === 0) return { records, damage: null };
   for (const [type, rebuild] of Object.entries(REBUILDERS)) {
-    if (damaged.some((one) => one === type))
-      records = { ...records, [type]: rebuild(records, now) };
+    if (wanted.some((one) => one === type)) records = { ...records, [type]: rebuild(records, now) };
   }
-  const isRebuilt = (type: RecordType) =>
-    type in REBUILDERS && JSON.stringify(records[type]) !== JSON.stringify(stored[type]);
-  const rebuilt = damaged.filter(isRebuilt);
-  return { records, damage: { rebuilt, lost: damaged.filter((type) => !rebuilt.includes(type)) } };
+  const rebuilt = wanted.filter(
+    (type) => type in REBUILDERS && JSON.stringify(records[type]) !== JSON.stringify(stored[type])
+  );
+  // An empty list has no key, so a missing one that nothing speaks of is no loss.
+  const lost = damaged.filter((type) => !rebuilt.includes(type));
+  return { records, damage: rebuilt.length + lost.length > 0 ? { rebuilt, lost } : null };
 }

@@ -1,10 +1,11 @@
 import type { Moment } from '@/services/calendar/days';
 import { inDateOrder } from '@/services/records/datedRows';
-import { RECORD_TYPES, type Records, type RecordType } from '@/services/records/records';
+import { EMPTY_RECORDS, RECORD_TYPES } from '@/services/records/records';
+import type { Records, RecordType } from '@/services/records/records';
 import { decodeValue, migrationsFrom, type Decoded } from './decode';
 import { hasFields } from './format';
 import { FORMAT_VERSION } from './migrations';
-import { withLossesRebuilt, type Damage } from './rebuild';
+import { filledLog, withLossesRebuilt, type Damage } from './rebuild';
 import { patched } from './redo';
 
 /** What each record type's key holds. */
@@ -34,6 +35,14 @@ function withSaveFinished(onDisk: Records, { redo, version }: Decoded): Records 
   return { ...records, DayStat: inDateOrder(DayStat), WorkoutLog: inDateOrder(WorkoutLog) };
 }
 
+/** A key that is absent means the default, unless there is a log of workouts or ought to be one. */
+function missingTypes(texts: Texts, records: Records, now: Moment): RecordType[] {
+  // What an interrupted save or a migration has supplied is not absent.
+  const absent = RECORD_TYPES.filter((type) => records[type] === EMPTY_RECORDS[type]);
+  const isLogMissing = absent.includes('WorkoutLog') && filledLog(records, now).length > 0;
+  return typeof texts.WorkoutLog === 'string' || isLogMissing ? absent : [];
+}
+
 /**
  * All of reading: parse, migrate and check each value, finish an interrupted save, and rebuild.
  * Each value and the save go by their own version, since a kill can leave keys of two formats.
@@ -49,7 +58,7 @@ export function recordsFromTexts(texts: Texts, now: Moment): StoredRecords {
   );
   const damaged = RECORD_TYPES.filter((type) => values[type].damaged);
   return {
-    ...withLossesRebuilt(migrated, damaged, now),
+    ...withLossesRebuilt(migrated, { damaged, missing: missingTypes(texts, migrated, now) }, now),
     damagedTexts: Object.fromEntries(damaged.map((type) => [type, texts[type]])),
     onDisk,
     stale: RECORD_TYPES.filter((type) => {

@@ -9,7 +9,7 @@ import {
 import type { Attempt, DayStat, Records, RecordType, Session } from '@/services/records/records';
 import { SKILL_IDS } from '@/services/skills/skillIds';
 import { calculate, LEVELS, OPERATIONS, TRICK_IDS } from '@/services/tasks/task';
-import { trickProblem } from '@/services/tricks/trickTasks';
+import { TRICK_ROUND_LENGTH, trickProblem } from '@/services/tricks/trickTasks';
 import { hasFields, ROW_KEYS, type Fields } from './format';
 
 type Check = (value: unknown) => boolean;
@@ -19,6 +19,8 @@ const DAY = /^\d\d\d\d-(?:0[1-9]|1[0-2])-(?:0[1-9]|[12]\d|3[01])$/;
 const DAY_MINUTES = 24 * 60;
 /** Longer than a life, and short enough to count back from any date. */
 const MAX_STREAK = 100_000;
+/** The pauses after this many answers fill a whole sprint. */
+const MAX_SPRINT_SCORE = 400;
 
 const text: Check = (value) => typeof value === 'string';
 const flag: Check = (value) => typeof value === 'boolean';
@@ -28,10 +30,14 @@ const within =
     Number.isInteger(value) && Number(value) >= min && Number(value) <= max;
 const count = within(0, Number.MAX_SAFE_INTEGER);
 const dayCount = within(0, MAX_STREAK);
-const duration: Check = (value) => typeof value === 'number' && value >= 0;
-const day: Check = (value) => typeof value === 'string' && DAY.test(value);
+const duration: Check = (value) => Number.isFinite(value) && Number(value) >= 0;
+/** Only a month's last days are parsed: 31 February comes out as no date, or as 3 March. */
+const day: Check = (value) =>
+  typeof value === 'string' &&
+  DAY.test(value) &&
+  (value.slice(-2) <= '28' || new Date(value).getUTCDate() > 28);
 const timestamp: Check = (value) =>
-  typeof value === 'string' && value[4] === '-' && !Number.isNaN(Date.parse(value));
+  typeof value === 'string' && day(value.slice(0, 10)) && !Number.isNaN(Date.parse(value));
 const oneOf =
   (choices: readonly unknown[]): Check =>
   (value) =>
@@ -82,8 +88,13 @@ const CHECKS: { [Type in RecordType]: Record<keyof RowOf<Records[Type]>, Check> 
   },
   DayStat: { date: day, rightCount: count, totalCount: count, dailyDone: flag },
   WorkoutLog: { date: day, workouts: isPackedWorkouts },
-  SprintBest: { key: text, score: count, achievedAt: timestamp },
-  TrickProgress: { trickId, lessonSeen: flag, bestRight: count, mastered: flag },
+  SprintBest: { key: text, score: within(0, MAX_SPRINT_SCORE), achievedAt: timestamp },
+  TrickProgress: {
+    trickId,
+    lessonSeen: flag,
+    bestRight: within(0, TRICK_ROUND_LENGTH),
+    mastered: flag,
+  },
   Streak: { current: dayCount, longest: dayCount, lastDay: optional(day) },
   Entitlement: {
     status: oneOf(ACCESS_STATUSES),
@@ -103,7 +114,8 @@ const CHECKS: { [Type in RecordType]: Record<keyof RowOf<Records[Type]>, Check> 
 
 const hasTrueCounts = (row: Session | DayStat) => row.rightCount <= row.totalCount;
 
-function isTrueAttempt({ op, a, b, answer, trickId, typed, correct }: Attempt): boolean {
+function isTrueAttempt({ op, a, b, answer, trickId, typed, correct, skipped }: Attempt) {
+  if (correct && skipped) return false;
   const isSolved = answer === (trickId ? trickProblem(trickId, a, b).answer : calculate(op, a, b));
   return isSolved && (typeof typed !== 'number' || correct === (typed === answer));
 }
@@ -123,15 +135,30 @@ export interface Checked {
 const checksOf = (type: RecordType) =>
   Object.entries<Check>(CHECKS[type]).map(([field, check]) => ({ field, check }));
 
-function checkedRows(type: RecordType, rows: unknown[]): Checked {
+/** The row without its bad optional fields, or null if a field that it needs is bad. */
+function intactRow(stored: Fields, checks: ReturnType<typeof checksOf>): Fields | null {
+  let row = stored;
+  for (const { field, check } of checks) {
+    if (check(row[field])) continue;
+    if (!check(undefined)) return null;
+    const { [field]: dropped, ...rest } = row;
+    row = rest;
+  }
+  return row;
+}
+
+function checkedRows(type: RecordType, key: string, rows: unknown[]): Checked {
   const checks = checksOf(type);
   const makesSense = SENSE[type] ?? (() => true);
-  const data = rows.filter((row) => {
-    if (!hasFields(row)) return false;
-    for (const { field, check } of checks) if (!check(row[field])) return false;
-    return makesSense(row as never);
-  });
-  return { data, damaged: data.length < rows.length };
+  const kept = new Map<unknown, Fields>();
+  let lostField = false;
+  for (const stored of rows) {
+    const row = hasFields(stored) && intactRow(stored, checks);
+    if (!row || !makesSense(row as never)) continue;
+    kept.set(row[key], row);
+    lostField ||= row !== stored;
+  }
+  return { data: [...kept.values()], damaged: lostField || kept.size < rows.length };
 }
 
 function checkedFields(type: RecordType, stored: Fields): Checked {
@@ -146,8 +173,10 @@ function checkedFields(type: RecordType, stored: Fields): Checked {
   return { data, damaged };
 }
 
-/** A list loses its bad rows. In a single record, each bad field falls back to its default. */
-export const checked = (type: RecordType, data: unknown): Checked =>
-  type in ROW_KEYS
-    ? checkedRows(type, Array.isArray(data) ? data : [])
+/** A list loses its bad and doubled rows. In a single record, a bad field falls back to its default. */
+export function checked(type: RecordType, data: unknown): Checked {
+  const key = ROW_KEYS[type];
+  return key
+    ? checkedRows(type, key, Array.isArray(data) ? data : [])
     : checkedFields(type, hasFields(data) ? data : {});
+}
