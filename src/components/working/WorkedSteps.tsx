@@ -17,17 +17,17 @@ interface Props {
 export function WorkedSteps({ problem, typed }: Props) {
   const styles = useStyles();
   const slip = typeof typed === 'number' ? nameSlip(problem, typed) : undefined;
-  const { method, steps, openedStep, picture, trickId } = explain(problem, slip);
+  const { method, steps, openedStep, avoidsSlip, picture, trickId } = explain(problem, slip);
   return (
     <View style={styles.parts}>
       {slip && (
         <View style={openedStep?.isSlip && styles.linkedToMark}>
           <MathSentence>
-            {openedStep?.avoidsSlip ? `${slip.words} This way avoids that.` : slip.words}
+            {avoidsSlip ? `${slip.words} This way avoids that.` : slip.words}
           </MathSentence>
         </View>
       )}
-      <MathSentence tone="accent">{`${method}.`}</MathSentence>
+      {method && <MathSentence tone="accent">{`${method}.`}</MathSentence>}
       <StepList steps={steps} openedStep={openedStep} />
       {picture && <MethodPicture drawing={picture} op={problem.op} />}
       {trickId && <LessonLink trickId={trickId} />}

@@ -1,14 +1,14 @@
-import type { Working } from '@/services/coaching/methods/method';
-import { effortOf } from '@/services/tasks/effort';
-import { factKey, isSum, type Problem } from '@/services/tasks/task';
-import { crossingPlaces, isOnePlace, roundUnit } from './places';
-import type { Slip } from './slips';
-import { askedIn, isAwkward, writtenOperands, type Step } from './steps';
-import { stepEffort, workingsFor } from './workings';
+import { isSum } from '@/services/tasks/task';
+import type { Working } from './methods/method';
+import { timesEachPiece } from './methods/products';
+import { inParts, jumpsThrough } from './methods/sums';
+import { headAndRest, roundUnit } from './places';
+import { askedIn, isAwkward, step, writtenOperands, type Step } from './steps';
+import { stepEffort } from './workings';
 
 const MOST_LINES = 5;
 /** A step of more effort than this is too much for one line. */
-const HARD = 4.7;
+export const HARD = 4.7;
 
 /** One step of a working that is picked out, and the lines that stand for it. */
 export interface OpenedStep {
@@ -17,70 +17,45 @@ export interface OpenedStep {
   lines: Step[];
   /** Names an opened step, and how it is done. */
   caption?: string;
+  /** The learner's answer went wrong here. */
   isSlip: boolean;
-  /** The working has a round number where the slip had a carry or a borrow. */
-  avoidsSlip?: boolean;
 }
 
-/** The working of a task such as 32 − 7 is already that one step, opened. */
-const isOneJump = ({ op, a, b }: Problem) => isSum(op) && isOnePlace(Math.min(a, b));
-
-/** A carry or borrow that is more than a fact, or is one under further digits, as in 106 − 20. */
-function hidesCrossing(step: Step): boolean {
-  const { op, a, b } = askedIn(step);
-  const isCovered = isSum(op) && a % roundUnit(b) > 0 && crossingPlaces(op, a, b).length > 0;
-  return b > 2 && (isCovered || isAwkward(step));
-}
-
-const factIn = (step: Step) => factKey(askedIn(step));
-
-const shut = (step: Step) => ({ step, lines: [step] });
-
-/** The step worked in easier ones, if there is room for them under its name. */
-function opened(step: Step, { steps, roundStep }: Working): Omit<OpenedStep, 'isSlip'> {
-  const limit = Math.min(stepEffort(step), HARD);
-  const shown = steps.map(factIn);
-  // Going too far and back loses the thread with two parts still to come, or off the running total.
-  const mayRound = ({ isOnLine, steps: [first] }: Working) =>
-    step !== roundStep &&
-    steps.slice(-2).includes(step) &&
-    (!isOnLine || first?.operands[0] === step.operands[0]);
-  const fits = (inner: Working) =>
-    inner.steps.length > 1 &&
-    steps.length + inner.steps.length <= MOST_LINES &&
-    (!inner.roundStep || mayRound(inner)) &&
-    inner.steps.every((part) => stepEffort(part) < limit && !shown.includes(factIn(part)));
-  const canOpen = steps.length > 1 && step.operands.length === 2 && !step.note;
-  const inner = canOpen && workingsFor(askedIn(step)).find(fits);
-  if (!inner) return shut(step);
-  const caption = `${writtenOperands(step)}, ${inner.hint ?? 'step by step'}`;
-  return { step, lines: inner.steps, caption };
-}
-
-/** The hardest step that needs opening, and can be opened. */
-export function openHardestStep(task: Problem, working: Working): OpenedStep | undefined {
-  const limit = Math.min(effortOf(task), HARD);
-  const goesByPlace = isSum(task.op) && !isOneJump(task) && !working.roundStep;
-  const needsOpening = (step: Step) =>
-    stepEffort(step) > limit || (goesByPlace && hidesCrossing(step));
-  return working.steps
-    .filter(needsOpening)
-    .sort((x, y) => stepEffort(y) - stepEffort(x))
-    .map((step) => ({ ...opened(step, working), isSlip: false }))
-    .find(({ caption }) => caption);
-}
-
-/** The step where the slip happened, or else the round number that avoids it. */
-export function openSlipStep(task: Problem, working: Working, slip?: Slip): OpenedStep | undefined {
-  if (!slip || working.steps.length === 1) return undefined;
-  const step = slip.stepIn?.(working);
-  if (step) {
-    const { op, a, b } = askedIn(step);
-    const isPlain =
-      isSum(op) && (b === 1 || (isOnePlace(b) && crossingPlaces(op, a, b).length === 0));
-    return { ...(isPlain || isOneJump(task) ? shut(step) : opened(step, working)), isSlip: true };
+/** The step with one of its numbers cut up. Any other method would lose the working's thread. */
+function cutUp(line: Step, isSlip: boolean): { how: string; lines: Step[] } | undefined {
+  const { op, a, b } = askedIn(line);
+  if (isSum(op)) {
+    const parts = inParts(op, a, b);
+    if (parts) return { how: 'in parts', lines: parts.steps };
+    // Cutting 60 into 37 and 23 is work of its own, and only worth it to show a missed borrow.
+    const isWorthIt = a % roundUnit(b) === 0 || (isSlip && op === 'sub' && b < 100);
+    const jumps = isWorthIt ? jumpsThrough(op, a, b) : undefined;
+    return jumps && { how: `through ${jumps.through}`, lines: jumps.steps };
   }
-  if (!slip.isAvoidable || !working.roundStep) return undefined;
-  const openedStep = openHardestStep(task, working) ?? { ...shut(working.roundStep), isSlip: true };
-  return { ...openedStep, avoidsSlip: true };
+  const [head, rest] = headAndRest(a);
+  if (rest === 0 || b > 9 || (op === 'div' && b !== 2)) return undefined;
+  if (op === 'mul') return { how: 'in parts', lines: timesEachPiece(b, [head, rest]) };
+  const lines = [step(op, head, b), step(op, rest, b), step('add', head / b, rest / b)];
+  return { how: 'in parts', lines };
+}
+
+/** The step in smaller ones if there is room for them under its name, and else as it is. */
+export function openStep({ steps }: Working, line: Step, isSlip: boolean): OpenedStep {
+  const canOpen = line.operands.length === 2 && (isSum(line.op) || !line.note);
+  const cut = canOpen ? cutUp(line, isSlip) : undefined;
+  return cut && steps.length + cut.lines.length <= MOST_LINES
+    ? { step: line, lines: cut.lines, caption: `${writtenOperands(line)}, ${cut.how}`, isSlip }
+    : { step: line, lines: [line], isSlip };
+}
+
+/** The hardest step that needs it. A sum in two parts also has room to show its carry or borrow. */
+export function openHardestStep(working: Working): OpenedStep | undefined {
+  const { methodId, steps } = working;
+  if (steps.length === 1) return undefined;
+  const hasRoom = steps.length === 2 && ['add-in-parts', 'sub-in-parts'].includes(methodId);
+  return steps
+    .filter((line) => stepEffort(line) > HARD || (hasRoom && isAwkward(line)))
+    .sort((x, y) => stepEffort(y) - stepEffort(x))
+    .map((line) => openStep(working, line, false))
+    .find(({ caption }) => caption);
 }

@@ -7,12 +7,18 @@ export const placeParts = (value: number) =>
     .map((digit, index, all) => Number(digit) * 10 ** (all.length - 1 - index))
     .filter((part) => part > 0);
 
-/** One digit and then only zeros, as 7, 40 and 300 are. */
-export const isOnePlace = (value: number) => placeParts(value).length === 1;
-
 /** The largest power of ten that divides `value`: 100 for 4500. */
 export const roundUnit = (value: number): number =>
   value > 0 && value % 10 === 0 ? 10 * roundUnit(value / 10) : 1;
+
+/** One digit and then only zeros, as 7, 40 and 300 are. */
+export const isOnePlace = (value: number) => value < 10 * roundUnit(value);
+
+/** 915 is [900, 15]. */
+export function headAndRest(value: number): [number, number] {
+  const rest = value % 10 ** (String(value).length - 1);
+  return [value - rest, rest];
+}
 
 /** How far `value` lies below the next multiple of `unit`. */
 export const gapUpTo = (value: number, unit: number) => unit - (value % unit);

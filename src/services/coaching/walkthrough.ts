@@ -1,7 +1,9 @@
 import type { Problem } from '@/services/tasks/task';
-import { explain } from './explain';
+import { CUES } from './cueWords';
+import { explain, explainBy, type Explanation } from './explain';
 import type { Slip } from './slips';
 import type { Step } from './steps';
+import { goodWorkingBy } from './workings';
 
 /** A working as the learner does it on the pad, one result after the other. */
 export interface Walkthrough {
@@ -12,14 +14,14 @@ export interface Walkthrough {
   steps: Step[];
 }
 
-/** Nothing for a task that has nothing to take apart. */
-export function walkthroughOf(problem: Problem, slip?: Slip): Walkthrough | undefined {
-  const { method, steps } = explain(problem, slip);
-  return steps.length > 1 ? { methodId: method.replace(/\d/g, ''), cue: method, steps } : undefined;
-}
+const onThePad = ({ methodId, steps }: Explanation): Walkthrough | undefined =>
+  methodId && methodId !== 'one-line' ? { methodId, cue: CUES[methodId], steps } : undefined;
+
+/** The working that the task's card shows. Nothing for a task that has nothing to take apart. */
+export const walkthroughOf = (problem: Problem, slip?: Slip) => onThePad(explain(problem, slip));
 
 /** Nothing unless that method is a good one for the task. */
 export function walkthroughBy(problem: Problem, methodId: string): Walkthrough | undefined {
-  const walkthrough = walkthroughOf(problem);
-  return walkthrough?.methodId === methodId ? walkthrough : undefined;
+  const working = goodWorkingBy(problem, methodId);
+  return working && onThePad(explainBy(problem, working));
 }

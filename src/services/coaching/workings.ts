@@ -15,6 +15,11 @@ const METHODS: Record<Operation, Method[]> = {
   div: DIVISION,
 };
 
+/** Each line costs this on top of its effort, so that the shorter working wins a near tie. */
+const LINE_COST = 0.5;
+/** A working that costs this much more than the easiest is still a good one. */
+const NEARLY_AS_EASY = 0.5;
+
 /** A step of three operands is two tasks, read once. */
 export function stepEffort({ op, operands: [first = 0, ...rest] }: Step): number {
   let [a, effort] = [first, 1];
@@ -22,16 +27,31 @@ export function stepEffort({ op, operands: [first = 0, ...rest] }: Step): number
   return effort;
 }
 
-const workingEffort = ({ steps, rewrites }: Working) =>
-  total(steps.filter((line) => !rewrites?.includes(line)).map(stepEffort));
+const costOf = ({ steps, rewrites }: Working) =>
+  total(steps.map((line) => LINE_COST + (rewrites?.includes(line) ? 0 : stepEffort(line))));
+
+const byTrick = ({ a, b, trickId }: Problem) => trickId && TRICK_METHODS[trickId](a, b);
+
+const offersFor = ({ op, a, b, trickId }: Problem) =>
+  trickId === 'percent' ? [] : METHODS[op].flatMap((method) => method(a, b) || []);
+
+const easiestFirst = (workings: Working[]) =>
+  workings.map((working) => ({ working, cost: costOf(working) })).sort((x, y) => x.cost - y.cost);
 
 /** Every working that suits the task, the easiest first. A trick's task starts with its trick. */
-export function workingsFor({ op, a, b, trickId }: Omit<Problem, 'answer'>): Working[] {
-  const byTrick = trickId && TRICK_METHODS[trickId](a, b);
-  const others = (trickId === 'percent' ? [] : METHODS[op])
-    .flatMap((method) => method(a, b) || [])
-    .map((working) => ({ working, effort: workingEffort(working) }))
-    .sort((x, y) => x.effort - y.effort)
-    .map(({ working }) => working);
-  return byTrick ? [byTrick, ...others] : others;
+export function workingsFor(problem: Problem): Working[] {
+  const others = easiestFirst(offersFor(problem)).map(({ working }) => working);
+  const trick = byTrick(problem);
+  return trick ? [trick, ...others] : others;
+}
+
+/** The task worked by that method, if it is the task's trick, or its easiest way or nearly. */
+export function goodWorkingBy(problem: Problem, methodId: string): Working | undefined {
+  const trick = byTrick(problem);
+  const offers = trick ? [trick] : offersFor(problem);
+  if (!offers.some((offer) => offer.methodId === methodId)) return undefined;
+  const ranked = easiestFirst(offers);
+  const limit = (ranked[0]?.cost ?? 0) + NEARLY_AS_EASY;
+  return ranked.find(({ working, cost }) => working.methodId === methodId && cost <= limit)
+    ?.working;
 }

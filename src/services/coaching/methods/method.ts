@@ -1,5 +1,6 @@
 import { total } from '@/services/numbers/averages';
 import type { SumOperation, TrickId } from '@/services/tasks/task';
+import type { CUES } from '../cueWords';
 import { crossingPlaces } from '../places';
 import type { Step } from '../steps';
 
@@ -10,15 +11,15 @@ export interface Area {
 }
 
 export interface Working {
+  /** Equal for tasks that are done the same way. */
+  methodId: keyof typeof CUES | 'one-line';
   /** What to do, in a sentence. */
   method: string;
-  /** The same in a few words, for when it opens one step of another working. */
-  hint?: string;
   steps: Step[];
   /** The steps that only rewrite the task. They are seen at a glance, and cost no effort. */
   rewrites?: Step[];
-  /** The step with a round number, which stands in for a carry or a borrow. */
-  roundStep?: Step;
+  /** A round number stands in for a carry or a borrow. */
+  isRounded?: boolean;
   /** The steps are jumps along a number line. */
   isOnLine?: boolean;
   area?: Area;
@@ -39,11 +40,11 @@ export const bothWays = (method: Method): Method[] => [method, (a, b) => method(
 export const countFrom = (start: number, by: number, times: number) =>
   Array.from({ length: times + 1 }, (_, count) => start + count * by);
 
-/** Counting aloud, with the numbers to say. */
-export const counting = (words: string, line: Step, stops: number[]): Working => ({
-  method: `${words}: ${stops.slice(1).join(', ')}`,
+/** For a task that has nothing to take apart. */
+export const oneLine = (method: string, line: Step): Working => ({
+  methodId: 'one-line',
+  method,
   steps: [line],
-  stops,
 });
 
 /** The carries in doubling `value`, or in halving down to it, but for that of its first digit. */
@@ -56,7 +57,7 @@ export const FACT_ANCHORS = [2, 5, 10];
 /** A number of one digit as an anchor and a little more or less: 7 is [5, 2], and 9 is [10, −1]. */
 export function fromAnchor(count: number, anchor: number): number[] | false {
   const rest = count - anchor;
-  const isNear = rest === -1 || (rest > 0 && rest < anchor && rest <= 3);
+  const isNear = rest !== 0 && Math.abs(rest) <= 2 && rest < anchor;
   return count < 10 && count > 2 && isNear && [anchor, rest];
 }
 
@@ -70,6 +71,6 @@ export function withFiveApart(pieces: number[], side: number): number[] {
 export function fromRoundAbove(count: number, side: number): number[] | false {
   const unit = count > 90 ? 100 : 10;
   const gap = unit - (count % unit);
-  const mostGap = unit === 100 ? 9 : side > 10 ? 3 : 2;
+  const mostGap = unit === 100 ? 10 : side > 10 ? 3 : 2;
   return count > 10 && gap <= mostGap && [count + gap, -gap];
 }

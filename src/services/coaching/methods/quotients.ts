@@ -1,13 +1,14 @@
 import { total } from '@/services/numbers/averages';
+import { groupsOff } from '../countWords';
 import { isOnePlace, placeParts, roundUnit } from '../places';
 import { chain, step, type Move } from '../steps';
 import {
   countFrom,
-  counting,
   doublingCarries,
   FACT_ANCHORS,
   fromAnchor,
   fromRoundAbove,
+  oneLine,
   withFiveApart,
   type Method,
   type Working,
@@ -20,54 +21,56 @@ function seenBy(count: number, b: number): string | false {
   return count > 2 && count < 5 && `count ${countFrom(b, b, count - 1).join(', ')}`;
 }
 
-/** Takes so many of `b` out of `a` for each piece. A negative piece puts some back. */
+/** Takes so many of `b` out of `a` for each piece. A last single one needs no line. */
 function inChunks(method: string, a: number, b: number, pieces: number[]): Working {
   let left = a;
-  const chunks = pieces.map((piece) => {
-    const count = Math.abs(piece);
-    left -= piece * b;
-    const notes = [seenBy(count, b), left > 0 && `leaves ${left}`, left < 0 && `${-left} too much`];
-    return { ...step('div', count * b, b), note: notes.filter(Boolean).join(', ') || undefined };
-  });
-  const join = step(Math.min(...pieces) < 0 ? 'sub' : 'add', ...pieces.map(Math.abs));
-  return { method, steps: [...chunks, join], area: { side: b, pieces } };
+  const chunks = pieces
+    .filter((piece) => piece > 1)
+    .map((piece) => {
+      left -= piece * b;
+      const notes = [seenBy(piece, b), left > 0 && `leaves ${left === b ? 'one ' : ''}${left}`];
+      return { ...step('div', piece * b, b), note: notes.filter(Boolean).join(', ') || undefined };
+    });
+  const steps = [...chunks, step('add', ...pieces)];
+  return { methodId: 'div-in-parts', method, steps, area: { side: b, pieces } };
 }
 
-function fromNearby(a: number, b: number, pieces: number[]): Working {
-  const [near = 0] = pieces;
-  const fact = `${b} × ${near} = ${b * near}`;
-  const method =
-    near * b > a
-      ? `${a} is a little under an easy fact, ${fact}`
-      : `Start from an easy fact, ${fact}`;
-  return inChunks(method, a, b, pieces);
+/** Tries an easy product, and counts how many of `b` it is away from `a`. */
+function byMultiplying(a: number, b: number, pieces: number[]): Working {
+  const [near = 0, rest = 0] = pieces;
+  const [op, count] = [rest < 0 ? 'sub' : 'add', Math.abs(rest)] as const;
+  const tried = step('mul', b, near);
+  const measuring =
+    count <= 2
+      ? chain(tried.result, ...Array<Move>(count).fill([op, b]))
+      : chain(Math.max(a, tried.result), ['sub', Math.min(a, tried.result)], ['div', b]);
+  return {
+    methodId: rest < 0 ? 'div-rounded' : 'div-building-up',
+    method: `Think of multiplying: ${b} × ${near} is ${groupsOff(b, -rest)}`,
+    steps: [tried, ...measuring, step(op, near, count)],
+    // Dividing in parts has this subtraction too, in its notes.
+    rewrites: count > 2 ? measuring.slice(0, 1) : [],
+    area: { side: b, pieces },
+  };
 }
 
 const halve: Method = (a, b) => {
   if (b !== 2 || doublingCarries(a / 2) > 0) return false;
-  const parts = placeParts(a / 2);
-  return {
-    method:
-      parts.length === 1
-        ? `Halve it: ${a / 2} + ${a / 2} is ${a}`
-        : `Halve each part of ${parts.map((part) => 2 * part).join(' + ')}`,
-    steps: [step('div', a, b)],
-  };
+  const parts = placeParts(a / 2).map((part) => 2 * part);
+  const how =
+    parts.length === 1 ? `it: ${a / 2} + ${a / 2} is ${a}` : `each part of ${parts.join(' + ')}`;
+  return oneLine(`Halve ${how}`, step('div', a, b));
 };
 
 const twoFit: Method = (a, b) =>
-  a === 2 * b && { method: `${b} + ${b} is ${a}, so two ${b}s fit`, steps: [step('div', a, b)] };
-
-const countInSteps: Method = (a, b) =>
-  (b === 3 || b === 5) &&
-  a <= 5 * b &&
-  counting(`Count the ${b}s up to ${a}`, step('div', a, b), countFrom(0, b, a / b));
+  a === 2 * b && oneLine(`${b} + ${b} is ${a}, so two ${b}s fit`, step('div', a, b));
 
 const shiftPlaces: Method = (a, b) =>
-  b === 10 && { method: 'Each digit moves down one place', steps: [step('div', a, b)] };
+  b === 10 && oneLine('Each digit moves down one place', step('div', a, b));
 
 const halfOfTen: Method = (a, b) =>
   a === 5 * b && {
+    methodId: 'div-twice-as-much',
     method: `${a} is half of ${10 * b}, so half as many ${b}s fit`,
     steps: chain(10 * b, ['div', b], ['div', 2]),
   };
@@ -75,7 +78,9 @@ const halfOfTen: Method = (a, b) =>
 const zerosLast: Method = (a, b) => {
   const unit = roundUnit(a / b);
   if (unit === 1 || !isOnePlace(a / b)) return false;
+  if (a === b * unit) return oneLine(`${a} is ${b} × ${unit}`, step('div', a, b));
   return {
+    methodId: 'div-zeros-last',
     method: `${a} is ${a / unit} × ${unit}. Leave the ${unit} for last`,
     steps: chain(a / unit, ['div', b], ['mul', unit]),
   };
@@ -86,6 +91,7 @@ const keepHalving: Method = (a, b) => {
   const steps = chain(a, ...Array<Move>(Math.log2(b)).fill(['div', 2]));
   return (
     total(steps.map(({ result }) => doublingCarries(result))) <= 1 && {
+      methodId: 'div-halving',
       method: `Dividing by ${b} is halving ${b === 4 ? 'twice' : 'three times'}`,
       steps,
     }
@@ -95,12 +101,14 @@ const keepHalving: Method = (a, b) => {
 const byFive: Method = (a, b) =>
   b === 5 &&
   doublingCarries(a) <= 1 && {
+    methodId: 'div-by-5',
     method: `Double both: ${a} ÷ 5 is the same as ${2 * a} ÷ 10`,
     steps: chain(a, ['mul', 2], ['div', 10]),
   };
 
 const byTwenty: Method = (a, b) =>
   b === 20 && {
+    methodId: 'div-by-20',
     method: '20 is 10 × 2. Divide by 10, then halve',
     steps: chain(a, ['div', 10], ['div', 2]),
   };
@@ -108,6 +116,7 @@ const byTwenty: Method = (a, b) =>
 const fourToAHundred: Method = (a, b) =>
   b === 25 &&
   a % 100 === 0 && {
+    methodId: 'div-by-25',
     method: 'Four 25s make 100, so count the hundreds and take four for each',
     steps: chain(a, ['div', 100], ['mul', 4]),
   };
@@ -116,24 +125,27 @@ const fromAnEasierFact =
   (anchor: number): Method =>
   (a, b) => {
     const pieces = fromAnchor(a / b, anchor);
-    return pieces && fromNearby(a, b, pieces);
+    return pieces && byMultiplying(a, b, pieces);
   };
 
 const overshoot: Method = (a, b) => {
   const pieces = fromRoundAbove(a / b, b);
-  return pieces && fromNearby(a, b, pieces);
+  return pieces && byMultiplying(a, b, pieces);
 };
 
 /** The first digits of `a` show the first chunk, as in written division. */
 const byPlace: Method = (a, b) => {
   const pieces = withFiveApart(placeParts(a / b), b);
-  const [first = 0] = pieces;
+  const [first = 0, second] = pieces;
   if (pieces.length === 1) return false;
   if (b === 2) {
     const parts = pieces.map((piece) => 2 * piece).join(' + ');
     return inChunks(`Split ${a} into parts that are easy to halve: ${parts}`, a, b, pieces);
   }
-  if (first === 10 || first === 100 || b > 10) return fromNearby(a, b, pieces);
+  if (second === 1) return byMultiplying(a, b, pieces);
+  if (first === 10 || first === 100 || b > 10) {
+    return inChunks(`Divide it in easy parts, starting with ${first} × ${b}`, a, b, pieces);
+  }
   const unit = roundUnit(first);
   const [head, fitting] = [Math.floor(a / unit), (first * b) / unit];
   const found =
@@ -147,7 +159,6 @@ export const DIVISION: Method[] = [
   shiftPlaces,
   halve,
   twoFit,
-  countInSteps,
   halfOfTen,
   zerosLast,
   keepHalving,

@@ -1,60 +1,75 @@
 import type { SumOperation } from '@/services/tasks/task';
+import { counted, inWords, PLACE_NAMES } from '../countWords';
 import {
   crossesAwkwardly,
   crossingPlaces,
   gapUpTo,
+  headAndRest,
   isOnePlace,
   placeParts,
   roundUnit,
 } from '../places';
-import { chain, isAwkward, step, type Move } from '../steps';
-import { bothWays, countFrom, counting } from './method';
-import type { Method, SumMethod } from './method';
+import { askedIn, chain, step, writtenOperands, type Move, type Step } from '../steps';
+import { bothWays, countFrom, oneLine, type Method, type SumMethod } from './method';
 import { moveAcross, ROUNDINGS } from './rounding';
 
-const COUNTS = ['none', 'one', 'two', 'three', 'four'];
-const UNIT_NAMES: Record<number, string> = { 10: 'tens', 100: 'hundreds', 1000: 'thousands' };
+const VERBS = { add: 'Add', sub: 'Take away' };
 
+const nameOf = (unit: number) => PLACE_NAMES[String(unit).length - 1] ?? '';
+
+/** A jump of tens or hundreds that carries or borrows says which small sum it rests on. */
+function jump(op: SumOperation, a: number, b: number): Step {
+  const unit = roundUnit(b);
+  if (unit === 1 || crossingPlaces(op, a, b).length === 0) return step(op, a, b);
+  const small = writtenOperands(step(op, Math.floor(a / unit), b / unit));
+  return { ...step(op, a, b), note: `in ${nameOf(unit)}s: ${small}` };
+}
+
+/** Not across 10: those facts are learnt by going through it. */
 const count: SumMethod = (op, a, b) => {
-  if (b > 2 && (op === 'sub' || a + b >= 10)) return false;
-  const way = `${op === 'add' ? 'on' : 'back'} ${COUNTS[b]}`;
+  const line = step(op, a, b);
+  const isFew = b <= 2 || (op === 'add' && line.result < 10);
+  if (!isFew || (a - 10) * (line.result - 10) < 0) return false;
+  const way = `${op === 'add' ? 'on' : 'back'} ${inWords(b)}`;
   const stops = countFrom(a, op === 'add' ? 1 : -1, b);
-  return counting(`Start at ${a} and count ${way}`, step(op, a, b), stops);
-};
-
-const oneTen: SumMethod = (op, a, b) =>
-  b === 10 &&
-  crossingPlaces(op, a, b).length === 0 && {
-    method: `One ten ${op === 'add' ? 'more' : 'less'}: only the tens digit changes`,
-    steps: [step(op, a, b)],
+  return {
+    ...oneLine(`Start at ${a} and count ${way}: ${stops.slice(1).join(', ')}`, line),
+    stops,
   };
-
-const pairOfTen: Method = (a, b) =>
-  a + b === 10 && { method: `${a} and ${b} are a pair that makes 10`, steps: [step('add', a, b)] };
-
-const smallDouble: Method = (a, b) =>
-  a === b && a < 5 && { method: `Double ${a}: one to know by heart`, steps: [step('add', a, b)] };
-
-const fillTheZero: Method = (a, b) =>
-  b < 10 &&
-  a % 10 === 0 && { method: `The ${b} takes the place of the last 0`, steps: [step('add', a, b)] };
+};
 
 const countUp: Method = (a, b) => {
-  if (b >= 10 || a - b > 3 || a - b >= b) return false;
-  const working = counting(`Count up from ${b}`, step('sub', a, b), countFrom(b, 1, a - b));
-  return { ...working, method: `${working.method}. That is ${COUNTS[a - b]} more` };
+  if (a > 10 || a - b > 3 || a - b >= b) return false;
+  const stops = countFrom(b, 1, a - b);
+  const words = `Count up from ${b}: ${stops.slice(1).join(', ')}. That is ${inWords(a - b)} more`;
+  return { ...oneLine(words, step('sub', a, b)), stops };
 };
 
+const oneDigitChanges: SumMethod = (op, a, b) => {
+  const unit = roundUnit(b);
+  if (unit === 1 || a < unit || !isOnePlace(b) || crossingPlaces(op, a, b).length > 0) return false;
+  const what = `${VERBS[op]} ${counted(b / unit, nameOf(unit))}`;
+  return oneLine(`${what}: only the ${nameOf(unit)}s digit of ${a} changes`, step(op, a, b));
+};
+
+const pairOfTen: Method = (a, b) =>
+  a + b === 10 && oneLine(`${a} and ${b} are a pair that makes 10`, step('add', a, b));
+
+const smallDouble: Method = (a, b) =>
+  a === b && a < 5 && oneLine(`Double ${a}: one to know by heart`, step('add', a, b));
+
+const fillTheZero: Method = (a, b) =>
+  b < 10 && a % 10 === 0 && oneLine(`The ${b} takes the place of the last 0`, step('add', a, b));
+
 const undoASum: Method = (a, b) =>
-  a <= 10 && { method: `Think of adding: ${b} and ${a - b} make ${a}`, steps: [step('sub', a, b)] };
+  (a <= 10 || (a === 100 && b % 10 === 0)) &&
+  oneLine(`Think of adding: ${b} and ${a - b} make ${a}`, step('sub', a, b));
 
 const onesCancel: Method = (a, b) =>
   b > 1 &&
   a > 10 &&
-  a % 10 === b && {
-    method: `Take away all ${b} ones, and ${a - b} stays`,
-    steps: [step('sub', a, b)],
-  };
+  a % 10 === b &&
+  oneLine(`Take away all ${b} ones, and ${a - b} stays`, step('sub', a, b));
 
 /** Works on the ones of `a` alone, or on its last ten, then puts the rest back. */
 const onesAlone: SumMethod = (op, a, b) => {
@@ -62,41 +77,43 @@ const onesAlone: SumMethod = (op, a, b) => {
   const ones = step(op, tail, b);
   if (b >= 10 || a <= 10 || ones.result <= 0 || ones.result > 10) return false;
   return {
+    methodId: `${op}-ones`,
     method:
       tail === 10
         ? `${a} is ${a - 10} and 10. Take the ${b} from the 10`
         : `Keep the ${a - tail}, and work on the ones`,
-    hint: tail === 10 ? 'from the last ten' : 'ones first',
     steps: [ones, step('add', a - tail, ones.result)],
   };
 };
 
-/** `b` cut in two where it crosses a ten, a hundred or a thousand. */
-function cutAtCrossing(op: SumOperation, a: number, b: number) {
+/** One jump as two, which meet at the ten, hundred or thousand that it crosses. */
+export function jumpsThrough(op: SumOperation, a: number, b: number) {
   const above = 10 * roundUnit(b);
   const first = op === 'add' ? gapUpTo(a, above) : a % above;
-  return { first, through: step(op, a, first).result, second: b - first };
+  if (!isOnePlace(b) || first === 0 || first >= b) return undefined;
+  const steps = chain(a, [op, first], [op, b - first]);
+  return { steps, first, through: step(op, a, first).result };
 }
 
-/** Only through a round number: after 3672 − 600, the borrow in 3072 − 300 is as hard as before. */
 const bridge: SumMethod = (op, a, b) => {
-  const { first, through, second } = cutAtCrossing(op, a, b);
-  if (!isOnePlace(b) || a % roundUnit(b) > 0 || first === 0 || second <= 0) return false;
-  if (b > 9 && !crossesAwkwardly(op, a, b)) return false;
+  const suits = b < 10 || (a % roundUnit(b) === 0 && crossesAwkwardly(op, a, b));
+  const jumps = suits && jumpsThrough(op, a, b);
+  if (!jumps) return false;
+  const { steps, first, through } = jumps;
   return {
-    method: `Start at ${a}. Split ${b} into ${first} and ${second}, to go through ${through}`,
-    hint: `through ${through}`,
-    steps: chain(a, [op, first], [op, second]),
+    methodId: `${op}-through`,
+    method: `Start at ${a}. Split ${b} into ${first} and ${b - first}, to go through ${through}`,
+    steps,
     isOnLine: true,
   };
 };
 
 const wholeUnits: SumMethod = (op, a, b) => {
   const unit = roundUnit(b);
-  if (b < 10 || !isOnePlace(b) || a % unit > 0) return false;
+  if (b < 10 || !isOnePlace(b) || a % unit > 0 || step(op, a, b).result === unit) return false;
   return {
-    method: `Count in ${UNIT_NAMES[unit]}, then put the ${unit > 10 ? 'zeros' : 'zero'} back`,
-    hint: `in ${UNIT_NAMES[unit]}`,
+    methodId: `${op}-zeros-last`,
+    method: `Count in ${nameOf(unit)}s, then put the ${unit > 10 ? 'zeros' : 'zero'} back`,
     steps: chain(a / unit, [op, b / unit], ['mul', unit]),
   };
 };
@@ -104,45 +121,61 @@ const wholeUnits: SumMethod = (op, a, b) => {
 const setAside: SumMethod = (op, a, b) => {
   const rest = a % roundUnit(b);
   if (!isOnePlace(b) || rest === 0 || a - rest <= (op === 'sub' ? b : 0)) return false;
-  const round = step(op, a - rest, b);
-  const { first, through, second } = cutAtCrossing(op, a - rest, b);
-  const note = `${first} ${op === 'add' ? 'up' : 'down'} to ${through}, then ${second} more`;
+  const round = jump(op, a - rest, b);
   return {
+    methodId: `${op}-setting-aside`,
     method: `Set the ${rest} aside, and put it back at the end`,
-    hint: `with the ${rest} set aside`,
-    steps: [isAwkward(round) ? { ...round, note } : round, step('add', round.result, rest)],
+    steps: [round, step('add', round.result, rest)],
   };
 };
 
 /** The largest part goes first, unless the ones cancel. */
-const byPlace: SumMethod = (op, a, b) => {
+export const inParts: SumMethod = (op, a, b) => {
+  if (isOnePlace(b)) return false;
   const parts = placeParts(b);
-  if (parts.length === 1) return false;
   if (op === 'sub' && b % 10 > 0 && a % 10 === b % 10) parts.unshift(...parts.splice(-1));
+  const jumps = chain(a, ...parts.map((part): Move => [op, part])).map(askedIn);
   return {
-    method: `${op === 'add' ? 'Add' : 'Take away'} ${b} in parts: ${parts.join(', then ')}`,
-    steps: chain(a, ...parts.map((part): Move => [op, part])),
+    methodId: `${op}-in-parts`,
+    method: `${VERBS[op]} ${b} in parts: ${parts.join(', then ')}`,
+    steps: jumps.map((each) => jump(op, each.a, each.b)),
     isOnLine: true,
   };
 };
 
-const EITHER_OPERATION = [count, oneTen, onesAlone, bridge, wholeUnits, byPlace];
+/** When the first digits carry, they are easier to add with nothing behind them. */
+const likeParts: Method = (a, b) => {
+  const [[headA, restA], [headB, restB]] = [headAndRest(a), headAndRest(b)];
+  const [heads, rests] = [step('add', headA, headB), step('add', restA, restB)];
+  const carries = crossingPlaces('add', headA, headB).length > 0;
+  if (!carries || restA * restB === 0 || rests.result > 100) return false;
+  const isAtAGlance = Math.min(restA, restB) < 10 && (a % 10) + (b % 10) <= 10;
+  return {
+    methodId: 'add-like-parts',
+    method: `Add ${headA} and ${headB}, then ${restA} and ${restB}, and put the two together`,
+    steps: [heads, rests, step('add', heads.result, rests.result)],
+    rewrites: isAtAGlance ? [rests] : [],
+  };
+};
+
+const FROM_THE_LARGER = [count, onesAlone, bridge, wholeUnits, inParts];
+const FROM_EITHER = [oneDigitChanges, setAside, ...ROUNDINGS];
 
 const adding = (method: SumMethod) => (a: number, b: number) => method('add', a, b);
+const takingAway = (method: SumMethod) => (a: number, b: number) => method('sub', a, b);
 const fromLarger = (method: Method) => (a: number, b: number) =>
   method(Math.max(a, b), Math.min(a, b));
 
 export const ADDITION: Method[] = [
-  ...[pairOfTen, smallDouble, fillTheZero, ...EITHER_OPERATION.map(adding)].map(fromLarger),
+  ...[pairOfTen, smallDouble, fillTheZero, ...FROM_THE_LARGER.map(adding)].map(fromLarger),
   moveAcross,
-  ...[setAside, ...ROUNDINGS].map(adding).flatMap(bothWays),
+  likeParts,
+  ...FROM_EITHER.map(adding).flatMap(bothWays),
 ];
 
 export const SUBTRACTION: Method[] = [
   onesCancel,
   countUp,
-  ...[...EITHER_OPERATION, setAside, ...ROUNDINGS].map(
-    (method) => (a: number, b: number) => method('sub', a, b)
-  ),
+  ...[...FROM_THE_LARGER, ...FROM_EITHER].map(takingAway),
   undoASum,
 ];

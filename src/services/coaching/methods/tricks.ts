@@ -1,8 +1,8 @@
 import type { Problem, TrickId } from '@/services/tasks/task';
-import { gapUpTo, isOnePlace } from '../places';
+import { gapUpTo, isOnePlace, placeParts } from '../places';
 import { chain, step } from '../steps';
-import type { Method } from './method';
-import { quarterOfHundreds, squareEndingInFive, timesFive, timesNine } from './products';
+import { oneLine, type Method } from './method';
+import { squareEndingInFive, timesFive, timesNine, timesTwentyFive } from './products';
 import { roundAndCorrect } from './rounding';
 
 const roundTheNearer: Method = (a, b) =>
@@ -13,6 +13,7 @@ const fromHundred: Method = (_, b) => {
   if (ones === 0 || b > 90) return false;
   const [tensLeft, onesLeft] = [step('sub', 90, b - ones), step('sub', 10, ones)];
   return {
+    methodId: 'sub-from-hundred',
     method: '100 is 90 and 10. Take the tens from 90 and the ones from 10',
     steps: [tensLeft, onesLeft, step('add', tensLeft.result, onesLeft.result)],
   };
@@ -22,31 +23,25 @@ const digitSumBetween: Method = (n) => {
   const [tens, ones] = [Math.floor(n / 10), n % 10];
   if (ones === 0) return false;
   const sum = step('add', tens, ones);
-  if (sum.result < 10) {
-    return {
-      method: `Add the digits, and put their sum between the ${tens} and the ${ones}`,
-      steps: [
-        ...chain(tens, ['add', ones], ['mul', 10]),
-        step('add', 100 * tens, 10 * sum.result, ones),
-      ],
-    };
-  }
+  const carrying = [
+    { ...sum, note: `${sum.result % 10} goes between, 1 carries` },
+    { ...step('add', tens, 1), note: 'the hundreds' },
+  ];
   return {
-    method: 'The sum of the digits counts the tens. Ten of them carry into the hundreds',
-    steps: chain(tens, ['add', ones], ['mul', 10], ['add', 100 * tens], ['add', ones]),
+    methodId: 'mul-by-11',
+    method: `Add the digits, and put their sum between the ${tens} and the ${ones}`,
+    steps: [
+      ...(sum.result > 9 ? carrying : [{ ...sum, note: 'the tens' }]),
+      step('add', ...placeParts(11 * n)),
+    ],
   };
 };
 
-const timesTwentyFive: Method = (n) =>
-  quarterOfHundreds(n, 25) || {
-    method: '25 is a quarter of 100. Multiply by 100, then halve twice',
-    steps: chain(n, ['mul', 100], ['div', 2], ['div', 2]),
-  };
-
 const percentViaTen: Method = (percent, base) =>
   percent === 10
-    ? { method: '10% is one tenth', steps: chain(base, ['div', 10]) }
+    ? oneLine('10% is one tenth', step('div', base, 10))
     : {
+        methodId: 'mul-percent',
         method: `Find 10%, then take ${percent / 10} times that`,
         steps: chain(base, ['div', 10], ['mul', percent / 10]),
       };

@@ -30,12 +30,12 @@ function withLostCarries(columns: number[]): { value: number; place: number }[] 
 const sideBySide = (columns: number[]) => Number([...columns].reverse().join(''));
 
 function crossingIn(op: SumOperation, place: number) {
-  return ({ steps, rewrites, roundStep }: Working) => {
+  return ({ steps, rewrites, isRounded }: Working) => {
     const crossings = steps
       .filter((line) => line.op === op && !rewrites?.includes(line))
       .map((line) => ({ line, places: crossingPlaces(op, askedIn(line).a, askedIn(line).b) }));
     // Left to right, a carry that runs on can turn up in another place.
-    const elsewhere = roundStep ? undefined : crossings.find(({ places }) => places.length > 0);
+    const elsewhere = isRounded ? undefined : crossings.find(({ places }) => places.length > 0);
     return (crossings.find(({ places }) => places.includes(place)) ?? elsewhere)?.line;
   };
 }
