@@ -1,13 +1,12 @@
 import { useEffect } from 'react';
 import { Button } from '@/components/shared/Button';
 import { Card } from '@/components/shared/Card';
-import { Group } from '@/components/shared/Group';
 import { Page } from '@/components/shared/Page';
 import { StepLine } from '@/components/shared/StepLine';
 import { MathText, Text } from '@/components/shared/Text';
 import { useStartRound } from '@/hooks/useStartRound';
 import type { ScreenProps } from '@/navigation/routes';
-import { spokenTask, writtenTask } from '@/services/tasks/taskWords';
+import { writtenTask } from '@/services/tasks/taskWords';
 import { lessonFor } from '@/services/tricks/lessons';
 import { trainer } from '@/store/trainerStore';
 
@@ -27,9 +26,7 @@ export function Lesson({ navigation, route: { params } }: ScreenProps<'Lesson'>)
         <Text preset="label" tone="accent">
           Why it works
         </Text>
-        <Group sentence={spokenTask(example)}>
-          <MathText preset="figure">{writtenTask(example)}</MathText>
-        </Group>
+        <MathText preset="figure">{writtenTask(example)}</MathText>
         <Text>{idea}</Text>
       </Card>
       {cards.map(([remark, step], index) => (

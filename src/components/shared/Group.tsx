@@ -1,4 +1,5 @@
-import { Platform, View, type ViewProps } from 'react-native';
+import { View, type ViewProps } from 'react-native';
+import { spokenAs } from './spokenAs';
 
 export interface GroupProps extends ViewProps {
   /** What a screen reader says instead of the parts. */
@@ -6,14 +7,5 @@ export interface GroupProps extends ViewProps {
 }
 
 export function Group({ sentence, ...rest }: GroupProps) {
-  if (!sentence) return <View {...rest} />;
-  // In a browser, only the role of a picture lets a label replace the content.
-  return (
-    <View
-      accessible
-      role={Platform.OS === 'web' ? 'img' : undefined}
-      aria-label={sentence}
-      {...rest}
-    />
-  );
+  return sentence ? <View accessible {...spokenAs(sentence)} {...rest} /> : <View {...rest} />;
 }

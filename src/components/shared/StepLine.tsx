@@ -1,6 +1,5 @@
 import { StyleSheet } from 'react-native';
 import { writtenStep, type Step } from '@/services/coaching/steps';
-import { spokenMath } from '@/services/tasks/taskWords';
 import { SPACE } from '@/theme';
 import { Group } from './Group';
 import { MathText } from './Text';
@@ -14,9 +13,9 @@ interface Props {
 
 export function StepLine({ step, preset, isMarked }: Props) {
   const written = writtenStep(step);
-  const spoken = [isMarked && 'Marked step', written, step.note].filter(Boolean).join(', ');
+  const sentence = [isMarked && 'Marked step', written, step.note].filter(Boolean).join(', ');
   return (
-    <Group sentence={spokenMath(spoken)} style={styles.line}>
+    <Group sentence={sentence} style={styles.line}>
       <MathText preset={preset}>{written}</MathText>
       {step.note && (
         <MathText preset="small" tone="quietText">

@@ -1,6 +1,8 @@
+import { Children, isValidElement, type PropsWithChildren, type ReactNode } from 'react';
 import { Platform, StyleSheet, Text as NativeText, type TextProps } from 'react-native';
 import type { Operation } from '@/services/tasks/task';
 import { MAX_TEXT_SCALE, TEXT_PRESETS, themedStyles } from '@/theme';
+import { hasSigns, spokenAs } from './spokenAs';
 
 type Tone = 'text' | 'quietText' | 'accent' | 'onFill' | 'right' | 'wrong' | Operation;
 
@@ -12,6 +14,17 @@ interface Props extends TextProps {
   centered?: boolean;
 }
 
+// Digits and signs have no direction of their own, so a right-to-left phone would reverse them.
+const LEFT_TO_RIGHT_MARK = Platform.OS === 'web' ? '' : '\u200e';
+
+const textIn = (children: ReactNode): string =>
+  Children.toArray(children)
+    .map((child) =>
+      isValidElement<PropsWithChildren>(child) ? textIn(child.props.children) : child
+    )
+    .join('');
+
+/** Any arithmetic in it is read aloud in words. */
 export function Text({
   preset = 'body',
   fixedSize,
@@ -21,6 +34,7 @@ export function Text({
   ...rest
 }: Props) {
   const tones = useTones();
+  const text = textIn(rest.children).replace(LEFT_TO_RIGHT_MARK, '');
   return (
     <NativeText
       allowFontScaling={!fixedSize}
@@ -33,6 +47,7 @@ export function Text({
         !!fixedSize && { fontSize: fixedSize, lineHeight: Math.round(fixedSize * 1.25) },
         style,
       ]}
+      {...(hasSigns(text) && spokenAs(text))}
       {...rest}
     />
   );
@@ -41,9 +56,6 @@ export function Text({
 export const Heading = ({ level = 2, ...rest }: Props & { level?: 1 | 2 }) => (
   <Text role="heading" aria-level={level} preset="heading" {...rest} />
 );
-
-// Digits and signs have no direction of their own, so a right-to-left phone would reverse them.
-const LEFT_TO_RIGHT_MARK = Platform.OS === 'web' ? '' : '\u200e';
 
 export const MathText = ({ children, ...rest }: Props & { children: string }) => (
   <Text {...rest}>{LEFT_TO_RIGHT_MARK + children}</Text>
