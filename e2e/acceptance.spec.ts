@@ -64,7 +64,7 @@ test('check 5: level 1 does not fall', async ({ learner }) => {
   await learner.open();
   let products = 0;
   await learner.doWorkout((task) => ({ right: !task.includes('×') || products++ === 0 }));
-  await expect(learner.text('Multiplication stays at 1')).toBeVisible();
+  await expect(learner.page.getByLabel('Multiplication stays at 1')).toBeVisible();
 });
 
 test('check 6: a workout extends the streak', async ({ learner }) => {

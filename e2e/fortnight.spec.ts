@@ -36,16 +36,15 @@ test('a new learner’s fortnight adds up, with one day off', async ({ learner, 
       return answers.at(-1);
     });
 
-    const folded = learner.button(/stays? (at|the same)/);
-    if (await folded.count()) await learner.press(await folded.getAttribute('aria-label'));
     for (const [sign, from] of Object.entries(levels)) {
       const own = answers.filter((answer) => answer.sign === sign);
       const right = own.filter((answer) => answer.right).length;
       const median = own.map(({ thinkMs }) => thinkMs).sort((x, y) => x - y)[2];
       const move = right <= 2 ? -1 : Number(right === 5 && median <= TARGET_MS[from - 1]);
       const to = (levels[sign] = Math.max(1, Math.min(6, from + move)));
-      const verdict = to === from ? `stays at ${from}` : `${from} → ${to}`;
-      await expect(learner.text(`${NAMES[sign]} ${verdict}`)).toBeVisible();
+      const stays = page.getByLabel(`${NAMES[sign]} stays at ${from}`);
+      const moves = learner.text(`${NAMES[sign]} ${from} → ${to}`);
+      await expect(to === from ? stays : moves).toBeVisible();
     }
     const misses = answers.filter((answer) => !answer.right).length;
     await expect(learner.id('missed-task')).toHaveCount(misses);

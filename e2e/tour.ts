@@ -1,5 +1,5 @@
 import { solve, wrongFor } from '../src/__tests__/support/arithmetic';
-import { course, evenPace } from '../src/__tests__/support/courses';
+import { course, rightIn } from '../src/__tests__/support/courses';
 import { at, played } from '../src/__tests__/support/histories';
 import { seededRandom } from '../src/__tests__/support/seeded';
 import { usesSkill } from '../src/services/skills/skills';
@@ -13,7 +13,7 @@ function aMonthOfTraining() {
     const isHard = usesSkill(task, 'borrowing');
     const paceMs = (isHard ? 8000 : 6200 - 60 * day) * (0.8 + 0.4 * random());
     const isMissed = random() < (isHard ? 0.3 : 0.06);
-    return { ...evenPace(task, paceMs), ...(isMissed && { outcome: 'wrong' }) };
+    return { ...rightIn(paceMs), ...(isMissed && { outcome: 'wrong' }) };
   }
   let { records } = course({ days: 31, heldAt: 3, answer, workoutsOn: (day) => Number(day < 30) });
   for (const [day, rounds] of Object.entries({
@@ -68,19 +68,20 @@ export async function tour(learner: Learner, look: (name: string) => Promise<voi
   await look('summary');
   await learner.id('missed-task').last().scrollIntoViewIfNeeded();
   await look('summary-misses');
-  await learner.press(/stays? (at|the same)/);
-  await look('summary-levels');
   await learner.press('Home');
   await look('home');
   await learner.press('Progress');
   await look('progress');
+  await learner.press(/^Milestones/);
+  await look('milestones');
+  await learner.press('Back');
   await learner.id('op-card-mul').scrollIntoViewIfNeeded();
   await look('progress-operations');
   await learner.press(/^Multiplication\. Level/);
   await look('operation');
   await learner.text('Your bests').scrollIntoViewIfNeeded();
   await look('operation-skills');
-  await learner.press('Back', /^Current streak/, 'Earlier month');
+  await learner.press('Back', /^Current streak/);
   await look('streaks');
   await learner.press('Back', /^Work on this/);
   await look('skill');

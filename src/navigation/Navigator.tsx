@@ -7,6 +7,7 @@ import { useReducedMotion } from '@/hooks/useReducedMotion';
 import { Home } from '@/screens/Home';
 import { Legal } from '@/screens/Legal';
 import { Lesson } from '@/screens/Lesson';
+import { Milestones } from '@/screens/Milestones';
 import { OperationPage } from '@/screens/OperationPage';
 import { Paywall } from '@/screens/Paywall';
 import { Practice } from '@/screens/Practice';
@@ -75,6 +76,7 @@ export function Navigator() {
         <Stack.Screen name="Progress" getComponent={() => Progress} />
         <Stack.Screen name="Operation" getComponent={() => OperationPage} />
         <Stack.Screen name="Streaks" getComponent={() => Streaks} />
+        <Stack.Screen name="Milestones" getComponent={() => Milestones} />
         <Stack.Screen name="Skill" getComponent={() => Skill} />
         <Stack.Screen name="Practice" getComponent={() => Practice} />
         <Stack.Screen name="Tricks" getComponent={() => Tricks} />

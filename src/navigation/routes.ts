@@ -12,6 +12,7 @@ export type Routes = {
   Progress: undefined;
   Operation: { op: Operation };
   Streaks: undefined;
+  Milestones: undefined;
   Skill: { skill: SkillId };
   Practice: undefined;
   Tricks: undefined;

@@ -1,19 +1,21 @@
 import { useMemo } from 'react';
 import { FortnightCard } from '@/components/progress/FortnightCard';
+import { JourneyCard } from '@/components/progress/JourneyCard';
+import { MilestoneCard } from '@/components/progress/MilestoneCard';
 import { OperationCard } from '@/components/progress/OperationCard';
 import { StreakTiles } from '@/components/progress/StreakTiles';
 import { Message } from '@/components/shared/Message';
 import { Page } from '@/components/shared/Page';
-import { Text } from '@/components/shared/Text';
 import { WeakSkillCard } from '@/components/skill/WeakSkillCard';
 import { useRecords } from '@/hooks/useRecords';
 import { useStartRound } from '@/hooks/useStartRound';
 import type { ScreenProps } from '@/navigation/routes';
+import { dayOf } from '@/services/calendar/days';
 import { progressOverview } from '@/services/overviews/progressOverview';
-import { FIGURES_WINDOW } from '@/services/progress/operationFigures';
 
 export function Progress({ navigation }: ScreenProps<'Progress'>) {
   const { records, now } = useRecords();
+  const today = dayOf(now);
   const startRound = useStartRound();
   const overview = useMemo(() => progressOverview(records, now), [records, now]);
   const weak = overview?.weak;
@@ -23,24 +25,27 @@ export function Progress({ navigation }: ScreenProps<'Progress'>) {
       {overview ? (
         <>
           <StreakTiles {...overview.streak} onOpen={() => navigation.navigate('Streaks')} />
+          <FortnightCard {...overview.fortnight} />
+          <JourneyCard journey={overview.journey} today={today} />
           {weak && (
             <WeakSkillCard
               finding={weak}
               onOpen={() => navigation.navigate('Skill', { skill: weak.skill })}
             />
           )}
-          <FortnightCard {...overview.fortnight} />
+          <MilestoneCard
+            {...overview.milestones}
+            today={today}
+            onOpen={() => navigation.navigate('Milestones')}
+          />
           {overview.operations.map((row) => (
             <OperationCard
               key={row.op}
               row={row}
+              today={today}
               onPress={() => navigation.navigate('Operation', { op: row.op })}
             />
           ))}
-          <Text preset="caption" tone="quietText">
-            A trend compares workouts at one level. Accuracy and speed cover the last{' '}
-            {FIGURES_WINDOW} answers from every level and kind of round, so harder tasks slow them.
-          </Text>
         </>
       ) : (
         <Message

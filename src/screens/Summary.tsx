@@ -3,11 +3,11 @@ import { Button } from '@/components/shared/Button';
 import { Page } from '@/components/shared/Page';
 import { Heading, Text } from '@/components/shared/Text';
 import { SkillNoteCard } from '@/components/skill/SkillNoteCard';
-import { LevelResults } from '@/components/summary/LevelResults';
 import { MissCard } from '@/components/summary/MissCard';
 import { NextStep } from '@/components/summary/NextStep';
 import { Scoreboard } from '@/components/summary/Scoreboard';
 import { SlowAnswers } from '@/components/summary/SlowAnswers';
+import { WorkoutTiles } from '@/components/summary/WorkoutTiles';
 import { useIsTall } from '@/hooks/useIsTall';
 import { useRecords } from '@/hooks/useRecords';
 import { useStartRound } from '@/hooks/useStartRound';
@@ -70,9 +70,8 @@ export function Summary({ navigation, route: { params } }: ScreenProps<'Summary'
       }
     >
       <Scoreboard summary={summary} />
-      {!!workout?.levels.length && (
-        <LevelResults results={workout.levels}>{followsRise && nextStep}</LevelResults>
-      )}
+      {workout && <WorkoutTiles {...workout} />}
+      {followsRise && nextStep}
       {practised && <SkillNoteCard note={practised} />}
       {advisesFirst && advice}
       {hasMisses && <Heading preset="strong">Wrong answers</Heading>}

@@ -21,6 +21,7 @@ const preset = (fontFamily: string, size: number, lineHeight: number) => ({
 
 export const TEXT_PRESETS = {
   caption: preset(FONT.regular, 12, 16),
+  tag: preset(FONT.strong, 12, 16),
   small: preset(FONT.regular, 14, 20),
   label: preset(FONT.strong, 14, 20),
   body: preset(FONT.regular, 16, 24),

@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import { judgeWorkout } from '@/services/levels/levelRule';
 import { levelExample, targetMsOf } from '@/services/levels/levelTable';
-import { verdictWords } from '@/services/levels/levelWords';
+import { medianWords, verdictWords } from '@/services/levels/levelWords';
 import { LEVELS, OPERATIONS } from '@/services/tasks/task';
 import { isInSpecRange } from '../support/specRanges';
 
@@ -16,21 +16,21 @@ const verdict = (level, right, median) =>
   )[0];
 
 test.each([
-  [3, 5, 5000, 4, 'Division 3 → 4: Next up: tasks like 282\u00a0÷\u00a06'],
-  [3, 5, 5001, 3, 'Division stays at 3: All right in about 5.1 s; rising takes 5 s'],
-  [3, 5, 5800, 3, 'Division stays at 3: All right in about 5.8 s; rising takes 5 s'],
-  [3, 4, 1000, 3, 'Division stays at 3: 4 of 5 right; rising takes all 5'],
-  [3, 3, 1000, 3, 'Division stays at 3: 3 of 5 right; rising takes all 5'],
-  [3, 2, 1000, 2, 'Division 3 → 2: 2 of 5 right, so a step back'],
-  [1, 0, 1000, 1, 'Division stays at 1: 0 of 5 right'],
-  [6, 5, 1000, 6, 'Division stays at 6: 5 of 5 right'],
-  [6, 5, 12_000, 6, 'Division stays at 6: 5 of 5 right'],
-  [6, 4, 1000, 6, 'Division stays at 6: 4 of 5 right'],
-  [6, 1, 1000, 5, 'Division 6 → 5: 1 of 5 right, so a step back'],
+  [3, 5, 5000, 4, 'Division 3 → 4: Next: 282\u00a0÷\u00a06'],
+  [3, 5, 5001, 3, 'Division: 0.1 s from level 4'],
+  [3, 4, 5800, 3, 'Division: 1 answer, 0.8 s to go'],
+  [3, 4, 1000, 3, 'Division: 1 answer from level 4'],
+  [3, 3, 1000, 3, 'Division: 2 answers from level 4'],
+  [3, 2, 1000, 2, 'Division 3 → 2: Next: 56\u00a0÷\u00a08'],
+  [1, 0, 1000, 1, 'Division: 5 answers from level 2'],
+  [6, 5, 1000, 6, 'Division: Top level'],
+  [6, 5, 12_000, 6, 'Division: Top level'],
+  [6, 4, 1000, 6, 'Division: Top level'],
+  [6, 1, 1000, 5, 'Division 6 → 5: Next: 252\u00a0÷\u00a014'],
 ])('level %i with %i right and a median of %i ms becomes %i', (level, right, median, to, words) => {
-  const { headline, reason } = verdictWords(verdict(level, right, median));
+  const { headline, outlook } = verdictWords(verdict(level, right, median));
   expect(verdict(level, right, median).to).toBe(to);
-  expect(`${headline}: ${reason}`).toBe(words);
+  expect(`${headline}: ${outlook}`).toBe(words);
 });
 
 test('the level rises exactly within the target, and a time over it never reads as on it', () => {
@@ -42,10 +42,9 @@ test('the level rises exactly within the target, and a time over it never reads 
         const result = verdict(level, 5, targetMsOf(level) + off);
         expect(result.to > level).toBe(off <= 0);
         if (off <= 0) return;
-        const [shown, target] = verdictWords(result)
-          .reason.match(/[\d.]+/g)
-          .map(Number);
-        expect(shown).toBeGreaterThan(target);
+        expect(1000 * parseFloat(medianWords(result.medianMs, level))).toBeGreaterThan(
+          targetMsOf(level)
+        );
       }
     )
   );

@@ -1,8 +1,7 @@
 import { summarizeRound } from '@/services/overviews/roundSummary';
-import { levelResultWords, praiseFor, unchangedWords } from '@/services/overviews/summaryWords';
-import { usualPaceWords } from '@/services/progress/trendWords';
+import { newsWords, praiseFor, timeAndGoal } from '@/services/overviews/summaryWords';
 import { effortOf } from '@/services/tasks/effort';
-import { course, evenPace } from '../support/courses';
+import { course, loggedCourse, loggedWorkout, repeated, rightIn } from '../support/courses';
 import { played } from '../support/histories';
 
 const newest = ({ records, now }) => summarizeRound(records, records.Session.at(-1).id, now);
@@ -13,59 +12,102 @@ const afterAWeek = (heldAt, last) =>
     course({
       days: 9,
       heldAt,
-      answer: (task, day, index) => (day < 8 ? evenPace(task, 5000) : last(task, index)),
+      answer: (task, day, index) => (day < 8 ? rightIn(5000) : last(task, index)),
     })
   );
 
-const wordsFor = (summary, op) => {
-  const { headline, reason } = levelResultWords(summary.workout.levels.find((l) => l.op === op));
-  return `${headline}: ${reason}`;
-};
+/** Today's workout, after these logged days. */
+function workoutAfter(days, level, answer) {
+  const { records, now } = loggedCourse([...days, null], level);
+  return newest({ records: played(records, { kind: 'daily' }, now, { answer }), now }).workout;
+}
 
-test.each([
-  [
-    4800,
-    'About your usual pace',
-    'Addition stays at 6: All right at 4.8 s, on a par with your best',
-  ],
-  [5400, 'About your usual pace', 'Addition stays at 6: All right at 5.4 s; your best is 5.0 s'],
-  [3500, '30% faster than your usual pace', 'Addition: new best: 3.5 s at level 6, was 5.0 s'],
-  [
-    7500,
-    '50% slower than your usual pace',
-    'Addition stays at 6: All right at 7.5 s; your best is 5.0 s',
-  ],
-])('at level 6, %i ms after a week of 5 s', (paceMs, usual, addition) => {
-  const summary = afterAWeek(6, (task) => evenPace(task, paceMs));
-  expect(usualPaceWords(summary.workout.usualPace)).toBe(usual);
-  expect(wordsFor(summary, 'add')).toBe(addition);
-  expect(unchangedWords(summary.workout.levels)).toBe('Top level: now beat your best');
-});
+const newsOf = ({ news }) => news && newsWords(news);
+const eightDays = repeated(8, () => loggedWorkout(6, 5000));
 
-test('a quick workout with a miss is no best', () => {
-  let sums = 0;
-  const summary = afterAWeek(6, (task) => ({
-    ...evenPace(task, 3000),
-    ...(task.op === 'add' && sums++ === 0 && { outcome: 'wrong' }),
-  }));
-  expect(wordsFor(summary, 'add')).toBe('Addition stays at 6: 4 of 5 right; your best is 5.0 s');
-});
+/** Misses the first `count` tasks of each operation that is named. */
+function missing(counts, ms) {
+  const left = { ...counts };
+  return ({ op }) => ({ outcome: left[op]-- > 0 ? 'wrong' : 'right', ms });
+}
 
-test('there is no usual pace, and no best, in the first workouts of a level', () => {
-  const answer = (task, day) => evenPace(task, day < 3 ? 6000 : 2000);
-  const { workout } = newest(course({ days: 4, heldAt: 6, answer }));
-  expect(workout.usualPace).toBeUndefined();
-  expect(workout.levels.filter(({ standing }) => standing.isNewBest)).toEqual([]);
-});
+describe('the news of a workout', () => {
+  const inAll = (count) => ({ add: count, sub: count, mul: count, div: count });
 
-test('a summary is compared with earlier workouts only, also after more on its day', () => {
-  const before = course({
-    days: 9,
-    heldAt: 6,
-    answer: (task, day) => evenPace(task, 6000 - 200 * day),
+  test.each([
+    ['about the usual pace', missing(inAll(1), 5000), undefined],
+    ['a slow day', () => rightIn(9000), undefined],
+    ['one best', ({ op }) => rightIn(op === 'div' ? 3500 : 6000), 'New best in division'],
+    ['four bests', () => rightIn(3000), 'New bests in 4 operations'],
+    [
+      'a quick 16/20',
+      missing(inAll(1), 3000),
+      expect.stringMatching(/^\d\d% faster than your last 14 days$/),
+    ],
+    ['a quick 8/20', missing(inAll(3), 2000), undefined],
+    ['a quick 12/20', missing(inAll(2), 2000), undefined],
+  ])('after %s', (_, answer, words) => {
+    expect(newsOf(workoutAfter(eightDays, 6, answer))).toEqual(words);
   });
+
+  test('all right at 9 s and then at 4.5 s is a new best', () => {
+    const workout = workoutAfter([loggedWorkout(6, 9000)], 6, () => rightIn(4500));
+    expect(newsOf(workout)).toBe('New bests in 4 operations');
+    expect(timeAndGoal(workout.levels[0]).goal).toBe('was 9.0 s');
+  });
+
+  test('beside a poor score, a beaten best is called one on its tile alone', () => {
+    const workout = workoutAfter(eightDays, 6, missing({ ...inAll(4), add: 0 }, 3000));
+    expect(workout.news).toBeUndefined();
+    expect(workout.levels.map(({ isNewBest }) => isNewBest)).toEqual([true, false, false, false]);
+  });
+
+  test('each milestone is told once, by the workout that reached it', () => {
+    const answer = (_, day, index) => ({
+      outcome: day < 3 && !index ? 'wrong' : 'right',
+      ms: 20_000,
+    });
+    const told = repeated(8, (count) => {
+      const workoutsOn = (day) => Math.min(2, count + 1 - 2 * day);
+      const { news } = newest(course({ days: (count >> 1) + 1, answer, workoutsOn })).workout;
+      return news?.kind === 'milestone' ? newsWords(news) : null;
+    });
+    expect(told).toEqual([
+      ...[null, null, null, null],
+      'Milestone: 3-day streak',
+      'Milestone: 100 right answers',
+      'Milestone: First 20/20 workout',
+      null,
+    ]);
+  });
+});
+
+test('every seventh workout day sets this week beside the last', () => {
+  const weekAfter = (count) => {
+    const days = repeated(count, (day) => loggedWorkout(6, day < 7 ? 8000 : 4000, day < 7 ? 4 : 5));
+    return workoutAfter(days, 6, () => rightIn(4000)).week;
+  };
+  expect(repeated(22, (count) => weekAfter(count) && count + 1).filter(Boolean)).toEqual([14, 21]);
+  expect(weekAfter(13)).toMatchObject({
+    accuracy: { earlier: 80, later: 100 },
+    pace: { earlierMs: 8000, change: 'faster' },
+  });
+});
+
+test('a tile has the five answers, and the median against the target', () => {
+  const [add] = workoutAfter([], 3, missing({ add: 1 }, 5020)).levels;
+  expect(add.answers).toEqual([false, true, true, true, true]);
+  expect(timeAndGoal(add)).toMatchObject({ time: '5.1 s', goal: 'target 5 s' });
+});
+
+test.each([5, 7, 14])('the summary of day %i stays the same after more rounds that day', (days) => {
+  const before = course({ days, heldAt: 6, answer: (_, day) => rightIn(6000 - 200 * day) });
   const { session, workout } = newest(before);
-  const later = played(before.records, { kind: 'daily' }, before.now);
+  const later = [{ kind: 'practice', op: 'mix' }, { kind: 'daily' }].reduce(
+    (records, request) => played(records, request, before.now),
+    before.records
+  );
+  expect(workout.news.kind).toBe('milestone');
   expect(summarizeRound(later, session.id, before.now).workout).toEqual(workout);
 });
 
@@ -79,30 +121,19 @@ test('the three right answers that were slowest for their effort are shown, slow
 });
 
 test.each([
-  ['times in step with the effort', (task) => evenPace(task, 4000)],
+  ['a little more for each digit', (task) => rightIn(4000 + 300 * String(task.answer).length)],
   ['the same time for every task', () => ({ outcome: 'right', ms: 4000 })],
 ])('nothing is slow with %s', (_, answer) => {
   expect(afterAWeek(4, answer).slow).toEqual([]);
 });
 
 test('a rise shows the new level and offers another workout', () => {
-  const summary = newest(course({ days: 1, from: 2, answer: (task) => evenPace(task, 1000) }));
+  const summary = newest(course({ days: 1, from: 2, answer: () => rightIn(1000) }));
   expect(summary.suggestion).toEqual({ kind: 'anotherWorkout' });
-  expect(wordsFor(summary, 'mul')).toBe(
-    'Multiplication 2 → 3: Next up: tasks like 14\u00a0×\u00a06'
-  );
+  expect(summary.workout.levels[2]).toMatchObject({ op: 'mul', from: 2, to: 3 });
 });
 
-test.each([
-  [2, 3, undefined],
-  [3, 3, { kind: 'nextLevel', op: 'add', level: 4 }],
-  [3, 6, undefined],
-])('%i right but slow workouts at level %i suggest %j', (days, from, suggestion) => {
-  const answer = (task) => evenPace(task, 15_000);
-  expect(newest(course({ days, from, answer })).suggestion).toEqual(suggestion);
-});
-
-test('a sprint with one right answer and the rest skipped is not all right', () => {
+test('a sprint with one right answer and the rest skipped is not perfect', () => {
   const { records, now } = course({ days: 0, answer: null });
   const SprintBest = [{ key: 'add|1', score: 30, achievedAt: '2027-01-01T00:00:00.000Z' }];
   const praise = (outcomeAt) => {
@@ -113,5 +144,5 @@ test('a sprint with one right answer and the rest skipped is not all right', () 
     );
   };
   expect(praise((index) => (index ? 'skipped' : 'right'))).toBeNull();
-  expect(praise(() => 'right')).toBe('All right');
+  expect(praise(() => 'right')).toBe('Perfect');
 });

@@ -1,61 +1,159 @@
 import * as fc from 'fast-check';
+import { bulkRange } from '@/components/charts/scale';
 import { DAY_MS, dayOf } from '@/services/calendar/days';
 import { typicalEffort } from '@/services/levels/levelEffort';
 import { levelPool } from '@/services/levels/levelTable';
-import { monthOverview } from '@/services/overviews/monthOverview';
+import { inSeconds } from '@/services/numbers/numberWords';
+import { calendarOverview } from '@/services/overviews/calendarOverview';
 import { operationOverview } from '@/services/overviews/operationOverview';
 import { progressOverview } from '@/services/overviews/progressOverview';
-import { trendWords } from '@/services/progress/trendWords';
+import { changeWords, stretchWords, trendWords } from '@/services/progress/trendWords';
 import { effortOf } from '@/services/tasks/effort';
 import { LEVELS, OPERATIONS, TRICK_IDS } from '@/services/tasks/task';
-import { course, evenPace } from '../support/courses';
-import { at, played } from '../support/histories';
+import { course, loggedCourse, loggedWorkout, repeated, rightIn } from '../support/courses';
+import { played } from '../support/histories';
 import { pick, seededRandom } from '../support/seeded';
 
-const sentence = ({ records, now }, op = 'mul') =>
-  trendWords(progressOverview(records, now).operations.find((row) => row.op === op).trend);
+/** What Progress says of one operation, and of the pace over all four. */
+function told({ records, now }, op = 'mul') {
+  const { operations, journey } = progressOverview(records, now);
+  const { trend } = operations.find((row) => row.op === op);
+  const overall = journey.pace && changeWords(journey.pace);
+  return { card: trendWords(trend, dayOf(now)), chart: trend.chart, overall, journey };
+}
 
-describe('the trend on a card', () => {
+const daysAt = (level, count, paceOn = (_) => 5000) =>
+  repeated(count, (day) => loggedWorkout(level, paceOn(day)));
+const climbTo = (level) => repeated(level - 1, (day) => loggedWorkout(day + 1, 2000));
+const gaining = (day) => (day < 6 ? 7500 : 5000);
+
+describe('what Progress says', () => {
   test.each([
-    ['too few workouts', 4, () => 5000, 'A trend needs 2 more workouts at level 4'],
-    ['one pace', 12, () => 5200, 'Steady at 5.2 s'],
-    ['a gain', 12, (day) => (day < 6 ? 6300 : 5100), 'Faster at level 4: 5.1 s, was 6.3 s'],
-    ['a loss', 18, (day) => (day < 9 ? 4000 : 6000), 'Slower at level 4: 6.0 s, was 4.0 s'],
-    ['ups and downs', 12, (day) => [4000, 6250, 6250, 4000][day % 4], 'Steady at 5.0 s'],
-    ['one quick day', 12, (day) => (day === 11 ? 4100 : 5000), 'Steady at 4.8 s'],
-  ])('after %s', (_, days, paceOn, words) => {
-    const answer = (task, day) => evenPace(task, paceOn(day));
-    expect(sentence(course({ days, heldAt: 4, answer }))).toBe(words);
-  });
-
-  test('a learner whose times grow with the levels reads of the climb', () => {
-    const answer = (task, day) => evenPace(task, day % 7 === 6 ? 1000 * task.level : 11_000);
-    expect(sentence(course({ days: 21, from: 2, answer }))).toBe('Level 2 → 5 in the last 3 weeks');
+    ['one pace', () => 5200, 'At level 4 since 26 Dec 2026', undefined],
+    ['a gain', gaining, '33% faster since 26 Dec 2026', '33% faster'],
+    ['a loss', (day) => (day < 6 ? 4000 : 6000), '50% slower since 26 Dec 2026', '50% slower'],
+    [
+      'a small gain',
+      (day) => (day < 6 ? 6000 : 4900),
+      'At level 4 since 26 Dec 2026',
+      '18% faster',
+    ],
+    ['ups and downs', (day) => [4000, 6250][day % 2], 'At level 4 since 26 Dec 2026', undefined],
+    ['one quick day', (day) => (day < 11 ? 5000 : 3500), 'At level 4 since 26 Dec 2026', undefined],
+  ])('after 12 days with %s', (_, paceOn, card, overall) => {
+    expect(told(loggedCourse(daysAt(4, 12, paceOn), 4))).toMatchObject({ card, overall });
   });
 
   test.each([
-    [1, 0, 'Level 1 → 2 in one day'],
-    [5, 0, 'Level 1 → 6 in the last 5 days'],
-    [5, -1, 'Level 1 → 6 in the last 5 days'],
-    [5, 16, 'Level 1 → 6 in the last 3 weeks'],
-    [28, 0, 'Level 1 → 6 in the last 4 weeks'],
-  ])('a climb over %i days, read %i days later, spans until then', (days, later, words) => {
-    const { records, now } = course({ days, answer: (task) => evenPace(task, 900) });
-    const then = { ...now, epochMs: now.epochMs + later * DAY_MS };
-    expect(sentence({ records, now: then })).toBe(words);
+    [1, 0],
+    [10, 1],
+    [40, 8],
+  ])('level 1 up to 6 for %i days, then %i at 5, is a climb', (atSix, atFive) => {
+    const days = [...climbTo(6), ...daysAt(6, atSix), ...daysAt(5, atFive)];
+    const { card, chart } = told(loggedCourse(days, 5));
+    expect(card).toBe('Level 1 → 5 since you started');
+    expect([chart.of, chart.points[0], chart.points.at(-1)]).toEqual(['level', 1, 5]);
   });
 
-  test('a fall is not told as a climb', () => {
-    const answer = (task, day) => ({
-      ...evenPace(task, 900),
-      ...(day === 3 && { outcome: 'wrong' }),
+  test('a fall from 5 to 2 in three days is told, and no gain from weeks before', () => {
+    const climb = [3, 4].map((level) => loggedWorkout(level, 3000));
+    const fall = [5, 4, 3].map((level) => loggedWorkout(level, 6000, 1));
+    const days = [...daysAt(2, 12, gaining), ...climb, ...daysAt(5, 12), ...fall];
+    expect(told(loggedCourse(days, 2))).toMatchObject({
+      card: 'Down from level 5 to 2 since 4 Jan',
+      overall: undefined,
     });
-    expect(sentence(course({ days: 4, answer }))).toBe('A trend needs 5 more workouts at level 3');
+  });
+
+  test('25 days quicker and then 25 slower agree with both charts', () => {
+    const paceOn = (day) => (day < 25 ? 9000 - 200 * day : 4000 + 100 * (day - 25));
+    const { records, now } = loggedCourse(daysAt(4, 50, paceOn), 4);
+    const { card, chart } = told({ records, now });
+    const { stretches } = operationOverview(records, 'mul', 'month', now).timeline;
+    expect(card).toBe('31% slower since 8 Dec 2026');
+    expect(chart.points.at(-1)).toBeGreaterThan(chart.points[0]);
+    expect(stretches[0].from).toBe('2026-12-08');
+  });
+
+  test('after six months away, only when the last workout was', () => {
+    expect(told(loggedCourse(daysAt(4, 12, gaining), 4, '2026-07-06'))).toMatchObject({
+      card: 'Last workout on 6 Jul 2026',
+      overall: undefined,
+    });
+  });
+
+  test('five workouts at 10 s, and five at 5 s the next day, are a gain', () => {
+    const days = [10_000, 5000].map((ms) => daysAt(6, 5, () => ms).join(' '));
+    expect(told(loggedCourse(days, 6)).card).toBe('50% faster since 5 Jan');
+  });
+
+  test('seven workouts with no division right are a stay at level 1', () => {
+    const answer = ({ op }) => ({ outcome: op === 'div' ? 'wrong' : 'right', ms: 4000 });
+    expect(told(course({ days: 7, answer }), 'div').card).toBe('At level 1 since 31 Dec 2026');
+  });
+
+  test('guessing quickly is no gain', () => {
+    const days = [...daysAt(1, 6), ...repeated(6, () => loggedWorkout(1, 900, 1))];
+    expect(told(loggedCourse(days, 1)).overall).toBeUndefined();
+  });
+
+  test('of learners with 30 days of noise and no gain, under 10% read of a change anywhere', () => {
+    const random = seededRandom(21);
+    const scatter = (spread) => Math.exp(2 * spread * (random() + random() + random() - 1.5));
+    const misled = repeated(200, () => {
+      const days = repeated(30, () => {
+        const form = 5000 * scatter(0.1);
+        return repeated(4, () => loggedWorkout(4, form * scatter(0.15)).slice(0, 6)).join('');
+      });
+      const { records, now } = loggedCourse(days, 4);
+      const { journey, operations } = progressOverview(records, now);
+      return journey.pace || operations.some(({ trend }) => trend.kind === 'pace');
+    });
+    expect(misled.filter(Boolean).length).toBeLessThan(20);
+  });
+
+  test.each(['2000-01-01', '2040-01-01'])('a workout dated %s distorts nothing', (date) => {
+    const { records, now } = loggedCourse([...climbTo(4), ...daysAt(4, 12, gaining)], 4);
+    const stray = loggedCourse([loggedWorkout(4, 20_000)], 4, date).records;
+    const merged = (type) =>
+      [...records[type], ...stray[type]].sort((x, y) => x.date.localeCompare(y.date));
+    const withStray = { ...records, DayStat: merged('DayStat'), WorkoutLog: merged('WorkoutLog') };
+    const shown = (some) => ({
+      cards: progressOverview(some, now).operations,
+      timeline: operationOverview(some, 'mul', 'all', now).timeline,
+      calendar: calendarOverview(some.DayStat, 0, dayOf(now), 1),
+      milestones: progressOverview(some, now).milestones.reached.filter((m) => m.kind !== 'right'),
+    });
+    expect(shown(withStray)).toEqual(shown(records));
+    expect(told({ records: withStray, now }).journey).toEqual({
+      ...told({ records, now }).journey,
+      workouts: 16,
+      rightCount: 320,
+    });
+  });
+
+  test('"Since you started" counts every workout, also those from before the log', () => {
+    const { records, now } = loggedCourse([...climbTo(4), daysAt(4, 3).join(' ')], 4);
+    const upgraded = { ...records, WorkoutLog: records.WorkoutLog.slice(2) };
+    expect(told({ records: upgraded, now }).journey).toMatchObject({
+      firstDay: '2027-01-03',
+      workouts: 6,
+      rightCount: 120,
+      levelsGained: 12,
+    });
+  });
+
+  test('a gain over a year shows there, though no single month has one', () => {
+    const days = [...climbTo(6), ...daysAt(6, 360, (day) => 8000 - 10 * day)];
+    expect(told(loggedCourse(days, 6))).toMatchObject({
+      card: 'At level 6 since 12 Jan 2026',
+      overall: '44% faster',
+    });
   });
 
   test('practice, sprints and tricks move no trend, chart or best pace', () => {
     const random = seededRandom(3);
-    const answer = (task, day) => evenPace(task, 6000 - 100 * day);
+    const answer = (_, day) => rightIn(8000 - 400 * day);
     const { records, now } = course({ days: 12, heldAt: 6, answer });
     let after = records;
     for (let round = 0; round < 40; round++) {
@@ -72,7 +170,7 @@ describe('the trend on a card', () => {
     }
     for (const op of OPERATIONS) {
       const { trend, timeline, bestPace } = operationOverview(records, op, 'all', now);
-      expect(trend.kind).toBe('faster');
+      expect(trend.comparison.change).toBe('faster');
       expect(operationOverview(after, op, 'all', now)).toMatchObject({ trend, timeline, bestPace });
     }
   });
@@ -109,7 +207,7 @@ function pooled(workouts) {
   return votes.length ? votes.reduce((product, ms) => product * ms ** (1 / votes.length), 1) : null;
 }
 
-test('charts, bests and trend times equal a tally of every answer, though most are trimmed', () => {
+test('charts and bests equal a tally of every answer, though most are trimmed', () => {
   fc.assert(
     fc.property(fc.nat(), fc.integer({ min: 1, max: 75 }), (seed, days) => {
       const random = seededRandom(seed);
@@ -143,49 +241,48 @@ test('charts, bests and trend times equal a tally of every answer, though most a
         expect(covered).toBe(shown.length);
       }
 
-      const { level, trend, bestPace } = operationOverview(records, 'div', 'all', now);
+      const { level, bestPace } = operationOverview(records, 'div', 'all', now);
       const flawless = (at) => workouts.filter((w) => w.level === at && w.right === 5);
       const bests = flawless(level).length ? flawless(level) : flawless(level - 1);
       expect(bestPace?.paceMs ?? Infinity).toBe(Math.min(...bests.map(({ pace }) => pace)));
-
-      if (!('paceMs' in trend)) return;
-      const recent = [...new Set(workouts.map(({ date }) => date))].slice(-60);
-      const atLevel = workouts.filter((w) => w.level === level && w.pace && w.date >= recent[0]);
-      const dates = [...new Set(atLevel.map(({ date }) => date))];
-      const third = Math.ceil(dates.length / 3);
-      const over = (some) => pooled(atLevel.filter(({ date }) => some.includes(date)));
-      expect(trend.earlierMs).toBeCloseTo(over(dates.slice(0, third)), 3);
-      expect(trend.paceMs).toBeCloseTo(over(dates.slice(-third)), 3);
     }),
     { numRuns: 10 }
   );
 });
 
-test('a calendar month holds each of its days once, under its weekday', () => {
-  const today = dayOf(at('2029-06-10T12:00:00+01:00'));
-  const stats = ['2027-01-31', '2028-02-01', '2028-02-29'].map((date) => ({
-    date,
-    rightCount: 20,
-    totalCount: 20,
-    dailyDone: true,
-  }));
-  const months = [monthOverview(stats, today, today)];
-  while (months[0].before) months.unshift(monthOverview(stats, months[0].before, today));
+test('a pace reads the same in the chart and among the bests', () => {
+  for (let paceMs = 1050; paceMs < 10_000; paceMs += 100) {
+    const { records, now } = loggedCourse([loggedWorkout(4, paceMs)], 4);
+    const { timeline, bestPace } = operationOverview(records, 'add', 'month', now);
+    expect(stretchWords(timeline.stretches[0])).toContain(` ${inSeconds(bestPace.paceMs)}`);
+  }
+});
 
-  expect(months).toHaveLength(30);
-  expect(months.map((month) => month.after)).toEqual([
-    ...months.slice(1).map((month) => month.first),
-    undefined,
-  ]);
-  const cells = months.flatMap(({ weeks }) =>
-    weeks.flatMap((week) => week.flatMap((stat, column) => (stat ? [{ ...stat, column }] : [])))
+test.each([
+  [[5, 4, 6, 40, 5], 4, 6],
+  [[5, 40], 5, 5],
+  [[5, 5, 5, 5, 6], 5, 6],
+  [[2, 3, 4, 5, 7, 8], 2, 8],
+])('the scale for %j runs from %d to %d', (values, low, high) => {
+  expect(bulkRange(values)).toEqual({ low, high });
+});
+
+test('the calendar opens on the last 30 days, and has each day once under its weekday', () => {
+  fc.assert(
+    fc.property(fc.nat(800), fc.nat(6), (later, firstWeekday) => {
+      const today = new Date(Date.UTC(2027, 0, 1 + later)).toISOString().slice(0, 10);
+      const { DayStat } = loggedCourse(daysAt(1, 100), 1, today).records;
+      const pages = [calendarOverview(DayStat, 0, today, firstWeekday)];
+      expect(pages[0].workoutDays).toBeGreaterThanOrEqual(30);
+      while (pages[0].hasEarlier) {
+        pages.unshift(calendarOverview(DayStat, pages.length, today, firstWeekday));
+      }
+      const cells = pages.flatMap(({ weeks }) => weeks.flat());
+      expect(cells.filter((stat) => stat.dailyDone)).toEqual(DayStat);
+      expect(cells.map(({ date }) => new Date(date).getUTCDay())).toEqual(
+        cells.map((_, place) => (firstWeekday + place) % 7)
+      );
+    }),
+    { numRuns: 30 }
   );
-  cells.forEach(({ date, column }, index) => {
-    const day = new Date(Date.UTC(2027, 0, 1 + index));
-    expect([date, (column + 1) % 7]).toEqual([day.toISOString().slice(0, 10), day.getUTCDay()]);
-  });
-  expect(months.filter((m) => m.workoutDays).map((m) => [m.first, m.workoutDays])).toEqual([
-    ['2027-01-01', 1],
-    ['2028-02-01', 2],
-  ]);
 });

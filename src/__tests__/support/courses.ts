@@ -1,16 +1,12 @@
-import { DAY_MS } from '@/services/calendar/days';
-import { typicalEffort } from '@/services/levels/levelEffort';
+import { DAY_MS, dayOf, daysEnding } from '@/services/calendar/days';
 import { EMPTY_RECORDS } from '@/services/records/records';
-import { effortOf } from '@/services/tasks/effort';
 import { OPERATIONS } from '@/services/tasks/task';
 import { at, played, SUBSCRIBED } from './histories';
 import { seededRandom } from './seeded';
 
-/** A right answer in the time that the task's effort takes at this pace. */
-export const evenPace = (task, paceMs: number) => ({
-  outcome: 'right',
-  ms: Math.round(paceMs * (effortOf(task) / typicalEffort(task.op, task.level)) ** 0.6),
-});
+export const rightIn = (ms: number) => ({ outcome: 'right', ms: Math.round(ms) });
+
+const now = at('2027-01-06T09:00:00+01:00');
 
 const atLevel = (records, level) => ({
   ...records,
@@ -19,7 +15,6 @@ const atLevel = (records, level) => ({
 
 /** Workouts on the days that end with 6 January 2027. `heldAt` overrules the level rule. */
 export function course({ days, answer, from = 1, heldAt = 0, workoutsOn = (_) => 1, seed = 1 }) {
-  const now = at('2027-01-06T09:00:00+01:00');
   const random = seededRandom(seed);
   let records = atLevel({ ...EMPTY_RECORDS, Entitlement: SUBSCRIBED }, heldAt || from);
   for (let day = 0; day < days; day++) {
@@ -34,3 +29,24 @@ export function course({ days, answer, from = 1, heldAt = 0, workoutsOn = (_) =>
   }
   return { records, now };
 }
+
+/** One workout as the log holds it, the same in every operation. */
+export const loggedWorkout = (level: number, paceMs: number, right = 5) =>
+  `${level}${right}${String(Math.round(paceMs / 10)).padStart(4, '0')}`.repeat(4);
+
+/** Lasting records written directly: one entry a day up to `last`, or null for a day off. */
+export function loggedCourse(days: (string | null)[], level: number, last = dayOf(now)) {
+  const WorkoutLog = daysEnding(last, days.length)
+    .map((date, day) => ({ date, workouts: days[day] }))
+    .filter(({ workouts }) => workouts);
+  const DayStat = WorkoutLog.map(({ date, workouts }) => {
+    const rights = workouts.match(/\d{6}/g).map((result) => Number(result[1]));
+    const rightCount = rights.reduce((sum, right) => sum + right);
+    return { date, rightCount, totalCount: 5 * rights.length, dailyDone: true };
+  });
+  const records = { ...EMPTY_RECORDS, Entitlement: SUBSCRIBED, WorkoutLog, DayStat };
+  return { records: atLevel(records, level), now };
+}
+
+export const repeated = <T>(count: number, make: (index: number) => T) =>
+  Array.from({ length: count }, (_, index) => make(index));

@@ -26,7 +26,7 @@ export const device = {
 
   nativeModule: (name: string) =>
     name === 'LocalTimeZone'
-      ? { utcOffsetMinutes: () => utcOffsetMinutes(device.timeZone) }
+      ? { utcOffsetMinutes: () => utcOffsetMinutes(device.timeZone), firstWeekday: () => 1 }
       : device.billing,
 
   audio: {

@@ -12,6 +12,17 @@ export function roundTop(value: number): number {
   return 2 * unit * Math.max(1, Math.ceil(value / (2 * unit)));
 }
 
+/** The least and greatest of the bulk of the values, so that one far out flattens no chart. */
+export function bulkRange(values: readonly number[]) {
+  const sorted = [...values].sort((x, y) => x - y);
+  const quartile = (which: number) => sorted[Math.floor(((sorted.length - 1) * which) / 4)] ?? 0;
+  const reach = Math.max(1.5 * (quartile(3) - quartile(1)), quartile(2) / 2);
+  const bulk = sorted.filter(
+    (value) => value >= quartile(1) - reach && value <= quartile(3) + reach
+  );
+  return { low: bulk[0] ?? 0, high: bulk.at(-1) ?? 0 };
+}
+
 interface LabelProps extends TextProps {
   tone?: keyof Palette;
   strong?: boolean;

@@ -6,14 +6,10 @@ import { Card } from '@/components/shared/Card';
 import { Choices } from '@/components/shared/Choices';
 import { Group } from '@/components/shared/Group';
 import { Text } from '@/components/shared/Text';
+import type { Day } from '@/services/calendar/days';
 import type { Timeline, TimeSpan } from '@/services/progress/timeline';
 import type { Trend } from '@/services/progress/trend';
-import {
-  spokenTrend,
-  stretchDates,
-  stretchWords,
-  timelineWords,
-} from '@/services/progress/trendWords';
+import { spokenTrend, stretchDates, stretchWords } from '@/services/progress/trendWords';
 import type { Operation } from '@/services/tasks/task';
 import { PLOT_HEIGHT, TimelinePlot } from './TimelinePlot';
 
@@ -25,8 +21,8 @@ const SPANS = [
 
 function TimelineChart({ op, timeline }: { op: Operation; timeline: Timeline }) {
   const { slots, stretches, to } = timeline;
-  const [chosen, choose] = useState(-1);
-  const selected = stretches.at(chosen);
+  const [chosen, choose] = useState<Day>();
+  const selected = stretches.find(({ from }) => from === chosen) ?? stretches.at(-1);
   if (!selected) {
     return (
       <Text preset="small" tone="quietText">
@@ -36,11 +32,9 @@ function TimelineChart({ op, timeline }: { op: Operation; timeline: Timeline }) 
   }
   return (
     <>
-      <Group sentence={timelineWords(timeline)}>
-        <Text preset="caption" tone="quietText">
-          Time per task (target dashed), and level
-        </Text>
-      </Group>
+      <Text preset="caption" tone="quietText">
+        Time per task in workouts
+      </Text>
       <TouchChart
         height={PLOT_HEIGHT}
         slots={slots}
@@ -48,7 +42,7 @@ function TimelineChart({ op, timeline }: { op: Operation; timeline: Timeline }) 
           slot: stretch.slot,
           sentence: `${stretchDates(stretch, to)}: ${stretchWords(stretch)}`,
         }))}
-        onChoose={choose}
+        onChoose={(index) => choose(stretches[index]?.from)}
       >
         {(columns) => (
           <TimelinePlot op={op} timeline={timeline} selected={selected} columns={columns} />
@@ -74,8 +68,8 @@ interface Props {
 
 export const TimelineCard = ({ op, trend, timeline, span, onSpan }: Props) => (
   <Card>
-    <Group sentence={spokenTrend(trend)}>
-      <TrendLine op={op} trend={{ ...trend, line: [] }} />
+    <Group sentence={spokenTrend(trend, timeline.to)}>
+      <TrendLine trend={trend} today={timeline.to} />
     </Group>
     <Choices options={SPANS} chosen={span} onChoose={onSpan} onCard />
     <TimelineChart key={span} op={op} timeline={timeline} />

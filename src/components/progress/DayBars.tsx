@@ -7,7 +7,7 @@ import { usePalette } from '@/theme';
 
 const TAG_HEIGHT = 20;
 const TOP = TAG_HEIGHT + 18;
-const BASELINE = TOP + 96;
+const BASELINE = TOP + 72;
 export const BARS_HEIGHT = BASELINE + 42;
 const LEAST_BAR = 4;
 /** A workout's worth, so that a single answer does not fill the chart. */
@@ -17,13 +17,14 @@ const valueWidth = ({ rightCount }: ChartDay) => String(rightCount).length * DIG
 
 function WorkoutMark({ workout, x }: Pick<ChartDay, 'workout'> & { x: number }) {
   const colors = usePalette();
-  if (workout === 'none') return null;
+  if (workout === 'none' || workout === 'forDayBefore') return null;
+  const isDone = workout !== 'unfinished';
   const y = BASELINE + 32;
   return (
     <Path
-      d={workout === 'done' ? `M${x - 4.5} ${y}l3 3 6-6.5` : `M${x - 3} ${y}h6`}
+      d={isDone ? `M${x - 4.5} ${y}l3 3 6-6.5` : `M${x - 3} ${y}h6`}
       fill="none"
-      stroke={workout === 'done' ? colors.right : colors.quietText}
+      stroke={isDone ? colors.right : colors.quietText}
       strokeWidth={2}
       strokeLinecap="round"
       strokeLinejoin="round"

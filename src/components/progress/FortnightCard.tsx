@@ -4,14 +4,15 @@ import { TouchChart } from '@/components/charts/TouchChart';
 import { Card } from '@/components/shared/Card';
 import { Heading, Text } from '@/components/shared/Text';
 import { dayInWords } from '@/services/calendar/dayNames';
+import type { Day } from '@/services/calendar/days';
 import { counted } from '@/services/numbers/numberWords';
 import { dayResultWords, daySentence } from '@/services/progress/figureWords';
 import type { Fortnight } from '@/services/progress/fortnight';
 import { BARS_HEIGHT, DayBars } from './DayBars';
 
 export function FortnightCard({ days, rightCount, daysTrained }: Fortnight) {
-  const [chosen, choose] = useState(-1);
-  const selected = days.at(chosen);
+  const [chosen, choose] = useState<Day>();
+  const selected = days.find(({ date }) => date === chosen) ?? days.at(-1);
   if (!selected) return null;
 
   return (
@@ -30,7 +31,7 @@ export function FortnightCard({ days, rightCount, daysTrained }: Fortnight) {
           sentence: daySentence(day),
           testID: `day-bar-${day.date}`,
         }))}
-        onChoose={choose}
+        onChoose={(index) => choose(days[index]?.date)}
       >
         {(columns) => <DayBars days={days} selected={selected} columns={columns} />}
       </TouchChart>

@@ -1,20 +1,27 @@
 import { StyleSheet, View } from 'react-native';
+import { Sparkline } from '@/components/charts/Sparkline';
 import { TappableCard } from '@/components/shared/Card';
 import { Figure } from '@/components/shared/Figure';
 import { Icon } from '@/components/shared/Icon';
 import { OperationBadge } from '@/components/shared/OperationBadge';
 import { Spread } from '@/components/shared/Spread';
 import { Text } from '@/components/shared/Text';
+import type { Day } from '@/services/calendar/days';
 import { TOP_LEVEL } from '@/services/levels/levelRule';
 import { counted, inSeconds, NO_FIGURE } from '@/services/numbers/numberWords';
 import type { OperationRow } from '@/services/overviews/progressOverview';
 import { spokenTrend } from '@/services/progress/trendWords';
 import { OPERATION_WORDS } from '@/services/tasks/taskWords';
 import { SPACE } from '@/theme';
-import { LevelLadder } from './LevelLadder';
 import { TrendLine } from './TrendLine';
 
-export function OperationCard({ row, onPress }: { row: OperationRow; onPress(): void }) {
+interface Props {
+  row: OperationRow;
+  today: Day;
+  onPress(): void;
+}
+
+export function OperationCard({ row, today, onPress }: Props) {
   const { op, level, figures, trend } = row;
   const { name } = OPERATION_WORDS[op];
   const standing = `Level ${level} of ${TOP_LEVEL}`;
@@ -28,7 +35,7 @@ export function OperationCard({ row, onPress }: { row: OperationRow; onPress(): 
   return (
     <TappableCard
       testID={`op-card-${op}`}
-      label={`${name}. ${standing}. ${spokenTrend(trend)}. ${record}`}
+      label={`${name}. ${standing}. ${spokenTrend(trend, today)}. ${record}`}
       onPress={onPress}
     >
       <View style={styles.head}>
@@ -40,15 +47,15 @@ export function OperationCard({ row, onPress }: { row: OperationRow; onPress(): 
           </Text>
         </Spread>
       </View>
-      <LevelLadder op={op} level={level} />
-      <TrendLine op={op} trend={trend} testID={`op-trend-${op}`} />
-      <View style={styles.head}>
-        <Spread style={styles.figures}>
-          <Figure value={accuracy} label="accuracy" />
-          <Figure value={speed} label="speed, all levels" />
-        </Spread>
+      <View style={styles.line}>
+        <TrendLine trend={trend} today={today} testID={`op-trend-${op}`} />
         <Icon name="forward" size={20} tone="quietText" />
       </View>
+      <Spread style={styles.figures}>
+        <Figure value={accuracy} label="accuracy" />
+        <Figure value={speed} label="speed, all levels" style={styles.title} />
+        {trend.chart && <Sparkline op={op} chart={trend.chart} />}
+      </Spread>
     </TappableCard>
   );
 }
@@ -56,5 +63,6 @@ export function OperationCard({ row, onPress }: { row: OperationRow; onPress(): 
 const styles = StyleSheet.create({
   head: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACE.sm },
   title: { flexGrow: 1, maxWidth: '100%' },
-  figures: { flex: 1, justifyContent: 'flex-start', columnGap: SPACE.xl },
+  line: { flexDirection: 'row', justifyContent: 'space-between' },
+  figures: { alignItems: 'flex-end', columnGap: SPACE.md - SPACE.xs },
 });

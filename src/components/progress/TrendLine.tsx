@@ -1,37 +1,13 @@
-import { StyleSheet, View } from 'react-native';
-import { Sparkline } from '@/components/charts/Sparkline';
 import { Text } from '@/components/shared/Text';
+import type { Day } from '@/services/calendar/days';
 import type { Trend } from '@/services/progress/trend';
 import { trendWords } from '@/services/progress/trendWords';
-import type { Operation } from '@/services/tasks/task';
-import { SPACE } from '@/theme';
 
-const LOOKS = {
-  faster: { preset: 'label', tone: 'right' },
-  climb: { preset: 'label', tone: 'right' },
-  steady: { preset: 'label' },
-  slower: { preset: 'label' },
-  early: { preset: 'small', tone: 'quietText' },
-} as const;
+const isGain = (trend: Trend) =>
+  trend.kind === 'climb' || (trend.kind === 'pace' && trend.comparison.change === 'faster');
 
-export const TrendLine = ({
-  op,
-  trend,
-  testID,
-}: {
-  op: Operation;
-  trend: Trend;
-  testID?: string;
-}) => (
-  <View style={styles.trend}>
-    <Text {...LOOKS[trend.kind]} style={styles.words} testID={testID}>
-      {trendWords(trend)}
-    </Text>
-    <Sparkline op={op} trend={trend} />
-  </View>
+export const TrendLine = (props: { trend: Trend; today: Day; testID?: string }) => (
+  <Text preset="label" tone={isGain(props.trend) ? 'right' : 'quietText'} testID={props.testID}>
+    {trendWords(props.trend, props.today)}
+  </Text>
 );
-
-const styles = StyleSheet.create({
-  trend: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
-  words: { flex: 1 },
-});

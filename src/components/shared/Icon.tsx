@@ -10,7 +10,7 @@ const OUTLINES = {
   cross: 'M6 6l12 12M18 6L6 18',
   up: 'M12 19V5M6 11l6-6 6 6',
   down: 'M12 5v14M6 13l6 6 6-6',
-  same: 'M6 9.5h12M6 14.5h12',
+  flag: 'M6 21V4h13l-3 4.5 3 4.5H6',
   backspace: 'M9 5h11a2 2 0 012 2v10a2 2 0 01-2 2H9l-7-7zM12 9.5l5 5M17 9.5l-5 5',
   settings:
     'M3 7h9M18 7h3M3 17h3M12 17h9M12 7a3 3 0 106 0 3 3 0 10-6 0M6 17a3 3 0 106 0 3 3 0 10-6 0',

@@ -1,12 +1,8 @@
 import { Button } from '@/components/shared/Button';
-import { Card } from '@/components/shared/Card';
-import { Text } from '@/components/shared/Text';
 import { WeakSkillCard } from '@/components/skill/WeakSkillCard';
-import { exampleWords } from '@/services/levels/levelWords';
 import type { Suggestion } from '@/services/overviews/suggestion';
 import type { RoundRequest } from '@/services/planning/roundPlan';
 import type { SkillId } from '@/services/skills/skillIds';
-import { OPERATION_WORDS } from '@/services/tasks/taskWords';
 
 interface Props {
   suggestion: Suggestion;
@@ -34,22 +30,5 @@ export function NextStep({ suggestion, isMain, onStart, onOpenSkill }: Props) {
       return (
         <Button label="Go again" look="secondary" onPress={() => onStart(suggestion.request)} />
       );
-    case 'nextLevel': {
-      const { op, level } = suggestion;
-      return (
-        <Card>
-          <Text preset="strong">{OPERATION_WORDS[op].name}: all right, three times running</Text>
-          <Text preset="small" tone="quietText">
-            Only the clock keeps you at level {level - 1}. Try tasks like {exampleWords(op, level)},
-            at your own speed.
-          </Text>
-          <Button
-            label={`Practise level ${level}`}
-            look="tinted"
-            onPress={() => onStart({ kind: 'practice', op, level })}
-          />
-        </Card>
-      );
-    }
   }
 }

@@ -7,8 +7,7 @@ import { Text } from '@/components/shared/Text';
 import { ValueRow } from '@/components/shared/ValueRow';
 import { counted, inSeconds } from '@/services/numbers/numberWords';
 import type { RoundSummary } from '@/services/overviews/roundSummary';
-import { praiseFor } from '@/services/overviews/summaryWords';
-import { usualPaceWords } from '@/services/progress/trendWords';
+import { MIDNIGHT_WORDS, newsWords, praiseFor } from '@/services/overviews/summaryWords';
 import { MASTERED_AT } from '@/services/tricks/trickProgress';
 import { TRICK_ROUND_LENGTH } from '@/services/tricks/trickTasks';
 import { RADIUS, SPACE, themedStyles } from '@/theme';
@@ -30,7 +29,6 @@ export function Scoreboard({ summary }: { summary: RoundSummary }) {
   const { session, answered, meanMs, skipped, workout, sprint, trick } = summary;
   const { rightCount, totalCount } = session;
   const praise = praiseFor(summary);
-  const pace = workout?.usualPace;
   return (
     <>
       <View style={styles.board}>
@@ -45,21 +43,21 @@ export function Scoreboard({ summary }: { summary: RoundSummary }) {
             {workout && <Figure value={counted(workout.streak, 'day')} label="streak" />}
           </Spread>
         </Spread>
-        <AnswerStrip answered={answered} />
+        {!workout && <AnswerStrip answered={answered} />}
         <Spread>
           {praise && (
             <Text preset="label" tone="right">
               {praise}
             </Text>
           )}
-          {pace && (
-            <Text preset="small" tone={pace.change === 'faster' ? 'right' : 'quietText'}>
-              {usualPaceWords(pace)}
+          {workout?.news && (
+            <Text preset="label" tone="accent" testID="summary-news">
+              {newsWords(workout.news)}
             </Text>
           )}
-          {workout?.countedForYesterday && (
-            <Text preset="small" tone="accent">
-              This workout counted for yesterday
+          {workout?.midnight && (
+            <Text preset="small" tone="quietText">
+              {MIDNIGHT_WORDS[workout.midnight]}
             </Text>
           )}
           {trick?.mastered === false && (

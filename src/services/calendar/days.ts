@@ -22,6 +22,9 @@ export const timestampOf = (moment: Moment) => new Date(moment.epochMs).toISOStr
 export const shiftDay = (day: Day, by: number): Day => dayAt(Date.parse(day) + by * DAY_MS);
 export const daysBetween = (from: Day, to: Day) => (Date.parse(to) - Date.parse(from)) / DAY_MS;
 
+/** Sunday is 0. */
+export const weekdayOf = (day: Day) => new Date(day).getUTCDay();
+
 /** The `count` days that end with `last`, oldest first. */
 export const daysEnding = (last: Day, count: number): Day[] =>
   Array.from({ length: count }, (_, index) => shiftDay(last, index + 1 - count));

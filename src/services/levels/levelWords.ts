@@ -1,4 +1,4 @@
-import { inSeconds } from '@/services/numbers/numberWords';
+import { counted, inSeconds } from '@/services/numbers/numberWords';
 import type { Level, Operation } from '@/services/tasks/task';
 import { OPERATION_WORDS, writtenTask } from '@/services/tasks/taskWords';
 import { TASKS_PER_OPERATION, TOP_LEVEL, type LevelOutcome } from './levelRule';
@@ -51,26 +51,35 @@ export const levelWithExample = (op: Operation, level: Level) =>
 
 export const targetWords = (level: Level) => `${targetMsOf(level) / 1000} s`;
 
-function reasonFor({ op, from, to, finding, right, medianMs }: LevelOutcome): string {
-  const score = `${right} of ${TASKS_PER_OPERATION} right`;
-  if (to > from) return `Next up: tasks like ${exampleWords(op, to)}`;
-  if (to < from) return `${score}, so a step back`;
-  if (finding === 'hard' || from === TOP_LEVEL) return score;
-  if (finding === 'mixed') return `${score}; rising takes all ${TASKS_PER_OPERATION}`;
-  // Rounded up, so that a median just over the target never reads as on it.
-  const time = inSeconds(Math.ceil(medianMs / 100) * 100);
-  return `All right in about ${time}; rising takes ${targetWords(from)}`;
+/** A median just over the target never reads as on it. */
+const shownMedianMs = (medianMs: number, level: Level) =>
+  medianMs > targetMsOf(level) ? Math.max(medianMs, targetMsOf(level) + 100) : medianMs;
+
+export const medianWords = (medianMs: number, level: Level) =>
+  inSeconds(shownMedianMs(medianMs, level));
+
+/** What comes next, or what stood in its way. */
+function outlookFor({ op, from, to, right, medianMs }: LevelOutcome): string {
+  if (to !== from) return `Next: ${exampleWords(op, to)}`;
+  if (from === TOP_LEVEL) return 'Top level';
+  const overMs = shownMedianMs(medianMs, from) - targetMsOf(from);
+  const answers = right < TASKS_PER_OPERATION && counted(TASKS_PER_OPERATION - right, 'answer');
+  const time = overMs > 0 && inSeconds(overMs);
+  return answers && time
+    ? `${answers}, ${time} to go`
+    : `${answers || time} from level ${from + 1}`;
 }
 
 export function verdictWords(verdict: LevelOutcome) {
   const { from, to } = verdict;
   const { name } = OPERATION_WORDS[verdict.op];
-  const stays = `${name} stays at ${from}`;
   return {
-    headline: to === from ? stays : `${name} ${from} → ${to}`,
+    headline: to === from ? name : `${name} ${from} → ${to}`,
     spokenHeadline:
-      to === from ? stays : `${name} ${to > from ? 'rises' : 'falls'} from ${from} to ${to}`,
-    reason: reasonFor(verdict),
+      to === from
+        ? `${name} stays at ${from}`
+        : `${name} ${to > from ? 'rises' : 'falls'} from ${from} to ${to}`,
+    outlook: outlookFor(verdict),
   };
 }
 

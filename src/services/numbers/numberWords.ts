@@ -1,6 +1,14 @@
+import { toTenths } from './times';
+
 export const NO_FIGURE = '—';
 
-export const counted = (count: number, noun: string) => `${count} ${noun}${count === 1 ? '' : 's'}`;
+/** "12,500" */
+export const withCommas = (count: number) => String(count).replace(/\B(?=(\d{3})+$)/g, ',');
+
+export const plural = (count: number, noun: string) => (count === 1 ? noun : `${noun}s`);
+
+export const counted = (count: number, noun: string) =>
+  `${withCommas(count)} ${plural(count, noun)}`;
 
 export const inSeconds = (ms: number | null) =>
-  ms === null ? NO_FIGURE : `${(Math.round(ms / 100) / 10).toFixed(1)} s`;
+  ms === null ? NO_FIGURE : `${(toTenths(ms) / 10).toFixed(1)} s`;

@@ -9,3 +9,6 @@ const cappedTimes = (attempts: Timed) => attempts.map(({ ms }) => Math.min(ms, T
 export const meanMs = (attempts: Timed) => mean(cappedTimes(attempts));
 
 export const medianMs = (attempts: Timed) => median(cappedTimes(attempts));
+
+/** The one rounding of every time that is shown. */
+export const toTenths = (ms: number) => Math.round(Math.round(ms) / 100);

@@ -2,6 +2,7 @@ import { dayOf, type Moment } from '@/services/calendar/days';
 import { weakSkill, type Finding } from '@/services/focus/diagnosis';
 import { currentLevels } from '@/services/levels/levelRule';
 import { lastFortnight, type Fortnight } from '@/services/progress/fortnight';
+import { journeyOf, type Journey } from '@/services/progress/journey';
 import { operationFigures, type OperationFigures } from '@/services/progress/operationFigures';
 import { trendOf, type Trend } from '@/services/progress/trend';
 import type { Records } from '@/services/records/records';
@@ -9,6 +10,7 @@ import { hasTrained } from '@/services/records/rows';
 import type { StreakFigures } from '@/services/streak/streak';
 import { streakToShow } from '@/services/streak/workoutDay';
 import { OPERATIONS, type Level, type Operation } from '@/services/tasks/task';
+import { milestoneOverview, type MilestoneOverview } from './milestoneOverview';
 
 export interface OperationRow {
   op: Operation;
@@ -21,6 +23,8 @@ export interface ProgressOverview {
   streak: StreakFigures;
   weak: Finding | undefined;
   fortnight: Fortnight;
+  journey: Journey;
+  milestones: MilestoneOverview;
   operations: OperationRow[];
 }
 
@@ -32,6 +36,8 @@ export function progressOverview(records: Records, now: Moment): ProgressOvervie
     streak: streakToShow(records, now),
     weak: weakSkill(records),
     fortnight: lastFortnight(records, now),
+    journey: journeyOf(records, dayOf(now)),
+    milestones: milestoneOverview(records, now),
     operations: OPERATIONS.map((op) => ({
       op,
       level: levels[op],

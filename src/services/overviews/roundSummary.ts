@@ -1,32 +1,14 @@
 import type { Moment } from '@/services/calendar/days';
 import { skillNews, type SkillNews } from '@/services/focus/skillNews';
 import { slowAnswers } from '@/services/learner/slowAnswers';
-import { judgeWorkout, type LevelOutcome } from '@/services/levels/levelRule';
 import { meanMs } from '@/services/numbers/times';
 import { bestSprint } from '@/services/progress/sprintBest';
-import { logUpTo } from '@/services/progress/workoutLog';
-import { workoutPace, type OperationPace, type WorkoutPace } from '@/services/progress/workoutPace';
 import type { Attempt, Records, Session } from '@/services/records/records';
 import { rulesOf } from '@/services/records/roundKinds';
-import {
-  attemptsIn,
-  findSession,
-  finishedRounds,
-  isMiss,
-  sessionDay,
-} from '@/services/records/rows';
-import { countedForDayBefore, streakToShow } from '@/services/streak/workoutDay';
+import { attemptsIn, findSession, isMiss } from '@/services/records/rows';
 import { trickProgressOf } from '@/services/tricks/trickProgress';
 import { suggestionAfter, type Suggestion } from './suggestion';
-
-export type LevelResult = LevelOutcome & { standing?: OperationPace };
-
-export interface WorkoutSummary {
-  levels: LevelResult[];
-  usualPace: WorkoutPace['usual'];
-  streak: number;
-  countedForYesterday: boolean;
-}
+import { summarizeWorkout, type WorkoutSummary } from './workoutSummary';
 
 export interface RoundSummary extends Omit<SkillNews, 'weak'> {
   session: Session;
@@ -40,28 +22,6 @@ export interface RoundSummary extends Omit<SkillNews, 'weak'> {
   workout?: WorkoutSummary;
   sprint?: { best: number; isNewBest: boolean };
   trick?: { mastered: boolean };
-}
-
-function summarizeWorkout(
-  records: Records,
-  session: Session,
-  attempts: readonly Attempt[],
-  now: Moment
-): WorkoutSummary {
-  const day = sessionDay(session, now);
-  // Counted from the day's end, since its first sessions may have been trimmed.
-  const ofDay = finishedRounds(records, 'daily').filter((one) => sessionDay(one, now) === day);
-  const before = logUpTo(records.WorkoutLog, day, ofDay.length - ofDay.indexOf(session));
-  const { usual, standings } = workoutPace(before, day, attempts);
-  return {
-    levels: judgeWorkout(attempts).map((verdict) => ({
-      ...verdict,
-      standing: standings.find(({ op }) => op === verdict.op),
-    })),
-    usualPace: usual,
-    streak: streakToShow(records, now).current,
-    countedForYesterday: countedForDayBefore(session, now),
-  };
 }
 
 /** Every figure on a summary, from stored records alone, so that it can be reopened. */

@@ -1,40 +1,48 @@
-import { TASKS_PER_OPERATION, TOP_LEVEL } from '@/services/levels/levelRule';
-import { verdictWords } from '@/services/levels/levelWords';
+import { TOP_LEVEL } from '@/services/levels/levelRule';
+import { targetMsOf } from '@/services/levels/levelTable';
+import { medianWords, targetWords } from '@/services/levels/levelWords';
 import { inSeconds } from '@/services/numbers/numberWords';
+import { milestoneTitle } from '@/services/progress/milestoneWords';
+import { RECENT_DAYS } from '@/services/progress/periods';
+import { changeWords } from '@/services/progress/trendWords';
 import { OPERATION_WORDS } from '@/services/tasks/taskWords';
 import { MASTERED_AT } from '@/services/tricks/trickProgress';
-import type { LevelResult, RoundSummary } from './roundSummary';
+import type { RoundSummary } from './roundSummary';
+import type { LevelResult, News } from './workoutSummary';
+
+export const MIDNIGHT_WORDS = {
+  countedForYesterday: 'This workout counted for yesterday',
+  tooLateForYesterday: 'Too late for yesterday, so it counts for today',
+};
 
 export function praiseFor({ session, skipped, sprint, trick }: RoundSummary): string | null {
   const { rightCount, totalCount } = session;
   if (sprint?.isNewBest) return `New best: ${sprint.best}`;
   if (trick && rightCount >= MASTERED_AT) return 'Trick mastered';
-  return totalCount > 0 && rightCount === totalCount && skipped === 0 ? 'All right' : null;
+  return totalCount > 0 && rightCount === totalCount && skipped === 0 ? 'Perfect' : null;
 }
 
-/** A level's verdict, with the pace where a best was beaten or is the goal. */
-export function levelResultWords(result: LevelResult) {
-  const words = verdictWords(result);
-  const { op, from, to, right, standing } = result;
-  if (!standing || to !== from) return words;
-  const [pace, best] = [inSeconds(standing.paceMs), inSeconds(standing.bestMs)];
-  if (standing.isNewBest) {
-    const headline = `${OPERATION_WORDS[op].name}: new best`;
-    return { headline, spokenHeadline: headline, reason: `${pace} at level ${from}, was ${best}` };
+export function newsWords(news: News): string {
+  switch (news.kind) {
+    case 'milestone':
+      return `Milestone: ${milestoneTitle(news.milestone)}`;
+    case 'pace':
+      return `${changeWords(news.comparison)} than your last ${RECENT_DAYS} days`;
+    case 'best': {
+      const [op, ...more] = news.ops;
+      return op && more.length === 0
+        ? `New best in ${OPERATION_WORDS[op].name.toLowerCase()}`
+        : `New bests in ${news.ops.length} operations`;
+    }
   }
-  if (from !== TOP_LEVEL) return words;
-  const toBeat = standing.bestMs ? `; your best is ${best}` : '';
-  if (right < TASKS_PER_OPERATION) return { ...words, reason: words.reason + toBeat };
-  const isLevel = (standing.paceMs ?? 0) < (standing.bestMs ?? 0) || pace === best;
-  const against = isLevel ? ', on a par with your best' : toBeat || ', the pace to beat';
-  return { ...words, reason: `All right at ${pace}${against}` };
 }
 
-/** The one row into which unchanged levels fold. */
-export function unchangedWords(results: readonly LevelResult[]): string {
-  const [only, second] = results;
-  if (only && !second) return verdictWords(only).headline;
-  return results.every(({ from }) => from === TOP_LEVEL)
-    ? 'Top level: now beat your best'
-    : `${results.length} levels stay the same`;
+/** The median against the level's target or, with no level left, the pace against the best. */
+export function timeAndGoal({ from, to, medianMs, paceMs, bestMs, isNewBest }: LevelResult) {
+  if (from === TOP_LEVEL && to === TOP_LEVEL && paceMs && bestMs) {
+    const goal = `${isNewBest ? 'was' : 'best'} ${inSeconds(bestMs)}`;
+    return { name: 'Pace', ms: paceMs, time: inSeconds(paceMs), goalMs: bestMs, goal };
+  }
+  const [time, goal] = [medianWords(medianMs, from), `target ${targetWords(from)}`];
+  return { name: 'Median', ms: medianMs, time, goalMs: targetMsOf(from), goal };
 }

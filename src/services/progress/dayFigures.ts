@@ -15,4 +15,7 @@ export const withDayChanged = (
 export const statsEnding = (stats: readonly DayStat[], last: Day, count: number) =>
   daysEnding(last, count).map((day) => statOn(stats, day));
 
+export const rightInAll = (stats: readonly DayStat[]) =>
+  stats.reduce((sum, day) => sum + day.rightCount, 0);
+
 export const wasTrained = (stat: DayStat) => stat.totalCount > 0 || stat.dailyDone;

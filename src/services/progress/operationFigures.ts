@@ -2,7 +2,7 @@ import { medianMs } from '@/services/numbers/times';
 import type { Attempt } from '@/services/records/records';
 import type { Operation } from '@/services/tasks/task';
 
-export const FIGURES_WINDOW = 100;
+const FIGURES_WINDOW = 100;
 
 export interface OperationFigures {
   answered: number;

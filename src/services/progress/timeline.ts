@@ -1,11 +1,10 @@
 import { daysBetween, shiftDay, type Day } from '@/services/calendar/days';
 import { rowsUpTo } from '@/services/records/datedRows';
-import type { Records } from '@/services/records/records';
 import type { Level, Operation } from '@/services/tasks/task';
-import { meanPace, pacedAt } from './paceSeries';
-import { loggedOperations } from './workoutLog';
+import { MONTH_DAYS, sinceStart } from './periods';
+import { loggedOperations, meanPace, type Log } from './workoutLog';
 
-const SPAN_DAYS = { month: 30, year: 364, all: Infinity };
+const SPAN_DAYS = { month: MONTH_DAYS, year: 364, all: Infinity };
 const MOST_SLOTS = 52;
 /** So that a first workout does not fill the chart. */
 const LEAST_DAYS = 7;
@@ -30,13 +29,8 @@ export interface Timeline {
 }
 
 /** Level and pace up to today. It starts no earlier than the learner did. */
-export function timelineOf(
-  log: Records['WorkoutLog'],
-  op: Operation,
-  span: TimeSpan,
-  today: Day
-): Timeline {
-  const daysSinceFirst = daysBetween(log[0]?.date ?? today, today) + 1;
+export function timelineOf(log: Log, op: Operation, span: TimeSpan, today: Day): Timeline {
+  const daysSinceFirst = daysBetween(sinceStart(log, today)[0]?.date ?? today, today) + 1;
   const days = Math.min(SPAN_DAYS[span], Math.max(LEAST_DAYS, daysSinceFirst));
   const slotDays = Math.ceil(days / MOST_SLOTS);
   const slots = Math.ceil(days / slotDays);
@@ -47,9 +41,7 @@ export function timelineOf(
     const rows = rowsUpTo(log, to, slotDays).filter(({ date }) => date >= from);
     const results = loggedOperations(rows, op);
     const level = results.at(-1)?.level;
-    if (!level) return [];
-    const paced = pacedAt(results, level);
-    return [{ slot, from, to, level, paceMs: paced.length ? meanPace(paced) : null }];
+    return level ? [{ slot, from, to, level, paceMs: meanPace(results, level) }] : [];
   });
   return { from: start, to: today, slots, stretches: stretches.flat() };
 }

@@ -1,51 +1,43 @@
-import { shortDate } from '@/services/calendar/dayNames';
+import { shortDate, spanInWords } from '@/services/calendar/dayNames';
 import type { Day } from '@/services/calendar/days';
-import { targetWords } from '@/services/levels/levelWords';
-import { counted, inSeconds } from '@/services/numbers/numberWords';
-import type { Stretch, Timeline } from './timeline';
-import { WORKOUTS_FOR_A_TREND, type Trend } from './trend';
-import type { WorkoutPace } from './workoutPace';
+import { inSeconds } from '@/services/numbers/numberWords';
+import { toTenths } from '@/services/numbers/times';
+import type { Comparison } from './comparison';
+import { FIRST_LEVEL } from './journey';
+import type { Stretch } from './timeline';
+import type { Trend } from './trend';
 
-function spanWords(days: number): string {
-  if (days < 14) return days === 1 ? 'one day' : `the last ${days} days`;
-  return `the last ${days < 63 ? `${Math.round(days / 7)} weeks` : `${Math.round(days / 30)} months`}`;
-}
+/** From the times as they are shown: these learners will check the sum. */
+export const percentChanged = ({ earlierMs, laterMs }: Comparison) =>
+  `${Math.round(100 * Math.abs(toTenths(laterMs) / toTenths(earlierMs) - 1))}%`;
 
-export function trendWords(trend: Trend): string {
+/** "18% faster" */
+export const changeWords = (comparison: Comparison) =>
+  `${percentChanged(comparison)} ${comparison.change}`;
+
+export function trendWords(trend: Trend, today: Day): string {
+  const since = (day: Day) => (day >= today ? 'today' : `since ${shortDate(day, today)}`);
   switch (trend.kind) {
-    case 'faster':
-    case 'slower':
-      return (
-        `${trend.kind === 'faster' ? 'Faster' : 'Slower'} at level ${trend.level}: ` +
-        `${inSeconds(trend.paceMs)}, was ${inSeconds(trend.earlierMs)}`
-      );
-    case 'steady':
-      return `Steady at ${inSeconds(trend.paceMs)}`;
+    case 'none':
+      return 'No workout yet';
+    case 'away':
+      return `Last workout on ${shortDate(trend.since, today)}`;
+    case 'fall':
+      return `Down from level ${trend.from} to ${trend.level} ${since(trend.since)}`;
+    case 'pace':
+      return `${changeWords(trend.comparison)} ${since(trend.comparison.since)}`;
     case 'climb':
-      return `Level ${trend.from} → ${trend.level} in ${spanWords(trend.days)}`;
-    case 'early': {
-      const noun = trend.workoutsNeeded < WORKOUTS_FOR_A_TREND ? 'more workout' : 'workout';
-      return `A trend needs ${counted(trend.workoutsNeeded, noun)} at level ${trend.level}`;
-    }
+      return `Level ${FIRST_LEVEL} → ${trend.level} since you started`;
+    case 'stay':
+      return `At level ${trend.level} ${since(trend.since)}`;
   }
 }
 
 /** Screen readers name the arrow, or skip it. */
-export const spokenTrend = (trend: Trend) => trendWords(trend).replace('→', 'to');
+export const spokenTrend = (trend: Trend, today: Day) =>
+  trendWords(trend, today).replace('→', 'to');
 
-export const usualPaceWords = ({ change, share }: NonNullable<WorkoutPace['usual']>) =>
-  change === 'steady'
-    ? 'About your usual pace'
-    : `${Math.round(100 * share)}% ${change} than your usual pace`;
-
-export const stretchDates = ({ from, to }: Stretch, today: Day) =>
-  from === to ? shortDate(to, today) : `${shortDate(from, to)} – ${shortDate(to, today)}`;
+export const stretchDates = ({ from, to }: Stretch, today: Day) => spanInWords(from, to, today);
 
 export const stretchWords = ({ level, paceMs }: Stretch) =>
-  `Level ${level}, ${paceMs ? `${inSeconds(paceMs)} a task` : 'none right'}, target ${targetWords(level)}`;
-
-export function timelineWords({ stretches, to }: Timeline): string {
-  const ends = new Set([stretches[0], stretches.at(-1)]);
-  const parts = [...ends].map((end) => end && `${stretchDates(end, to)}: ${stretchWords(end)}`);
-  return `Chart of level and pace. ${parts.join('. ')}.`;
-}
+  `Level ${level}, ${paceMs ? `${inSeconds(paceMs)} a task` : 'none right'}`;

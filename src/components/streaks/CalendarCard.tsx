@@ -4,19 +4,19 @@ import { Card } from '@/components/shared/Card';
 import { Group } from '@/components/shared/Group';
 import { Spread } from '@/components/shared/Spread';
 import { Heading, Text } from '@/components/shared/Text';
-import { dayInWords, monthInWords } from '@/services/calendar/dayNames';
+import { dayInWords, shortMonth, spanInWords, weekdayInitial } from '@/services/calendar/dayNames';
 import type { Day } from '@/services/calendar/days';
 import { counted } from '@/services/numbers/numberWords';
-import type { MonthOverview } from '@/services/overviews/monthOverview';
+import type { CalendarOverview } from '@/services/overviews/calendarOverview';
 import type { DayStat } from '@/services/records/records';
 import { RADIUS, SIZE, SPACE, themedStyles } from '@/theme';
 
-const WEEKDAYS = [...'MTWTFSS'];
 const MARKS = { done: 'Workout done', trained: 'Other training' };
 
 function DayCell({ stat, isToday }: { stat: DayStat; isToday: boolean }) {
   const styles = useStyles();
   const mark = stat.dailyDone ? 'done' : stat.totalCount > 0 ? 'trained' : undefined;
+  const dayOfMonth = Number(stat.date.slice(8));
   return (
     <Group
       style={styles.cell}
@@ -25,11 +25,11 @@ function DayCell({ stat, isToday }: { stat: DayStat; isToday: boolean }) {
       <View style={[styles.day, mark && styles[mark]]}>
         <Text
           preset={mark || isToday ? 'label' : 'small'}
-          fixedSize={14}
+          fixedSize={dayOfMonth === 1 ? 12 : 14}
           tone={mark || isToday ? 'text' : 'quietText'}
           style={mark === 'done' && styles.onFlame}
         >
-          {Number(stat.date.slice(8))}
+          {dayOfMonth === 1 ? shortMonth(stat.date) : dayOfMonth}
         </Text>
       </View>
       {isToday && <View style={styles.today} />}
@@ -38,43 +38,40 @@ function DayCell({ stat, isToday }: { stat: DayStat; isToday: boolean }) {
 }
 
 interface Props {
-  month: MonthOverview;
+  calendar: CalendarOverview;
   today: Day;
-  onTurn(to: Day): void;
+  onTurn(pagesBack: number): void;
 }
 
-export function MonthCard({
-  month: { first, weeks, workoutDays, before, after },
-  today,
-  onTurn,
-}: Props) {
+export function CalendarCard({ calendar, today, onTurn }: Props) {
+  const { from, to, weeks, workoutDays, hasEarlier } = calendar;
   const styles = useStyles();
   return (
     <Card style={styles.card}>
       <View style={styles.head}>
         <View style={styles.turn}>
-          {before && (
-            <IconButton icon="back" label="Earlier month" onPress={() => onTurn(before)} />
-          )}
+          {hasEarlier && <IconButton icon="back" label="Earlier weeks" onPress={() => onTurn(1)} />}
         </View>
         <Heading preset="strong" centered aria-live="polite" style={styles.title}>
-          {monthInWords(first)}
+          {spanInWords(from, to, today)}
         </Heading>
         <View style={styles.turn}>
-          {after && <IconButton icon="forward" label="Later month" onPress={() => onTurn(after)} />}
+          {to < today && (
+            <IconButton icon="forward" label="Later weeks" onPress={() => onTurn(-1)} />
+          )}
         </View>
       </View>
       <View style={styles.week} aria-hidden>
-        {WEEKDAYS.map((initial, at) => (
-          <Text key={at} fixedSize={12} tone="quietText" centered style={styles.title}>
-            {initial}
+        {weeks[0]?.map(({ date }) => (
+          <Text key={date} fixedSize={12} tone="quietText" centered style={styles.title}>
+            {weekdayInitial(date)}
           </Text>
         ))}
       </View>
       {weeks.map((week, row) => (
         <View key={row} style={styles.week}>
           {week.map((stat, at) =>
-            stat ? (
+            stat.date <= today || stat.dailyDone ? (
               <DayCell key={at} stat={stat} isToday={stat.date === today} />
             ) : (
               <View key={at} style={styles.cell} />

@@ -1,0 +1,38 @@
+import type { Day } from '@/services/calendar/days';
+import { currentLevels } from '@/services/levels/levelRule';
+import { total } from '@/services/numbers/averages';
+import type { Records } from '@/services/records/records';
+import { LEVELS, type Levels } from '@/services/tasks/task';
+import { comparePace, thenAndNow, type Comparison } from './comparison';
+import { rightInAll } from './dayFigures';
+import { sinceStart } from './periods';
+import { workoutCount } from './workoutLog';
+
+/** Everyone starts here, also those whose first workouts are older than the log. */
+export const [FIRST_LEVEL] = LEVELS;
+
+export interface Journey {
+  firstDay: Day;
+  workouts: number;
+  rightCount: number;
+  levels: Levels;
+  levelsGained: number;
+  /** Over all four operations, and only when it is beyond noise. */
+  pace: Comparison | undefined;
+}
+
+/** How far the learner has come since their first day. */
+export function journeyOf(records: Records, today: Day): Journey {
+  const { DayStat, WorkoutLog } = records;
+  const levels = currentLevels(records.OperationLevel);
+  const pace = comparePace(thenAndNow(sinceStart(WorkoutLog, today), levels, today));
+  const unloggedDays = DayStat.filter((day) => day.dailyDone).length - WorkoutLog.length;
+  return {
+    firstDay: sinceStart(DayStat, today)[0]?.date ?? today,
+    workouts: workoutCount(WorkoutLog) + Math.max(0, unloggedDays),
+    rightCount: rightInAll(DayStat),
+    levels,
+    levelsGained: total(Object.values(levels).map((level) => level - FIRST_LEVEL)),
+    pace: pace?.change === 'unclear' ? undefined : pace,
+  };
+}
