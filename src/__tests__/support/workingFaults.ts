@@ -33,7 +33,7 @@ export function faultInSteps(problem, steps, openedStep): string | undefined {
     const isUsed =
       later.some((next) => next.operands.includes(result)) ||
       (op === 'div' && result === a) ||
-      /^the (tens|hundreds)$|goes between/.test(note);
+      /^the tens$|goes between/.test(note);
     if (index < steps.length - 1 && !isUsed) return 'leads nowhere';
   }
   const isSmallFact = Math.min(a, b) <= 10 || answer < 10;

@@ -21,35 +21,35 @@ function seenBy(count: number, b: number): string | false {
   return count > 2 && count < 5 && `count ${countFrom(b, b, count - 1).join(', ')}`;
 }
 
-/** Takes so many of `b` out of `a` for each piece. A last single one needs no line. */
+/** Takes so many of `b` out of `a` for each piece. A negative piece puts some back. */
 function inChunks(method: string, a: number, b: number, pieces: number[]): Working {
   let left = a;
-  const chunks = pieces
-    .filter((piece) => piece > 1)
-    .map((piece) => {
-      left -= piece * b;
-      const notes = [seenBy(piece, b), left > 0 && `leaves ${left === b ? 'one ' : ''}${left}`];
-      return { ...step('div', piece * b, b), note: notes.filter(Boolean).join(', ') || undefined };
-    });
-  const steps = [...chunks, step('add', ...pieces)];
-  return { methodId: 'div-in-parts', method, steps, area: { side: b, pieces } };
+  const chunks = pieces.map((piece) => {
+    const count = Math.abs(piece);
+    left -= piece * b;
+    const leaves = `leaves ${left === b ? 'one ' : ''}${left}`;
+    const notes = [seenBy(count, b), left > 0 && leaves, left < 0 && `${-left} too much`];
+    return { ...step('div', count * b, b), note: notes.filter(Boolean).join(', ') || undefined };
+  });
+  const isOver = Math.min(...pieces) < 0;
+  const join = step(isOver ? 'sub' : 'add', ...pieces.map(Math.abs));
+  return {
+    methodId: isOver ? 'div-rounded' : 'div-in-parts',
+    method,
+    steps: [...chunks.filter(({ result }) => result > 1), join],
+    area: { side: b, pieces },
+  };
 }
 
-/** Tries an easy product, and counts how many of `b` it is away from `a`. */
-function byMultiplying(a: number, b: number, pieces: number[]): Working {
+/** Walks along the table of `b`, from an easy product to `a`. */
+function byMultiplying(b: number, pieces: number[]): Working {
   const [near = 0, rest = 0] = pieces;
   const [op, count] = [rest < 0 ? 'sub' : 'add', Math.abs(rest)] as const;
-  const tried = step('mul', b, near);
-  const measuring =
-    count <= 2
-      ? chain(tried.result, ...Array<Move>(count).fill([op, b]))
-      : chain(Math.max(a, tried.result), ['sub', Math.min(a, tried.result)], ['div', b]);
+  const walk = chain(b, ['mul', near], ...Array<Move>(count).fill([op, b]));
   return {
-    methodId: rest < 0 ? 'div-rounded' : 'div-building-up',
+    methodId: rest < 0 ? 'div-counting-back' : 'div-counting-on',
     method: `Think of multiplying: ${b} × ${near} is ${groupsOff(b, -rest)}`,
-    steps: [tried, ...measuring, step(op, near, count)],
-    // Dividing in parts has this subtraction too, in its notes.
-    rewrites: count > 2 ? measuring.slice(0, 1) : [],
+    steps: [...walk, step(op, near, count)],
     area: { side: b, pieces },
   };
 }
@@ -125,26 +125,35 @@ const fromAnEasierFact =
   (anchor: number): Method =>
   (a, b) => {
     const pieces = fromAnchor(a / b, anchor);
-    return pieces && byMultiplying(a, b, pieces);
+    return pieces && byMultiplying(b, pieces);
   };
 
 const overshoot: Method = (a, b) => {
   const pieces = fromRoundAbove(a / b, b);
-  return pieces && byMultiplying(a, b, pieces);
+  if (!pieces) return false;
+  const [near = 0, rest] = pieces;
+  return rest === -1
+    ? byMultiplying(b, pieces)
+    : inChunks(`${a} is a little under ${near * b}, which is easy to divide`, a, b, pieces);
 };
 
 /** The first digits of `a` show the first chunk, as in written division. */
 const byPlace: Method = (a, b) => {
   const pieces = withFiveApart(placeParts(a / b), b);
-  const [first = 0, second] = pieces;
+  const [first = 0] = pieces;
   if (pieces.length === 1) return false;
   if (b === 2) {
     const parts = pieces.map((piece) => 2 * piece).join(' + ');
     return inChunks(`Split ${a} into parts that are easy to halve: ${parts}`, a, b, pieces);
   }
-  if (second === 1) return byMultiplying(a, b, pieces);
+  if (pieces[1] === 1) return byMultiplying(b, pieces);
   if (first === 10 || first === 100 || b > 10) {
-    return inChunks(`Divide it in easy parts, starting with ${first} × ${b}`, a, b, pieces);
+    return inChunks(
+      `Divide it in easy parts, starting with ${b} × ${first} = ${first * b}`,
+      a,
+      b,
+      pieces
+    );
   }
   const unit = roundUnit(first);
   const [head, fitting] = [Math.floor(a / unit), (first * b) / unit];

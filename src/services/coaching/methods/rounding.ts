@@ -25,7 +25,7 @@ export function roundAndCorrect(op: SumOperation, a: number, b: number, gap: num
 /** The gap to the round number is plain to see, and small beside `a`. */
 function isNearRound(a: number, b: number, unit: number): boolean {
   const gap = gapUpTo(b, unit);
-  const isPlainGap = gap <= 15 || isOnePlace(gap) || (b + gap === 1000 && gap <= 50);
+  const isPlainGap = gap <= 15 || (a > 100 && isOnePlace(gap)) || (b + gap === 1000 && gap <= 50);
   return gap <= unit / 5 && isPlainGap && 3 * gap < a;
 }
 

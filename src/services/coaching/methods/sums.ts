@@ -20,8 +20,10 @@ const nameOf = (unit: number) => PLACE_NAMES[String(unit).length - 1] ?? '';
 /** A jump of tens or hundreds that carries or borrows says which small sum it rests on. */
 function jump(op: SumOperation, a: number, b: number): Step {
   const unit = roundUnit(b);
-  if (unit === 1 || crossingPlaces(op, a, b).length === 0) return step(op, a, b);
-  const small = writtenOperands(step(op, Math.floor(a / unit), b / unit));
+  const crossings = unit > 1 ? crossingPlaces(op, a, b).length : 0;
+  if (crossings === 0) return step(op, a, b);
+  const changingDigits = Math.floor(a / unit) % 10 ** (crossings + 1);
+  const small = writtenOperands(step(op, changingDigits, b / unit));
   return { ...step(op, a, b), note: `in ${nameOf(unit)}s: ${small}` };
 }
 

@@ -25,7 +25,7 @@ const digitSumBetween: Method = (n) => {
   const sum = step('add', tens, ones);
   const carrying = [
     { ...sum, note: `${sum.result % 10} goes between, 1 carries` },
-    { ...step('add', tens, 1), note: 'the hundreds' },
+    step('add', 100 * tens, 100),
   ];
   return {
     methodId: 'mul-by-11',
