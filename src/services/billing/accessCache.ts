@@ -26,6 +26,7 @@ export function createAccessCache(
       status: answer.status,
       expiresAt: answer.expiresAt,
       checkedAt,
+      unlistedSince: answer.unlistedSince,
       boughtAt: isListed ? undefined : checkedAt,
       orderedTrial: grantsAccess(answer) ? undefined : read().orderedTrial,
     });

@@ -15,7 +15,7 @@ export interface Offer {
 
 export type Access = Pick<Entitlement, 'status' | 'expiresAt'>;
 
-export interface ListedAccess extends Access {
+export interface ListedAccess extends Access, Pick<Entitlement, 'unlistedSince'> {
   /** The store lists a purchase that waits for approval or payment. */
   isPending?: boolean;
 }

@@ -37,7 +37,8 @@ export interface NativeOutcome {
 
 export interface NativePurchase {
   productIds: string[];
-  state: 'purchased' | 'pending' | 'revoked' | 'unverified';
+  /** `notRenewed` is from the App Store only: it has run out, and its renewal is turned off. */
+  state: 'purchased' | 'pending' | 'revoked' | 'unverified' | 'notRenewed';
   /** Only the App Store tells these two. */
   expiresAtMs?: number;
   isIntroductory?: boolean;

@@ -1,3 +1,4 @@
+import { DAY_MS } from '@/services/calendar/days';
 import type { Entitlement } from '@/services/records/records';
 import { grantsAccess } from './billingService';
 import type { Access, ListedAccess, Period, PurchaseOutcome, Refusal } from './billingService';
@@ -65,6 +66,19 @@ interface ListFacts extends Known {
   tellsExpiry: boolean;
 }
 
+/** How long empty lists must last before they end a subscription that was due to renew. */
+const UNLISTED_LIMIT_MS = 5 * DAY_MS;
+
+/** iOS takes any Wi-Fi for online, so there an empty list may only mean that a renewal is unheard of. */
+function accessWhileUnlisted({ cached, nowMs }: Known): ListedAccess | undefined {
+  const { status, expiresAt, unlistedSince } = cached;
+  // A start in the future comes from a clock that ran fast.
+  if (!unlistedSince || Date.parse(unlistedSince) > nowMs) {
+    return { status, expiresAt, unlistedSince: new Date(nowMs).toISOString() };
+  }
+  return nowMs - Date.parse(unlistedSince) < UNLISTED_LIMIT_MS ? undefined : { status: 'expired' };
+}
+
 /** Undefined when the list proves nothing. */
 export function accessFrom(
   purchases: NativePurchase[],
@@ -84,9 +98,10 @@ export function accessFrom(
   const status = cached.status === 'none' ? 'none' : 'expired';
   const isPending = Boolean(inState('pending'));
   if (isPending && !grantsAccess(cached)) return { status, isPending };
-  // Without internet both stores can say "nothing" to a payer, and iOS takes any Wi-Fi for online.
-  const isPaidUp = tellsExpiry && cached.expiresAt && Date.parse(cached.expiresAt) > nowMs;
-  return isOnline && !isPaidUp ? { status, isPending } : undefined;
+  // Without internet both stores can say "nothing" to a payer.
+  const paidUntil = tellsExpiry && grantsAccess(cached) && cached.expiresAt;
+  if (!isOnline || (paidUntil && Date.parse(paidUntil) > nowMs)) return undefined;
+  return paidUntil && !inState('notRenewed') ? accessWhileUnlisted(facts) : { status, isPending };
 }
 
 /** By Google Play's BillingResponseCode. */

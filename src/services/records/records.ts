@@ -89,6 +89,8 @@ export interface Entitlement {
   orderedTrial?: string | null;
   /** When the store confirmed a purchase that it has not listed yet. */
   boughtAt?: string | null;
+  /** Since when the App Store has not listed a subscription that was due to renew. */
+  unlistedSince?: string | null;
 }
 
 export interface Settings {

@@ -102,6 +102,7 @@ const CHECKS: { [Type in RecordType]: Record<keyof RowOf<Records[Type]>, Check> 
     checkedAt: timestamp,
     orderedTrial: optional(text),
     boughtAt: optional(timestamp),
+    unlistedSince: optional(timestamp),
   },
   Settings: {
     sound: flag,
