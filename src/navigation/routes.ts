@@ -14,7 +14,8 @@ export type Routes = {
   Streaks: undefined;
   Milestones: undefined;
   Skill: { skill: SkillId };
-  Practice: undefined;
+  /** Opened for one operation, Practice remembers none of its choices. */
+  Practice: { op: Operation } | undefined;
   Tricks: undefined;
   Lesson: { trickId: TrickId };
   Settings: undefined;

@@ -10,7 +10,6 @@ import type { ScreenProps } from '@/navigation/routes';
 import { operationOverview } from '@/services/overviews/operationOverview';
 import type { TimeSpan } from '@/services/progress/timeline';
 import { OPERATION_WORDS } from '@/services/tasks/taskWords';
-import { trainer } from '@/store/trainerStore';
 
 export function OperationPage({ navigation, route: { params } }: ScreenProps<'Operation'>) {
   const { op } = params;
@@ -23,8 +22,7 @@ export function OperationPage({ navigation, route: { params } }: ScreenProps<'Op
   const { level, trend, timeline, skills } = overview;
 
   function openPractice() {
-    trainer().changeSettings({ practiceOp: op, practiceLevel: undefined });
-    navigation.navigate('Practice');
+    navigation.navigate('Practice', { op });
   }
 
   return (

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { Button } from '@/components/shared/Button';
 import { Choices } from '@/components/shared/Choices';
 import { Page } from '@/components/shared/Page';
@@ -27,13 +28,30 @@ const MODE_OPTIONS = [
   { value: 'sprint', text: '60-second sprint' },
 ] as const;
 
-export function Practice({ navigation }: ScreenProps<'Practice'>) {
+export function Practice({ navigation, route: { params } }: ScreenProps<'Practice'>) {
   const { records } = useRecords();
   const startRound = useStartRound();
-  const { changeSettings } = trainer();
-  const { practiceOp: op, practiceMode: kind, practiceLevel } = records.Settings;
-  const ownLevel = op === 'mix' ? undefined : currentLevels(records.OperationLevel)[op];
-  const level = ownLevel && (practiceLevel ?? ownLevel);
+  const { practiceOp, practiceMode, practiceLevel } = records.Settings;
+  const [picked, setPicked] = useState({
+    op: params?.op ?? practiceOp,
+    level: params ? undefined : practiceLevel,
+    kind: practiceMode,
+  });
+  const ownLevels = { ...currentLevels(records.OperationLevel), mix: undefined };
+  const { op, kind } = picked;
+  const level = ownLevels[op] && (picked.level ?? ownLevels[op]);
+
+  function pick(change: Partial<typeof picked>) {
+    const next = { ...picked, ...change };
+    setPicked(next);
+    if (params) return;
+    trainer().changeSettings({
+      practiceOp: next.op,
+      practiceMode: next.kind,
+      // The learner's own level is not remembered, so that Practice follows it.
+      practiceLevel: next.level === ownLevels[next.op] ? undefined : next.level,
+    });
+  }
 
   return (
     <Page
@@ -52,18 +70,13 @@ export function Practice({ navigation }: ScreenProps<'Practice'>) {
         title="Operation"
         options={OPERATION_OPTIONS}
         chosen={op}
-        onChoose={(practiceOp) =>
-          practiceOp !== op && changeSettings({ practiceOp, practiceLevel: undefined })
-        }
+        onChoose={(op) => pick({ op })}
       />
       <Choices
-        title="Level"
+        title={level === ownLevels[op] ? 'Level' : `Level (yours is ${ownLevels[op]})`}
         options={level ? LEVEL_OPTIONS : []}
         chosen={level}
-        // The learner's own level is not pinned, so that Practice follows it.
-        onChoose={(choice) =>
-          changeSettings({ practiceLevel: choice === ownLevel ? undefined : choice })
-        }
+        onChoose={(level) => pick({ level })}
         note={
           op !== 'mix' && level ? levelWithExample(op, level) : 'Each operation at its own level'
         }
@@ -72,7 +85,7 @@ export function Practice({ navigation }: ScreenProps<'Practice'>) {
         title="Mode"
         options={MODE_OPTIONS}
         chosen={kind}
-        onChoose={(practiceMode) => changeSettings({ practiceMode })}
+        onChoose={(kind) => pick({ kind })}
       />
     </Page>
   );
