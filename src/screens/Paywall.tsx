@@ -15,12 +15,14 @@ import { accessWords } from '@/services/billing/accessWords';
 import { grantsAccess } from '@/services/billing/billingService';
 import { LEGAL_TITLES } from '@/services/billing/legalTexts';
 import { chargeWords, resultWords } from '@/services/billing/paywallWords';
+import { currentMoment } from '@/services/device/clock';
 import { trainer, useTrainer } from '@/store/trainerStore';
+import { SPACE } from '@/theme';
 
 export function Paywall({ navigation, route: { params } }: ScreenProps<'Paywall'>) {
   const { records, now } = useRecords();
   const billing = useTrainer((state) => state.billing);
-  const { loadOffer, forgetResult, buySubscription, restorePurchases, manageSubscription } =
+  const { loadOffer, leavePaywall, buySubscription, restorePurchases, manageSubscription } =
     trainer();
   const startRound = useStartRound();
   const inView = useIsFocused();
@@ -29,9 +31,10 @@ export function Paywall({ navigation, route: { params } }: ScreenProps<'Paywall'
 
   // Before the first paint, so that nothing of an earlier visit shows.
   useLayoutEffect(() => {
+    if (!inView) return;
     void loadOffer();
-    return forgetResult;
-  }, [loadOffer, forgetResult]);
+    return leavePaywall;
+  }, [inView, loadOffer, leavePaywall]);
   useEffect(() => {
     if (hasAccess && inView && params.wanted) startRound(params.wanted);
   }, [hasAccess, inView, params.wanted, startRound]);
@@ -45,7 +48,7 @@ export function Paywall({ navigation, route: { params } }: ScreenProps<'Paywall'
   const action = mainAction();
   // The round that was asked for is answer enough.
   const message = hasAccess && params.wanted ? null : resultWords(billing);
-  const charge = chargeWords(records.Entitlement, offer, now);
+  const charge = chargeWords(records.Entitlement, offer, currentMoment());
 
   return (
     <Page
@@ -65,27 +68,29 @@ export function Paywall({ navigation, route: { params } }: ScreenProps<'Paywall'
           {charge}
         </Text>
       )}
-      <View style={styles.links}>
-        <Spread>
-          <Button label="Restore" look="quiet" wide disabled={isBusy} onPress={restorePurchases} />
-          <Button label="Manage subscription" look="quiet" wide onPress={manageSubscription} />
-        </Spread>
-        <Spread>
+      <Spread style={styles.links}>
+        <View style={styles.column}>
+          <Button label="Restore" look="quiet" disabled={isBusy} onPress={restorePurchases} />
+          <Button label="Manage subscription" look="quiet" onPress={manageSubscription} />
+        </View>
+        <View style={styles.column}>
           {(['terms', 'privacy'] as const).map((topic) => (
             <Button
               key={topic}
               label={LEGAL_TITLES[topic]}
               look="quiet"
-              wide
               onPress={() => navigation.navigate('Legal', { topic })}
             />
           ))}
-        </Spread>
-      </View>
+        </View>
+      </Spread>
       <Announcer words={message ?? ''} />
     </Page>
   );
 }
 
-// Down by the footer, where their results show.
-const styles = StyleSheet.create({ links: { marginTop: 'auto' } });
+const styles = StyleSheet.create({
+  // Down by the footer, where their results show. Only edge to edge do two columns fit a small phone.
+  links: { marginTop: 'auto', marginHorizontal: -SPACE.md, columnGap: 0 },
+  column: { flexGrow: 1, maxWidth: '100%' },
+});

@@ -116,6 +116,27 @@ describe.each(PLATFORMS)('on %s', (platform) => {
     expect(shows(/charging begins on Saturday 6 February, at the monthly price/)).toBe(true);
   });
 
+  test.each([
+    ['2027-02-05T09:00:00+01:00', true],
+    ['2027-02-05T11:00:00+01:00', false],
+    ['2027-02-06T08:00:00+01:00', false],
+  ])(
+    'at %s, a trial that ends on 6 February at 10:00 can be cancelled 24 hours before: %s',
+    async (time, isInTime) => {
+      await open('none');
+      await press('Subscription needed', 'Start free trial', 'Back');
+      for (const opening of ['2027-02-05T07:00:00+01:00', time]) {
+        setClock(opening);
+        await setAppState('active');
+      }
+      await press(/^Free trial/);
+      expect([/24 hours before/, /Manage subscription now/].map(shows)).toEqual([
+        isInTime,
+        !isInTime,
+      ]);
+    }
+  );
+
   test.each(['Terms of use', 'Privacy policy'])(
     '%s names only this phone’s store',
     async (title) => {

@@ -69,6 +69,7 @@ function watch({ account, faults }) {
 
 const STEPS = {
   openPaywall: () => void trainer().loadOffer(),
+  leavePaywall: () => trainer().leavePaywall(),
   buy: () => void (trainer().billing.offer && !hasAccess() && trainer().buySubscription()),
   restore: () => void trainer().restorePurchases(),
   returnToApp: () => void trainer().checkAccess(),

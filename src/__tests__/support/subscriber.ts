@@ -12,7 +12,9 @@ export const A_MONTH_AGO = '2026-12-06T09:00:00.000Z';
 
 export const cached = () => disk.data('Entitlement');
 export const inRound = () => screen.queryByTestId('task-text') !== null;
-export const spins = () => screen.queryByLabelText('Contacting the store') !== null;
+/** Found by the only label that reaches a phone's spinner. */
+export const spins = () =>
+  !!screen.queryByLabelText('Contacting the store')?.props.accessibilityLabel;
 export const fail = () => Promise.reject(new Error('No answer'));
 export const after = (ms: number, value?) => new Promise((give) => setTimeout(give, ms, value));
 

@@ -15,7 +15,12 @@ export function PaywallFooter({ isBusy, message, action }: Props) {
   return (
     <View style={styles.footer}>
       {isBusy ? (
-        <ActivityIndicator aria-label="Contacting the store" color={colors.accent} />
+        // It drops `aria-label` on phones.
+        <ActivityIndicator
+          accessible
+          accessibilityLabel="Contacting the store"
+          color={colors.accent}
+        />
       ) : (
         message && (
           <Text preset="label" centered testID="paywall-message">

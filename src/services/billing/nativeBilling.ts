@@ -4,6 +4,7 @@ import type { Period } from './billingService';
 export interface NativeBilling {
   /** Null if the store does not know the product. */
   getProduct(productId: string): Promise<AppleProduct | GoogleProduct | null>;
+  /** Sells the product as `getProduct` last read it. */
   purchase(productId: string, offerToken: string | null): Promise<NativeOutcome>;
   getPurchases(productId: string): Promise<NativePurchase[]>;
   isOnline(): Promise<boolean>;

@@ -1,5 +1,5 @@
 import { dayInWords } from '@/services/calendar/dayNames';
-import { dayOf, dayOfTimestamp, type Moment } from '@/services/calendar/days';
+import { DAY_MS, dayOf, dayOfTimestamp, type Moment } from '@/services/calendar/days';
 import { counted } from '@/services/numbers/numberWords';
 import type { Access, Offer, Period, Refusal } from './billingService';
 import type { BillingState, ErrandResult } from './purchaseWorkflow';
@@ -17,6 +17,8 @@ const RENEWS = 'The subscription renews automatically until you cancel.';
 const cancelBefore = (end: string) =>
   `cancel under Manage subscription at least 24 hours before ${end} ends.`;
 const TO_PAY_NOTHING = `To pay nothing, ${cancelBefore('the trial')}`;
+const TO_STOP_LATE =
+  'To stop it, cancel under Manage subscription now. The first month may already be charged.';
 const TO_STOP = `To stop it, ${cancelBefore('a month')}`;
 
 function trialEndWords({ expiresAt }: Access, now: Moment) {
@@ -29,7 +31,9 @@ export function chargeWords(access: Access, offer: Offer | null, now: Moment): s
   const price = offer ? `${offer.price} per month` : 'the monthly price';
   if (access.status === 'trial') {
     const start = trialEndWords(access, now);
-    return `Unless you cancel, charging begins ${start}, at ${price}. ${TO_PAY_NOTHING} ${RENEWS}`;
+    const isLastDay = access.expiresAt && Date.parse(access.expiresAt) - now.epochMs < DAY_MS;
+    const advice = isLastDay ? TO_STOP_LATE : TO_PAY_NOTHING;
+    return `Unless you cancel, charging begins ${start}, at ${price}. ${RENEWS} ${advice}`;
   }
   if (access.status !== 'active' && !offer) return null;
   return access.status !== 'active' && offer?.trial

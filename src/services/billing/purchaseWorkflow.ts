@@ -31,7 +31,7 @@ export interface WorkflowHost extends CacheHost {
   show(change: Partial<BillingState>): void;
 }
 
-/** `isLatest` turns false once another errand has begun. */
+/** `isLatest` turns false once another errand has begun, or the paywall is left. */
 type Errand = (isLatest: () => boolean) => Promise<ErrandResult | null>;
 
 /** The store's list can lag behind its news, so it is read again after these times. */
@@ -44,6 +44,7 @@ export function createPurchaseWorkflow(billing: BillingService, host: WorkflowHo
   const { state, show } = host;
   const hasAccess = () => grantsAccess(host.read());
   let errands = 0;
+  let orders = 0;
 
   const cache = createAccessCache(host, ({ isPending = false, ...access }) => {
     // A result speaks of the state in which it was found.
@@ -54,6 +55,8 @@ export function createPurchaseWorkflow(billing: BillingService, host: WorkflowHo
 
   const readList = () => cache.ask(billing.getEntitlement);
   const checkAccess = () => readList().catch(() => {});
+  /** A confirmed purchase is answer enough while the list lags behind it. */
+  const findAccess = () => (host.read().boughtAt ? checkAccess() : readList());
 
   function recheckSoon() {
     for (const ms of RECHECKS_MS) setTimeout(checkAccess, ms);
@@ -88,12 +91,13 @@ export function createPurchaseWorkflow(billing: BillingService, host: WorkflowHo
   async function buy(isLatest: () => boolean): Promise<ErrandResult | null> {
     const shown = state().offer;
     const { price, trial } = await fetchOffer(isLatest);
-    // A sheet must not jump at someone who has been told that the store is unavailable.
+    // A sheet must not jump at someone who has left, or been told that the store is unavailable.
     if (!isLatest() || !state().isBusy) return UNAVAILABLE;
     if (price !== shown?.price || !trial !== !shown.trial) return { kind: 'offerChanged' };
 
     // Kept before the sheet opens, since the app can be killed before its outcome.
     const orderedBefore = host.read().orderedTrial;
+    const order = ++orders;
     cache.keepOrder(trial && isoPeriod(trial));
     const outcome = await (trial ? billing.startTrial() : billing.subscribe());
     switch (outcome.kind) {
@@ -103,14 +107,14 @@ export function createPurchaseWorkflow(billing: BillingService, host: WorkflowHo
         return { kind: 'purchased' };
       case 'unproven':
         recheckSoon();
-        await readList();
+        await findAccess();
         return hasAccess() ? { kind: 'restored' } : withoutAccess('nothingRunning');
       case 'pending':
         void checkAccess();
         return hasAccess() ? null : outcome;
       case 'cancelled':
       case 'refused':
-        if (isLatest()) cache.keepOrder(orderedBefore);
+        if (order === orders) cache.keepOrder(orderedBefore);
         return outcome.kind === 'refused' ? outcome : null;
     }
   }
@@ -131,12 +135,17 @@ export function createPurchaseWorkflow(billing: BillingService, host: WorkflowHo
         return null;
       }),
 
+    leave() {
+      errands++;
+      show({ isBusy: false, result: null });
+    },
+
     buy: () => run(buy),
 
     restore: () =>
       run(async () => {
         await billing.restore();
-        await readList();
+        await findAccess();
         return hasAccess() ? { kind: 'restored' } : withoutAccess('nothingToRestore');
       }),
 

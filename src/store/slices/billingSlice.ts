@@ -7,7 +7,8 @@ export interface BillingSlice {
   billing: BillingState & { isDemo: boolean };
   checkAccess(): Promise<void>;
   loadOffer(): Promise<void>;
-  forgetResult(): void;
+  /** Stops waiting for the store. A purchase whose sheet has opened still counts. */
+  leavePaywall(): void;
   buySubscription(): Promise<void>;
   restorePurchases(): Promise<void>;
   manageSubscription(): Promise<void>;
@@ -38,7 +39,7 @@ export const billingSlice: Slice<BillingSlice> = (set, get) => {
       if (get().storage === 'ready') await workflow().checkAccess();
     },
     loadOffer: () => workflow().loadOffer(),
-    forgetResult: () => show({ result: null }),
+    leavePaywall: () => workflow().leave(),
     buySubscription: () => workflow().buy(),
     restorePurchases: () => workflow().restore(),
     manageSubscription: () => workflow().manage(),
