@@ -1,3 +1,4 @@
+import { explain } from '@/services/coaching/explain';
 import { writtenStep } from '@/services/coaching/steps';
 import { drawProblems } from '@/services/tasks/pool';
 import { TRICK_IDS } from '@/services/tasks/task';
@@ -19,10 +20,25 @@ test.each(TRICK_IDS)('the %s lesson has 3 to 5 step cards that reach the answer'
 test('the lesson on × 11 works a carry', () => {
   expect(lessonFor('times-11').cards.map(([, step]) => writtenStep(step))).toEqual([
     '7 + 8 = 15',
-    '7 + 1 = 8',
+    '700 + 100 = 800',
     '800 + 50 + 8 = 858',
   ]);
 });
+
+test('the lessons on × 5 and × 25 work the hardest kind of task that they ask', () => {
+  expect(`${lessonFor('times-5').example.a}`).toMatch(/^[13579]{3}$/);
+  const { a } = lessonFor('times-25').example;
+  expect([a > 99, a % 4 > 0]).toEqual([true, true]);
+});
+
+test.each(['times-11', 'times-25', 'square-ending-5'] as const)(
+  'a missed task of %s is worked as its lesson teaches',
+  (trickId) => {
+    const { example, cards } = lessonFor(trickId);
+    const taught = cards.map(([, step]) => writtenStep(step));
+    expect(taught).toEqual(expect.arrayContaining(explain(example).steps.map(writtenStep)));
+  }
+);
 
 test('× 25 mostly asks multiples of 4, and can ask every number from 10 to 999', () => {
   const pool = trickPool('times-25');

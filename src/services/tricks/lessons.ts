@@ -44,32 +44,47 @@ const LESSON_TEXTS: Record<TrickId, LessonText> = {
   'times-11': {
     title: 'Multiplying by 11',
     example: [78, 11],
-    idea: 'Eleven 78s are 780 and 78. The 7 and the 8 meet in the tens place, so their sum lands between them. That makes 43 × 11 simply 473. Here the sum is too big for one place, so it carries.',
+    idea: 'Eleven 78s are 780 and 78. The 8 of 780 and the 7 of 78 are both tens, so the sum of the two digits lands between them.',
     cards: [
-      ['Add the two digits. The 5 of their sum goes between them.', step('add', 7, 8)],
-      ['The 1 of the 15 carries. Add it to the first digit.', step('add', 7, 1)],
+      [
+        'Add the two digits. A sum below 10 just goes between them, and you are done.',
+        step('add', 7, 8),
+      ],
+      [
+        'Of 15, only the 5 fits between them. The 1 carries into the 7 hundreds.',
+        step('add', 700, 100),
+      ],
       ['That makes 8 hundreds, 5 tens, and the 8 ones of 78.', step('add', 800, 50, 8)],
     ],
   },
   'times-5': {
     title: 'Multiplying by 5',
-    example: [68, 5],
-    idea: '5 is half of 10, so five 68s are half of ten 68s.',
+    example: [537, 5],
+    idea: '5 is half of 10, so five 537s are half of ten 537s.',
     cards: [
-      ['Multiply by 10.', step('mul', 68, 10)],
-      ['Halve that in parts: first the 600.', step('div', 600, 2)],
-      ['Then the 80.', step('div', 80, 2)],
-      ['Put the two halves together.', step('add', 300, 40)],
+      ['Multiply by 10.', step('mul', 537, 10)],
+      ['Halve that one place at a time, the largest first.', step('div', 5000, 2)],
+      [
+        'An odd digit leaves a 5 in the next place: half of 300 is 100 and 50.',
+        step('div', 300, 2),
+      ],
+      ['Then the tens. Half of 70 is 30 and 5.', step('div', 70, 2)],
+      ['Put the halves together.', step('add', 2500, 150, 35)],
     ],
   },
   'times-25': {
     title: 'Multiplying by 25',
-    example: [36, 25],
-    idea: '25 is a quarter of 100, and a quarter is half of a half. So halve twice and multiply by 100. If the number won’t halve twice, multiply first: 13 × 25 is a quarter of 1300.',
+    example: [138, 25],
+    idea: 'Four 25s make 100, so every 4 in the number gives a hundred. What is left over gives 25, 50 or 75.',
     cards: [
-      ['Halve it.', step('div', 36, 2)],
-      ['Halve it again.', step('div', 18, 2)],
-      ['Multiply by 100.', step('mul', 9, 100)],
+      [
+        'Go down to a multiple of 4, unless it is one. The last two digits tell: 38 is 2 more than 36.',
+        step('sub', 138, 2),
+      ],
+      ['To count its 4s, halve it.', step('div', 136, 2)],
+      ['Halve it again.', step('div', 68, 2)],
+      ['Each of those 4s gives a hundred.', step('mul', 34, 100)],
+      ['Add 25 for each of the 2 that were left over.', step('add', 3400, 50)],
     ],
   },
   'square-ending-5': {
@@ -79,7 +94,7 @@ const LESSON_TEXTS: Record<TrickId, LessonText> = {
     cards: [
       ['Multiply the first digit by the next number up.', step('mul', 4, 5)],
       ['Those are the hundreds.', step('mul', 20, 100)],
-      ['Append 25.', step('add', 2000, 25)],
+      ['Add 25. It takes the place of the two zeros.', step('add', 2000, 25)],
     ],
   },
   percent: {
