@@ -16,7 +16,9 @@ export function slipFigures(tasksPerLevel: number, seed = 1): Record<string, num
         const { kind, typed, isCut } = pick(pick(known, random), random);
         const named = nameSlip(task, typed)?.kind;
         note('namedRightly', named === kind);
-        note(isCut ? 'namedRightlyWhenCut' : 'namedRightlyWhenWhole', named === kind);
+        if (!isCut) note('namedRightlyWhenWhole', named === kind);
+        else if (kind === 'operation') note('rareSlipsReadFromFirstDigits', named === kind);
+        else note('namedRightlyWhenCut', named === kind);
         note('namedWrongly', !!named && named !== kind);
       }
       for (const [name, typed] of [

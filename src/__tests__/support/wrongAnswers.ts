@@ -56,9 +56,17 @@ const smallerFromLarger = ({ op, a, b }) =>
     : [];
 
 function wrongRow({ op, a, b, answer }) {
-  if (op === 'div') return answer < 10 ? [answer - 1, answer + 1] : [];
+  if (op === 'div') return [answer - 1, answer + 1].filter((quotient) => quotient > 0);
   if (op !== 'mul') return [];
-  return [...(b < 10 ? [answer - a, answer + a] : []), ...(a < 10 ? [answer - b, answer + b] : [])];
+  const isLongByShort = a > 9 && b < 10;
+  return [answer - a, answer + a, ...(isLongByShort ? [] : [answer - b, answer + b])];
+}
+
+function furtherRow({ op, a, b, answer }) {
+  if (op === 'div') return [answer - 2, answer + 2].filter((quotient) => quotient > 0);
+  if (op !== 'mul' || a > 9 || b > 9) return [];
+  const tableOf = (factor) => Array.from({ length: 10 }, (_, row) => factor * (row + 1));
+  return [a, b].flatMap((factor) => tableOf(factor).filter((n) => Math.abs(n - answer) > factor));
 }
 
 const MIXED_UP = [
@@ -98,7 +106,8 @@ const ERROR_RULES = [
   ['carry', (task) => (rawColumns(task).length ? [written(rawColumns(task))] : [])],
   ['borrow', forgetsToReduce],
   ['borrow', smallerFromLarger],
-  ['neighbour', wrongRow],
+  ['row', wrongRow],
+  ['row', furtherRow],
   ['neighbour', mixesUpProducts],
   ['count', countsBadly],
   ['operation', misreadsSign],

@@ -1,10 +1,9 @@
 import { isSum, type SumOperation } from '@/services/tasks/task';
+import { PLACE_NAMES } from '../countWords';
 import type { Working } from '../methods/method';
 import { crossingPlaces, digitAt } from '../places';
 import { askedIn } from '../steps';
 import type { Mistake, Mistakes } from './mistake';
-
-const PLACE_NAMES = ['one', 'ten', 'hundred', 'thousand', 'ten thousand'];
 
 const placesOf = (value: number) => [...String(value)].map((_, place) => place);
 

@@ -1,12 +1,10 @@
 import { calculate, isSum, type Operation } from '@/services/tasks/task';
 import { OPERATION_WORDS } from '@/services/tasks/taskWords';
+import { groupsOff } from '../countWords';
 import { crossingPlaces, gapUpTo, placeParts, roundUnit } from '../places';
 import type { Mistake, Mistakes } from './mistake';
 
-const IN_THE_TABLE = 'a neighbour in the table';
 const TABLE = [2, 3, 4, 5, 6, 7, 8, 9];
-
-const eitherSide = (value: number) => [value - 1, value + 1];
 
 const productOf = (name: string, x: number, y: number, value = x * y): Mistake => ({
   value,
@@ -14,20 +12,26 @@ const productOf = (name: string, x: number, y: number, value = x * y): Mistake =
   reason: `${x} × ${y} is ${x * y}`,
 });
 
-const oneOff = (group: number, isTooMany: boolean) =>
-  `one ${group} too ${isTooMany ? 'many' : 'few'}`;
-
-/** One row or column off, where that factor has one digit. */
-export const tableNeighbours: Mistakes = ({ op, a, b, answer }) => {
-  if (op === 'div') {
-    return answer < 10 ? eitherSide(answer).map((n) => productOf(IN_THE_TABLE, b, n, n)) : [];
-  }
-  const beside = (factor: number) => (op === 'mul' && factor < 10 ? eitherSide(factor) : []);
-  // Nobody knows a table of 82s.
-  const slip = (group: number, x: number, y: number) =>
-    productOf(group > 10 ? oneOff(group, x * y > answer) : IN_THE_TABLE, x, y);
-  return [...beside(a).map((n) => slip(b, n, b)), ...beside(b).map((n) => slip(a, a, n))];
-};
+/** So many rows up or down a table. Beyond the table facts, only a row or two is plausible. */
+export const rowsOut =
+  (...distances: number[]): Mistakes =>
+  ({ op, a, b, answer }) => {
+    const offs = distances.flatMap((distance) => [-distance, distance]);
+    if (op === 'div') {
+      return offs
+        .filter((off) => Math.abs(off) <= 2 && answer + off > 0)
+        .map((off) => productOf(groupsOff(b, off), b, answer + off, answer + off));
+    }
+    const offsFor = (count: number, group: number) =>
+      offs.filter((off) =>
+        group > 10 ? Math.abs(off) === 1 : count < 10 && count + off > 0 && count + off <= 10
+      );
+    if (op !== 'mul') return [];
+    return [
+      ...offsFor(b, a).map((off) => productOf(groupsOff(a, off), a, b + off)),
+      ...offsFor(a, b).map((off) => productOf(groupsOff(b, off), a + off, b)),
+    ];
+  };
 
 /** Another fact of the upper tables whose product is close, as 6 × 9 is to 7 × 8. */
 export const nearbyProducts: Mistakes = ({ op, a, b, answer }) =>
@@ -47,7 +51,7 @@ export const neighboursInAPart: Mistakes = ({ op, a, b, answer }) =>
         const digit = piece / unit;
         return (digit > 2 ? [b, -b, digit, -digit] : []).map((off): Mistake => ({
           value: answer + off * unit,
-          name: IN_THE_TABLE,
+          name: 'a neighbour in the table',
           reason: `${digit} × ${b} is ${digit * b}, not ${digit * b + off}`,
           isAvoidable: true,
           stepIn: ({ steps }) =>
@@ -59,15 +63,10 @@ export const neighboursInAPart: Mistakes = ({ op, a, b, answer }) =>
       })
     : [];
 
-export const oneGroupOff: Mistakes = ({ op, b, answer }) =>
-  op === 'div' && answer >= 10
-    ? eitherSide(answer).map((n) => productOf(oneOff(b, n > answer), b, n, n))
-    : [];
-
 /** Only a small number is counted on or back. */
 export const miscounts: Mistakes = ({ op, a, b, answer }) =>
   isSum(op) && Math.min(a, b) < 10
-    ? eitherSide(answer).map((value) => ({ value, name: 'a count that is off by one' }))
+    ? [answer - 1, answer + 1].map((value) => ({ value, name: 'a count that is off by one' }))
     : [];
 
 /** Tens times tens and ones times ones, and not the two products across: 13 × 14 gives 112. */
