@@ -13,13 +13,13 @@ module.exports = {
   icon: './assets/icon.png',
   ios: {
     bundleIdentifier: iosBundleId,
-    buildNumber: '2',
+    buildNumber: '3',
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
   },
   android: {
     package: androidPackage,
-    versionCode: 2,
+    versionCode: 3,
     allowBackup: false,
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
