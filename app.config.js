@@ -16,6 +16,15 @@ module.exports = {
     buildNumber: '3',
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
+    // Expo brings in expo-file-system, whose precompiled build lacks its source's manifest.
+    privacyManifests: {
+      NSPrivacyAccessedAPITypes: [
+        {
+          NSPrivacyAccessedAPIType: 'NSPrivacyAccessedAPICategoryDiskSpace',
+          NSPrivacyAccessedAPITypeReasons: ['E174.1'],
+        },
+      ],
+    },
   },
   android: {
     package: androidPackage,
@@ -39,8 +48,14 @@ module.exports = {
       'expo-audio',
       { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
     ],
-    // Built with Xcode 27, SDK 57 crashes at launch without a scene manifest.
-    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+    [
+      'expo-build-properties',
+      {
+        // Built with Xcode 27, SDK 57 crashes at launch without a scene manifest.
+        ios: { enableSceneSupport: true },
+        android: { enableMinifyInReleaseBuilds: true },
+      },
+    ],
     ['./plugins/withLaunchColors', LAUNCH_COLORS],
   ],
 };

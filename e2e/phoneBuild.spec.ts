@@ -16,6 +16,12 @@ const run = (command: string, cwd = '.') =>
     env: { ...process.env, EXPO_OFFLINE: '1' },
   });
 
+const nativeSources = (root: string) =>
+  fs
+    .readdirSync(root, { recursive: true })
+    .filter((file) => /\.(swift|kt)$/.test(file))
+    .map((file) => `${root}/${file}`);
+
 let folder: string | undefined;
 test.afterEach(() => folder && fs.rmSync(folder, { recursive: true, force: true }));
 
@@ -55,6 +61,29 @@ test('a release has its legal texts, and asks for no microphone, storage, backgr
   expect(plist).toMatch(/LaunchBackground/);
 });
 
+test('a release declares its use of disk space on iOS, and is minified on Android', () => {
+  const written = release({ publisher: 'PUBLISHER', contact: 'CONTACT' });
+  expect(written('ios/MentalMath/PrivacyInfo.xcprivacy')).toMatch(/CategoryDiskSpace.+E174\.1/s);
+  expect(written('ios/MentalMath.xcodeproj/project.pbxproj')).toContain('xcprivacy in Resources');
+  const minifying = 'android.enableMinifyInReleaseBuilds';
+  expect(written('android/gradle.properties')).toContain(`${minifying}=true`);
+  expect(written('android/app/build.gradle')).toContain(`findProperty('${minifying}')`);
+});
+
+test('Expo’s own rule keeps the local modules through minifying, and they look up nothing by name', () => {
+  const read = (file: string) => fs.readFileSync(file, 'utf8');
+  expect(read('node_modules/expo-modules-core/android/proguard-rules.pro')).toMatch(
+    /-keep\S* class \* extends expo\.modules\.kotlin\.modules\.Module \{\s+public <init>/
+  );
+  for (const name of fs.readdirSync('modules')) {
+    const code = nativeSources(`modules/${name}/android`).map(read).join('\n');
+    expect(code).toMatch(/class \w+ : Module\(\)/);
+    // Without a name of its own, a module takes its class's, which minifying changes.
+    expect(code).toMatch(/\bName\("\w+"\)/);
+    expect(code).not.toMatch(/forName|getDeclared|getMethod|getField|simpleName|\.reflect\./);
+  }
+});
+
 for (const platform of ['apple', 'android']) {
   test(`autolinking finds the local modules for ${platform}`, () => {
     const found = run(`npx expo-modules-autolinking resolve --platform ${platform} --json`);
@@ -65,11 +94,9 @@ for (const platform of ['apple', 'android']) {
 
 test('the Swift and Kotlin parse', () => {
   registerDynamicLanguage({ swift, kt: kotlin });
-  const files = fs
-    .readdirSync('modules', { recursive: true })
-    .filter((file) => /\.(swift|kt)$/.test(file));
+  const files = nativeSources('modules');
   const errors = files.flatMap((file) =>
-    parse(path.extname(file).slice(1), fs.readFileSync(`modules/${file}`, 'utf8'))
+    parse(path.extname(file).slice(1), fs.readFileSync(file, 'utf8'))
       .root()
       .findAll({ rule: { kind: 'ERROR' } })
       .map((node) => `${file}:${node.range().start.line + 1}: ${node.text().slice(0, 60)}`)
