@@ -2,6 +2,7 @@ import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import { Platform, useColorScheme, View } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { DialogHost } from '@/components/app/DialogHost';
 import { ErrorBoundary } from '@/components/app/ErrorBoundary';
 import { NoticeDialog } from '@/components/app/NoticeDialog';
 import { StorageProblem } from '@/components/app/StorageProblem';
@@ -40,6 +41,7 @@ export function App() {
       <View style={[{ flex: 1, backgroundColor: colors.page }, LEFT_TO_RIGHT]}>
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
           {(hasFonts || fontFailure) && <Screens />}
+          <DialogHost />
         </SafeAreaProvider>
       </View>
     </PaletteContext>

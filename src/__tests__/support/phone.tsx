@@ -1,5 +1,6 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { AppState, BackHandler, View } from 'react-native';
+import { Dialog } from '@/components/shared/Dialog';
 import { SETTLE_MS } from '@/hooks/pressInput/presses';
 import { monotonicMs } from '@/services/device/clock';
 import { App } from '../../../App';
@@ -17,13 +18,15 @@ const textIn = (node) => (typeof node === 'string' ? node : node.children.map(te
 export const textOf = (testID: string) => textIn(screen.getByTestId(testID));
 export const shows = (text: string | RegExp) => screen.queryAllByText(text).length > 0;
 
+/** Jest lays nothing out, so every view that is measured gives this frame. */
+export const placeViewsAt = ({ x, y, width, height }) =>
+  jest.mocked(View.prototype.measure).mockImplementation((tell) => tell(0, 0, width, height, x, y));
+
 /** Starts the whole app as a phone runs it, on what the fake device holds. */
 export async function launch() {
   kill();
   appStateListeners = [];
-  jest
-    .mocked(View.prototype.measure)
-    .mockImplementation((tell) => tell(0, 0, PAD.width, PAD.height, PAD.x, PAD.y));
+  placeViewsAt(PAD);
   jest.spyOn(AppState, 'addEventListener').mockImplementation((_, listener) => {
     appStateListeners.push(listener);
     return { remove: () => (appStateListeners = appStateListeners.filter((l) => l !== listener)) };
@@ -47,6 +50,12 @@ export async function setAppState(state) {
   await wait(1);
 }
 
+/** On iOS, a dialog that is asked for just after another has closed takes a moment. */
+async function waitForDialog() {
+  const isAskedFor = screen.UNSAFE_queryAllByType(Dialog).length > 0;
+  if (isAskedFor && !screen.UNSAFE_queryByType('Modal')) await wait(500);
+}
+
 /** Call before `launch`. Returns a function that presses Android's back. */
 export function watchBackButton() {
   const handlers = new Set<() => boolean>();
@@ -54,7 +63,10 @@ export function watchBackButton() {
     handlers.add(handler);
     return { remove: () => handlers.delete(handler) };
   });
-  return () => act(async () => void [...handlers].reverse().some((handler) => handler()));
+  return async () => {
+    await act(async () => void [...handlers].reverse().some((handler) => handler()));
+    await waitForDialog();
+  };
 }
 
 /** Taps a button at once, with a touch that came down on `spot` at `timestamp`. */
@@ -81,6 +93,7 @@ export async function press(...names: (string | RegExp)[]) {
   for (const name of names) {
     pressElement(screen.getByRole('button', { name }));
     await wait(1);
+    await waitForDialog();
   }
 }
 
