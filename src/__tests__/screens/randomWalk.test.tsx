@@ -13,9 +13,6 @@ import * as phone from '../support/phone';
 import { pick, seededRandom } from '../support/seeded';
 import { newPhone } from '../support/storeDriver';
 
-// React records a stack for every element, which at Jest's depth is most of the walk's time.
-Error.stackTraceLimit = 3;
-
 const ZONES = ['Europe/Berlin', 'America/Los_Angeles', 'Asia/Tokyo', 'Asia/Kathmandu'];
 /** Pressed more often, since evenly random taps hardly ever get there. */
 const WAY_TO_A_SPRINT = ['Practice', '60-second sprint', 'Start'];
