@@ -7,7 +7,7 @@ import { Flicker } from './Flicker';
 const BODY = 'M25 2c1 9 17 17 17 33a18 18 0 01-36 0c0-7 3-12 7-16 .5 4 2 6 4.5 7C16 17 18 8 25 2z';
 const CORE = 'M24 29c2 5 8 7 8 13a8 8 0 01-16 0c0-6 6-8 8-13z';
 
-/** Home is drawn first, since the flicker is all that it needs Reanimated for. */
+/** Reanimated loads with the flicker: after Home is drawn, and before a round needs it. */
 const STILL_MS = 300;
 
 interface Props {
@@ -30,6 +30,6 @@ export function Flame({ lit, height, moving }: Props) {
       <Path d={CORE} {...paint(colors.flameCore)} />
     </Svg>
   );
-  const flickers = lit && hasSettled && moving && !reducedMotion;
-  return flickers ? <Flicker>{picture}</Flicker> : picture;
+  if (!hasSettled) return picture;
+  return <Flicker on={lit && moving && !reducedMotion}>{picture}</Flicker>;
 }

@@ -13,6 +13,6 @@ const FLICKER = {
 } satisfies CSSAnimationProperties;
 
 /** In a file of its own, since a default import loads its library with the file. */
-export const Flicker = ({ children }: { children: ReactNode }) => (
-  <Animated.View style={[{ transformOrigin: 'bottom' }, FLICKER]}>{children}</Animated.View>
+export const Flicker = ({ on, children }: { on: boolean; children: ReactNode }) => (
+  <Animated.View style={[{ transformOrigin: 'bottom' }, on && FLICKER]}>{children}</Animated.View>
 );
