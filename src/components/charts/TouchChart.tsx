@@ -1,13 +1,8 @@
 import { useState, type ReactNode } from 'react';
-import {
-  Platform,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-  type GestureResponderEvent,
-} from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg from 'react-native-svg';
 import { Group } from '@/components/shared/Group';
+import { useSidewaysDrag } from '@/hooks/useSidewaysDrag';
 import { SIZE, SPACE } from '@/theme';
 
 /** The strip at the left that holds the scale. */
@@ -43,18 +38,16 @@ export function TouchChart({ height, slots, readings, onChoose, children }: Prop
   const column = (width - GUTTER - 1) / slots;
   const middleOf = (slot: number) => GUTTER + (slot + 0.5) * column;
 
-  function followFinger({ nativeEvent }: GestureResponderEvent) {
-    const distances = readings.map(({ slot }) => Math.abs(middleOf(slot) - nativeEvent.locationX));
+  const dragProps = useSidewaysDrag((x) => {
+    const distances = readings.map(({ slot }) => Math.abs(middleOf(slot) - x));
     onChoose(distances.indexOf(Math.min(...distances)));
-  }
+  });
 
   return (
     <View
       style={[styles.chart, { height }]}
       onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}
-      onStartShouldSetResponder={() => true}
-      onResponderGrant={followFinger}
-      onResponderMove={followFinger}
+      {...dragProps}
     >
       <Svg width={width} height={height} aria-hidden>
         {children({ width, column, middleOf })}
@@ -75,11 +68,7 @@ export function TouchChart({ height, slots, readings, onChoose, children }: Prop
 const styles = StyleSheet.create({
   chart: {
     marginHorizontal: -SPACE.sm,
-    ...Platform.select<object>({
-      web: { touchAction: 'pan-y', userSelect: 'none' },
-      // Phones give a touch's place within the view that it hit, which must be this one.
-      default: { pointerEvents: 'box-only' },
-    }),
+    ...Platform.select<object>({ web: { touchAction: 'pan-y', userSelect: 'none' } }),
   },
   reading: { position: 'absolute', height: '100%' },
 });

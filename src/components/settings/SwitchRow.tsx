@@ -23,7 +23,8 @@ export function SwitchRow({ label, on, onChange }: Props) {
         <Text preset="strong">{label}</Text>
       </Pressable>
       <Switch
-        aria-label={label}
+        // A switch does not pass `aria-label` on to the native view.
+        accessibilityLabel={label}
         value={on}
         onValueChange={toggle}
         trackColor={{ false: colors.quietText, true: colors.mark }}

@@ -17,12 +17,14 @@ interface Props extends Omit<PressableProps, 'style' | 'onPress' | 'children'> {
 /** The base of every button: named, large enough for a thumb, visibly pressed, and deaf to strays. */
 export function Tappable({ label, onPress, control, style, pressedStyle, ...rest }: Props) {
   const styles = useStyles();
-  const { watchProps, isMeant } = useMeantPress(control);
+  const { watchProps, isMeant, isMeantWithoutTouch } = useMeantPress(control);
   return (
     <Pressable
       role="button"
       aria-label={label}
       onPress={() => isMeant() && onPress()}
+      // Without this, VoiceOver's double tap arrives as a touch in the middle of the button.
+      onAccessibilityTap={() => !rest.disabled && isMeantWithoutTouch() && onPress()}
       style={({ pressed }) => [
         styles.base,
         style,

@@ -33,10 +33,13 @@ export function useTouchSource(pad: RefObject<View | null>, sink: TouchSink): Vi
   };
 }
 
-/** A screen reader activates a key without touching it. */
-export const activationProps = (activate: () => void): ViewProps => ({
+/** A screen reader, or Android's keyboard, activates a key without touching it. */
+export const activationProps = (activate: () => void) => ({
   accessible: true,
   accessibilityActions: [{ name: 'activate' }],
   onAccessibilityAction: activate,
   onAccessibilityTap: activate,
+  // Enter clicks a focusable view. A finger never does, so no key is typed twice.
+  focusable: true,
+  onClick: activate,
 });

@@ -1,6 +1,6 @@
 import { useContext, useId } from 'react';
 import { monotonicMs } from '@/services/device/clock';
-import { admitPress, SETTLE_MS } from './presses';
+import { admitPress, SETTLE_MS, type Press } from './presses';
 import { SettlingSince, useShownAt } from './settling';
 import { usePressStart } from './usePressStart';
 
@@ -15,13 +15,13 @@ export function useMeantPress(control?: string) {
   const settlingSince = useContext(SettlingSince);
   const { watchProps, takeTouch } = usePressStart();
 
-  function isMeant() {
+  function admits(touch?: Press) {
     const now = monotonicMs();
-    const press = takeTouch() ?? { spot: 'focus', at: now };
+    const press = touch ?? { spot: 'focus', at: now };
     const settledAt = settlingSince ? settlingSince.current + SETTLE_MS : -Infinity;
     if (press.at < Math.max(shownAt.current, settledAt)) return false;
     return admitPress(control ?? ownName, press, now);
   }
 
-  return { watchProps, isMeant };
+  return { watchProps, isMeant: () => admits(takeTouch()), isMeantWithoutTouch: () => admits() };
 }
