@@ -1,5 +1,6 @@
-// Exports both phone bundles, and fails if one names the other platform's store, which App Review rejects.
-const { execSync } = require('node:child_process');
+// Exports both phone bundles as JavaScript, and compiles them for Hermes as a native build does.
+// Fails if one names the other platform's store, which App Review rejects.
+const { execFileSync, execSync } = require('node:child_process');
 const { readFileSync } = require('node:fs');
 
 const FOLDER = 'build/phones';
@@ -9,15 +10,29 @@ const SELLERS = {
 };
 
 // React Native ships no Hermes compiler for Linux on Arm.
-const hasCompiler = process.platform !== 'linux' || process.arch === 'x64';
-execSync(
-  `npx expo export -p ios -p android --output-dir ${FOLDER} ${hasCompiler ? '' : '--no-bytecode'}`,
-  { stdio: 'inherit' }
-);
+const compiler = {
+  darwin: 'osx-bin/hermesc',
+  linux: process.arch === 'x64' && 'linux64-bin/hermesc',
+  win32: 'win64-bin/hermesc.exe',
+}[process.platform];
+
+function compile(file) {
+  const bytecode = file.replace(/js$/, 'hbc');
+  const hermesc = require.resolve(`hermes-compiler/hermesc/${compiler}`);
+  execFileSync(hermesc, ['-emit-binary', '-O', '-w', '-out', bytecode, file], { stdio: 'inherit' });
+  return bytecode;
+}
+
+// Comments name both stores, so the compiler or else the minifier must drop them.
+const options = `--no-bytecode ${compiler ? '--no-minify' : ''}`;
+execSync(`npx expo export -p ios -p android --output-dir ${FOLDER} ${options}`, {
+  stdio: 'inherit',
+});
 
 const { fileMetadata } = JSON.parse(readFileSync(`${FOLDER}/metadata.json`, 'utf8'));
 for (const platform of Object.keys(SELLERS)) {
-  const file = `${FOLDER}/${fileMetadata[platform].bundle}`;
+  const bundle = `${FOLDER}/${fileMetadata[platform].bundle}`;
+  const file = compiler ? compile(bundle) : bundle;
   // Bytecode holds some strings as UTF-16, whose zero bytes would hide a name.
   const text = readFileSync(file, 'latin1').replaceAll('\0', '');
   const named = Object.keys(SELLERS).filter((seller) => SELLERS[seller].test(text));
