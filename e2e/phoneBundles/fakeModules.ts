@@ -87,7 +87,7 @@ function expoModules({ billing }) {
     ExpoFontLoader: resolving({ getLoadedFonts: () => [] }),
     ExpoHaptics: resolving(),
     ExponentConstants: { executionEnvironment: 'bare' },
-    LocalTimeZone: { utcOffsetMinutes: () => 60 },
+    LocalTimeZone: { utcOffsetMinutes: () => 60, firstWeekday: () => 1 },
     NativeBilling: billing,
   };
 }

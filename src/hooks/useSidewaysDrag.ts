@@ -13,8 +13,9 @@ export function useSidewaysDrag(onFingerAt: (x: number) => void) {
   const start = useRef({ pageX: 0, pageY: 0 });
 
   // Not `locationX`, which phones measure within whichever child was hit.
-  const follow = ({ nativeEvent: { pageX } }: GestureResponderEvent) =>
-    view.current?.measure((_x, _y, _width, _height, left) => onFingerAt(pageX - left));
+  function follow({ nativeEvent }: GestureResponderEvent) {
+    if (view.current) onFingerAt(nativeEvent.pageX - view.current.getBoundingClientRect().left);
+  }
 
   return {
     ref: view,

@@ -1,12 +1,12 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { GUTTER, TouchChart } from '@/components/charts/TouchChart';
 import { Button } from '@/components/shared/Button';
 import { monotonicMs } from '@/services/device/clock';
 import * as phone from '../support/phone';
 import { newPhone } from '../support/storeDriver';
 
-const { launch, newSpot, placeViewsAt, press, textOf, wait } = phone;
+const { launch, newSpot, press, textOf, wait } = phone;
 
 const button = (name) => screen.getByRole('button', { name });
 
@@ -72,14 +72,14 @@ describe('a chart', () => {
   function drawChart() {
     const onChoose = jest.fn();
     const readings = [0, 1, 2, 3].map((slot) => ({ slot, sentence: `Column ${slot}` }));
-    const frame = { x: LEFT, y: 200, width: GUTTER + 4 * COLUMN + 1, height: 100 };
-    placeViewsAt(frame);
+    const layout = { width: GUTTER + 4 * COLUMN + 1, height: 100 };
+    View.prototype.getBoundingClientRect = () => ({ left: LEFT });
     render(
       <TouchChart height={100} slots={4} readings={readings} onChoose={onChoose}>
         {() => null}
       </TouchChart>
     );
-    fireEvent(screen.root, 'layout', { nativeEvent: { layout: frame } });
+    fireEvent(screen.root, 'layout', { nativeEvent: { layout } });
     return { chart: screen.root.props, chosen: () => onChoose.mock.calls.flat() };
   }
 

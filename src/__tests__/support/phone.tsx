@@ -18,15 +18,13 @@ const textIn = (node) => (typeof node === 'string' ? node : node.children.map(te
 export const textOf = (testID: string) => textIn(screen.getByTestId(testID));
 export const shows = (text: string | RegExp) => screen.queryAllByText(text).length > 0;
 
-/** Jest lays nothing out, so every view that is measured gives this frame. */
-export const placeViewsAt = ({ x, y, width, height }) =>
-  jest.mocked(View.prototype.measure).mockImplementation((tell) => tell(0, 0, width, height, x, y));
-
 /** Starts the whole app as a phone runs it, on what the fake device holds. */
 export async function launch() {
   kill();
   appStateListeners = [];
-  placeViewsAt(PAD);
+  jest
+    .mocked(View.prototype.measure)
+    .mockImplementation((tell) => tell(0, 0, PAD.width, PAD.height, PAD.x, PAD.y));
   jest.spyOn(AppState, 'addEventListener').mockImplementation((_, listener) => {
     appStateListeners.push(listener);
     return { remove: () => (appStateListeners = appStateListeners.filter((l) => l !== listener)) };
