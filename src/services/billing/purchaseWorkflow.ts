@@ -55,8 +55,6 @@ export function createPurchaseWorkflow(billing: BillingService, host: WorkflowHo
 
   const readList = () => cache.ask(billing.getEntitlement);
   const checkAccess = () => readList().catch(() => {});
-  /** A confirmed purchase is answer enough while the list lags behind it. */
-  const findAccess = () => (host.read().boughtAt ? checkAccess() : readList());
 
   function recheckSoon() {
     for (const ms of RECHECKS_MS) setTimeout(checkAccess, ms);
@@ -84,9 +82,12 @@ export function createPurchaseWorkflow(billing: BillingService, host: WorkflowHo
     return offer;
   }
 
-  const withoutAccess = (kind: 'nothingRunning' | 'nothingToRestore'): ErrandResult => ({
-    kind: state().isPending ? 'pending' : kind,
-  });
+  async function findAccess(ifNone: 'nothingRunning' | 'nothingToRestore'): Promise<ErrandResult> {
+    // A confirmed purchase is answer enough while the list lags behind it.
+    await (host.read().boughtAt ? checkAccess() : readList());
+    if (hasAccess()) return { kind: 'restored' };
+    return { kind: state().isPending ? 'pending' : ifNone };
+  }
 
   async function buy(isLatest: () => boolean): Promise<ErrandResult | null> {
     const shown = state().offer;
@@ -107,8 +108,7 @@ export function createPurchaseWorkflow(billing: BillingService, host: WorkflowHo
         return { kind: 'purchased' };
       case 'unproven':
         recheckSoon();
-        await findAccess();
-        return hasAccess() ? { kind: 'restored' } : withoutAccess('nothingRunning');
+        return findAccess('nothingRunning');
       case 'pending':
         void checkAccess();
         return hasAccess() ? null : outcome;
@@ -145,8 +145,7 @@ export function createPurchaseWorkflow(billing: BillingService, host: WorkflowHo
     restore: () =>
       run(async () => {
         await billing.restore();
-        await findAccess();
-        return hasAccess() ? { kind: 'restored' } : withoutAccess('nothingToRestore');
+        return findAccess('nothingToRestore');
       }),
 
     manage: () =>
