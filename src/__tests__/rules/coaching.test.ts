@@ -49,8 +49,8 @@ describe.each(ALL_POOLS)('%s', (_, pool) => {
   });
 
   test('no shorter working is within a little of the effort of the one that is shown', () => {
-    const effortIn = ({ steps, rewrites = [] }) =>
-      steps.reduce((sum, line) => sum + (rewrites.includes(line) ? 0 : stepEffort(line)), 0);
+    const effortIn = ({ steps, glanceSteps = [] }) =>
+      steps.reduce((sum, line) => sum + (glanceSteps.includes(line) ? 0 : stepEffort(line)), 0);
     const tooLong = problemsOf(pool, SAMPLE / 5).filter((problem) => {
       const [shown, ...others] = workingsFor(problem);
       const isBetter = (other) =>
@@ -174,6 +174,18 @@ test.each([
   expect(openedStep.isSlip).toBe(true);
   expect(writtenOperands(openedStep.step)).toBe(marked);
   expect(openedStep.lines.map(writtenStep).join(', ')).toBe(lines);
+});
+
+test.each([
+  ['subtract-from-100', 100, 45, 65],
+  ['times-5', 715, 5, 3555],
+  ['add-rounding', 47, 38, 75],
+] as const)('%s keeps its trick after a slip that the trick avoids', (trickId, a, b, typed) => {
+  const problem = trickProblem(trickId, a, b);
+  expect(explain(problem, nameSlip(problem, typed))).toEqual({
+    ...explain(problem),
+    avoidsSlip: true,
+  });
 });
 
 test('a slip keeps the easy method that avoids it, with nothing marked, and opens a one-line working', () => {

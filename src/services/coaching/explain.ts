@@ -45,7 +45,7 @@ export function explain(problem: Problem, slip?: Slip): Explanation {
   for (const working of workings) {
     const slipStep = working.steps.length > 1 && slip?.stepIn?.(working);
     if (slipStep) return explainBy(problem, working, openStep(working, slipStep, true));
-    if (slip?.isAvoidable && working.isRounded) {
+    if (slip?.isAvoidable && working.avoidsCrossing) {
       return { ...explainBy(problem, working), avoidsSlip: true };
     }
   }

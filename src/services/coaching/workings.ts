@@ -27,28 +27,25 @@ export function stepEffort({ op, operands: [first = 0, ...rest] }: Step): number
   return effort;
 }
 
-const costOf = ({ steps, rewrites }: Working) =>
-  total(steps.map((line) => LINE_COST + (rewrites?.includes(line) ? 0 : stepEffort(line))));
+const costOf = ({ steps, glanceSteps }: Working) =>
+  total(steps.map((line) => LINE_COST + (glanceSteps?.includes(line) ? 0 : stepEffort(line))));
 
-const byTrick = ({ a, b, trickId }: Problem) => trickId && TRICK_METHODS[trickId](a, b);
-
-const offersFor = ({ op, a, b, trickId }: Problem) =>
-  trickId === 'percent' ? [] : METHODS[op].flatMap((method) => method(a, b) || []);
+/** A trick's own task is worked by that trick, wherever it applies. */
+function offersFor({ op, a, b, trickId }: Problem): Working[] {
+  const byTrick = trickId && TRICK_METHODS[trickId](a, b);
+  return byTrick ? [byTrick] : METHODS[op].flatMap((method) => method(a, b) || []);
+}
 
 const easiestFirst = (workings: Working[]) =>
   workings.map((working) => ({ working, cost: costOf(working) })).sort((x, y) => x.cost - y.cost);
 
-/** Every working that suits the task, the easiest first. A trick's task starts with its trick. */
-export function workingsFor(problem: Problem): Working[] {
-  const others = easiestFirst(offersFor(problem)).map(({ working }) => working);
-  const trick = byTrick(problem);
-  return trick ? [trick, ...others] : others;
-}
+/** Every working that suits the task, the easiest first. */
+export const workingsFor = (problem: Problem) =>
+  easiestFirst(offersFor(problem)).map(({ working }) => working);
 
-/** The task worked by that method, if it is the task's trick, or its easiest way or nearly. */
+/** The task worked by that method, if that is its easiest way or nearly. */
 export function goodWorkingBy(problem: Problem, methodId: string): Working | undefined {
-  const trick = byTrick(problem);
-  const offers = trick ? [trick] : offersFor(problem);
+  const offers = offersFor(problem);
   if (!offers.some((offer) => offer.methodId === methodId)) return undefined;
   const ranked = easiestFirst(offers);
   const limit = (ranked[0]?.cost ?? 0) + NEARLY_AS_EASY;

@@ -46,30 +46,24 @@ const LESSON_TEXTS: Record<TrickId, LessonText> = {
     example: [78, 11],
     idea: 'Eleven 78s are 780 and 78. The 8 of 780 and the 7 of 78 are both tens, so the sum of the two digits lands between them.',
     cards: [
-      [
-        'Add the two digits. A sum below 10 just goes between them, and you are done.',
-        step('add', 7, 8),
-      ],
-      [
-        'Of 15, only the 5 fits between them. The 1 carries into the 7 hundreds.',
-        step('add', 700, 100),
-      ],
+      ['Add the two digits. A sum below 10 would simply go between them.', step('add', 7, 8)],
+      ['Of 15, only the 5 fits there. The 1 carries into the hundreds.', step('add', 700, 100)],
       ['That makes 8 hundreds, 5 tens, and the 8 ones of 78.', step('add', 800, 50, 8)],
     ],
   },
   'times-5': {
     title: 'Multiplying by 5',
-    example: [537, 5],
-    idea: '5 is half of 10, so five 537s are half of ten 537s.',
+    example: [173, 5],
+    idea: '5 is half of 10, so five 173s are half of ten 173s.',
     cards: [
-      ['Multiply by 10.', step('mul', 537, 10)],
-      ['Halve that one place at a time, the largest first.', step('div', 5000, 2)],
+      ['Multiply by 10.', step('mul', 173, 10)],
+      ['Halve it place by place, the largest first.', step('div', 1000, 2)],
       [
-        'An odd digit leaves a 5 in the next place: half of 300 is 100 and 50.',
-        step('div', 300, 2),
+        'An odd digit leaves a 5 in the next place: half of 700 is 300 and 50.',
+        step('div', 700, 2),
       ],
-      ['Then the tens. Half of 70 is 30 and 5.', step('div', 70, 2)],
-      ['Put the halves together.', step('add', 2500, 150, 35)],
+      ['Then the tens. Half of 30 is 10 and 5.', step('div', 30, 2)],
+      ['Put the halves together.', step('add', 500, 350, 15)],
     ],
   },
   'times-25': {
@@ -78,13 +72,13 @@ const LESSON_TEXTS: Record<TrickId, LessonText> = {
     idea: 'Four 25s make 100, so every 4 in the number gives a hundred. What is left over gives 25, 50 or 75.',
     cards: [
       [
-        'Go down to a multiple of 4, unless it is one. The last two digits tell: 38 is 2 more than 36.',
+        'Set aside what won’t go into 4s. The last two digits show it: 38 is nine 4s and 2 over.',
         step('sub', 138, 2),
       ],
       ['To count its 4s, halve it.', step('div', 136, 2)],
       ['Halve it again.', step('div', 68, 2)],
       ['Each of those 4s gives a hundred.', step('mul', 34, 100)],
-      ['Add 25 for each of the 2 that were left over.', step('add', 3400, 50)],
+      ['Add 25 for each of the 2 that you set aside.', step('add', 3400, 50)],
     ],
   },
   'square-ending-5': {

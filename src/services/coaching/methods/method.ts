@@ -16,10 +16,10 @@ export interface Working {
   /** What to do, in a sentence. */
   method: string;
   steps: Step[];
-  /** The steps that only rewrite the task. They are seen at a glance, and cost no effort. */
-  rewrites?: Step[];
+  /** The steps that are seen at a glance. They cost no effort, and no slip happens in them. */
+  glanceSteps?: Step[];
   /** A round number stands in for a carry or a borrow. */
-  isRounded?: boolean;
+  avoidsCrossing?: boolean;
   /** The steps are jumps along a number line. */
   isOnLine?: boolean;
   area?: Area;

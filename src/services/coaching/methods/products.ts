@@ -46,7 +46,7 @@ function fromNearby(side: number, pieces: number[]): Working {
     method: `${start}. Find ${near} × ${side}, then ${then}`,
     steps: timesEachPiece(side, pieces),
     area: { side, pieces },
-    isRounded: rest < 0 && rest / roundUnit(-rest) > -5,
+    avoidsCrossing: rest < 0 && rest / roundUnit(-rest) > -5,
   };
 }
 
@@ -60,6 +60,7 @@ export const timesFive = (n: number): Working => ({
   methodId: 'mul-by-5',
   method: '5 is half of 10. Multiply by 10, then halve',
   steps: chain(n, ['mul', 10], ['div', 2]),
+  avoidsCrossing: true,
   trickId: 'times-5',
 });
 
@@ -145,7 +146,7 @@ const doubleAndHalve: Method = (n, by) => {
     methodId: 'mul-double-and-halve',
     method: 'Double one number and halve the other, and the product stays the same',
     steps: [...steps, step('mul', up, down)],
-    rewrites: steps.filter(({ op }) => op === 'div'),
+    glanceSteps: steps.filter(({ op }) => op === 'div'),
   };
 };
 
@@ -157,7 +158,7 @@ const eitherSideOfRound: Method = (a, b) => {
     methodId: 'mul-either-side',
     method: `Both are ${off} away from ${middle}. Square ${middle}, then take off ${off} × ${off}`,
     steps: [step('mul', middle, middle), ...offSquared, step('sub', middle ** 2, off ** 2)],
-    rewrites: offSquared,
+    glanceSteps: offSquared,
   };
 };
 

@@ -65,9 +65,6 @@ const halve: Method = (a, b) => {
 const twoFit: Method = (a, b) =>
   a === 2 * b && oneLine(`${b} + ${b} is ${a}, so two ${b}s fit`, step('div', a, b));
 
-const shiftPlaces: Method = (a, b) =>
-  b === 10 && oneLine('Each digit moves down one place', step('div', a, b));
-
 const halfOfTen: Method = (a, b) =>
   a === 5 * b && {
     methodId: 'div-twice-as-much',
@@ -142,18 +139,10 @@ const byPlace: Method = (a, b) => {
   const pieces = withFiveApart(placeParts(a / b), b);
   const [first = 0] = pieces;
   if (pieces.length === 1) return false;
-  if (b === 2) {
-    const parts = pieces.map((piece) => 2 * piece).join(' + ');
-    return inChunks(`Split ${a} into parts that are easy to halve: ${parts}`, a, b, pieces);
-  }
   if (pieces[1] === 1) return byMultiplying(b, pieces);
-  if (first === 10 || first === 100 || b > 10) {
-    return inChunks(
-      `Divide it in easy parts, starting with ${b} × ${first} = ${first * b}`,
-      a,
-      b,
-      pieces
-    );
+  if (b === 2 || b > 10 || first === 10 || first === 100) {
+    const parts = pieces.map((piece) => b * piece).join(' + ');
+    return inChunks(`Split ${a} into parts that are easy to divide: ${parts}`, a, b, pieces);
   }
   const unit = roundUnit(first);
   const [head, fitting] = [Math.floor(a / unit), (first * b) / unit];
@@ -165,7 +154,6 @@ const byPlace: Method = (a, b) => {
 };
 
 export const DIVISION: Method[] = [
-  shiftPlaces,
   halve,
   twoFit,
   halfOfTen,

@@ -16,7 +16,7 @@ export function roundAndCorrect(op: SumOperation, a: number, b: number, gap: num
     methodId: `${op}-rounded`,
     method: `${b} is ${gap} short of ${round}. ${words}`,
     steps: startsRound ? chain(round, [op, a], back) : chain(a, [op, round], back),
-    isRounded: true,
+    avoidsCrossing: true,
     isOnLine: true,
     ...(op === 'add' && { trickId: 'add-rounding' }),
   };
@@ -60,8 +60,8 @@ export const moveAcross: Method = (a, b) => {
     methodId: 'add-moving-across',
     method: `Move ${gap} from ${from} to ${to}, and both are round`,
     steps: [x, y, sum],
-    rewrites: [x, y],
-    isRounded: true,
+    glanceSteps: [x, y],
+    avoidsCrossing: true,
   };
 };
 

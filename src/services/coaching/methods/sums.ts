@@ -156,7 +156,7 @@ const likeParts: Method = (a, b) => {
     methodId: 'add-like-parts',
     method: `Add ${headA} and ${headB}, then ${restA} and ${restB}, and put the two together`,
     steps: [heads, rests, step('add', heads.result, rests.result)],
-    rewrites: isAtAGlance ? [rests] : [],
+    glanceSteps: isAtAGlance ? [rests] : [],
   };
 };
 

@@ -16,6 +16,8 @@ const fromHundred: Method = (_, b) => {
     methodId: 'sub-from-hundred',
     method: '100 is 90 and 10. Take the tens from 90 and the ones from 10',
     steps: [tensLeft, onesLeft, step('add', tensLeft.result, onesLeft.result)],
+    glanceSteps: [onesLeft],
+    avoidsCrossing: true,
   };
 };
 

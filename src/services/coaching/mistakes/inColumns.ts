@@ -28,13 +28,21 @@ function withLostCarries(columns: number[]): { value: number; place: number }[] 
 /** Each column's whole result written beside the next, as 47 + 38 gives 715. */
 const sideBySide = (columns: number[]) => Number([...columns].reverse().join(''));
 
+/** With a carry forgotten, or with each one written out instead of carried. */
+function withDroppedCarries(columns: number[]) {
+  const place = columns.findIndex((column) => column > 9);
+  return place < 0 ? [] : [...withLostCarries(columns), { value: sideBySide(columns), place }];
+}
+
 function crossingIn(op: SumOperation, place: number) {
-  return ({ steps, rewrites, isRounded }: Working) => {
+  return ({ steps, glanceSteps, avoidsCrossing }: Working) => {
     const crossings = steps
-      .filter((line) => line.op === op && !rewrites?.includes(line))
+      .filter((line) => line.op === op && !glanceSteps?.includes(line))
       .map((line) => ({ line, places: crossingPlaces(op, askedIn(line).a, askedIn(line).b) }));
     // Left to right, a carry that runs on can turn up in another place.
-    const elsewhere = isRounded ? undefined : crossings.find(({ places }) => places.length > 0);
+    const elsewhere = avoidsCrossing
+      ? undefined
+      : crossings.find(({ places }) => places.length > 0);
     return (crossings.find(({ places }) => places.includes(place)) ?? elsewhere)?.line;
   };
 }
@@ -42,10 +50,7 @@ function crossingIn(op: SumOperation, place: number) {
 export const droppedCarriesInSum: Mistakes = ({ op, a, b }) => {
   if (op !== 'add') return [];
   const columns = placesOf(Math.max(a, b)).map((place) => digitAt(a, place) + digitAt(b, place));
-  const first = columns.findIndex((sum) => sum > 9);
-  const results = withLostCarries(columns);
-  if (first >= 0) results.push({ value: sideBySide(columns), place: first });
-  return results.map(({ value, place }) => ({
+  return withDroppedCarries(columns).map(({ value, place }) => ({
     value,
     name: 'a dropped carry',
     reason: `the ${PLACE_NAMES[place]}s add up to more than 9, so a ${PLACE_NAMES[place + 1]} carries`,
@@ -74,10 +79,7 @@ export const droppedCarriesInProduct: Mistakes = ({ op, a, b }) => {
   const [long, by] = [Math.max(a, b), Math.min(a, b)];
   if (op !== 'mul' || by >= 10) return [];
   const columns = placesOf(long).map((place) => digitAt(long, place) * by);
-  const first = columns.findIndex((product) => product > 9);
-  const results = withLostCarries(columns);
-  if (first >= 0) results.push({ value: sideBySide(columns), place: first });
-  return results.map(({ value, place }): Mistake => {
+  return withDroppedCarries(columns).map(({ value, place }): Mistake => {
     const piece = digitAt(long, place) * 10 ** place;
     const part = piece * by;
     const carried = part - (part % 10 ** (place + 1));
@@ -106,7 +108,7 @@ export const droppedRemainder: Mistakes = ({ op, a, b, answer }) => {
     {
       value: Number(digits.map((digit) => Math.floor(digit / b)).join('')),
       name: 'a dropped remainder',
-      reason: 'what one chunk leaves over goes into the next',
+      reason: 'what one part leaves over goes into the next',
       stepIn: ({ steps, area }) =>
         area?.pieces.every((piece) => piece > 0)
           ? steps.findLast(({ result, note }) => note && result >= 10 ** (top - first))

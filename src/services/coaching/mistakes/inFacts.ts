@@ -93,10 +93,10 @@ export const reversedCorrection: Mistakes = ({ op, a, b, answer }) => {
       value: answer + (isAdding ? 2 : -2) * gap,
       name: 'a correction the wrong way',
       reason: `${b + gap} is ${gap} too many, so ${gap} has to ${isAdding ? 'come off' : 'go back on'}`,
-      stepIn: ({ steps, isRounded }) =>
+      stepIn: ({ steps, avoidsCrossing }) =>
         steps.find(
           (line) =>
-            isRounded && line.op !== op && line.operands[1] === gap && line.result === answer
+            avoidsCrossing && line.op !== op && line.operands[1] === gap && line.result === answer
         ),
     },
   ];
