@@ -8,7 +8,7 @@ import { writtenTask } from '@/services/tasks/taskWords';
 import { ALL_POOLS, problemFrom, problemsOf } from '../support/taskSamples';
 import { isPointless, isTrue } from '../support/workingFaults';
 
-const NUMBER_WORDS = 'zero one two three four five six seven eight nine ten'.split(' ');
+const SPELT_OUT = 'zero one two three four five six seven eight nine ten'.split(' ');
 
 function faultIn(problem, { cue, steps }): string | undefined {
   const { op, a, b, answer } = problem;
@@ -22,7 +22,7 @@ function faultIn(problem, { cue, steps }): string | undefined {
   if (steps.some(isTheTask)) return 'asks the task itself';
   const words = cue.toLowerCase().split(/\W+/);
   const isGivenAway = ({ result }) =>
-    words.includes(`${result}`) || words.includes(NUMBER_WORDS[result]);
+    words.includes(`${result}`) || words.includes(SPELT_OUT[result]);
   return steps.some(isGivenAway) ? 'the cue gives a result away' : undefined;
 }
 

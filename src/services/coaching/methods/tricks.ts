@@ -55,7 +55,7 @@ export const TRICK_METHODS: Record<TrickId, Method> = {
   'times-9': timesNine,
   'times-11': digitSumBetween,
   'times-5': (n) => !isOnePlace(n) && timesFive(n),
-  'times-25': timesTwentyFive,
+  'times-25': (n) => n !== 100 && timesTwentyFive(n),
   'square-ending-5': squareEndingInFive,
   percent: percentViaTen,
 };
