@@ -120,7 +120,7 @@ const aGainOver = (days: number) =>
 test('Progress shows the way from the first day, and opens the milestones', async ({ learner }) => {
   await learner.open({ records: aGainOver(30) });
   await learner.press('Progress');
-  for (const part of ['8 Dec 2026', '30workouts', '600right', '33% faster', '7 + 5 → 358 + 67']) {
+  for (const part of ['8 Dec 2026', '30workouts', '600right', '33%faster', '7 + 5 → 358 + 67']) {
     await expect(learner.id('journey')).toContainText(part);
   }
   await learner.press('Milestones. 30-day streak: Today. 1,000 right answers: 600 of 1,000');

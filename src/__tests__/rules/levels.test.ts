@@ -23,9 +23,9 @@ test.each([
   [3, 3, 1000, 3, 'Division: 2 answers from level 4'],
   [3, 2, 1000, 2, 'Division 3 → 2: Next: 56\u00a0÷\u00a08'],
   [1, 0, 1000, 1, 'Division: 5 answers from level 2'],
-  [6, 5, 1000, 6, 'Division: Top level'],
-  [6, 5, 12_000, 6, 'Division: Top level'],
-  [6, 4, 1000, 6, 'Division: Top level'],
+  [6, 5, 1000, 6, 'Division: '],
+  [6, 5, 12_000, 6, 'Division: '],
+  [6, 4, 1000, 6, 'Division: '],
   [6, 1, 1000, 5, 'Division 6 → 5: Next: 252\u00a0÷\u00a014'],
 ])('level %i with %i right and a median of %i ms becomes %i', (level, right, median, to, words) => {
   const { headline, outlook } = verdictWords(verdict(level, right, median));

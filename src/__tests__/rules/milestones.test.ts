@@ -43,6 +43,14 @@ test('a fall or a lapse takes no milestone away', () => {
   expect(ahead).toContain('7-day streak: 0 of 7');
 });
 
+test('a streak whose days were lost keeps its milestones, without dates', () => {
+  const { records, now } = loggedCourse([], 1);
+  const Streak = { current: 4, longest: 9, lastDay: dayOf(now) };
+  const { reached, ahead } = listed({ records: { ...records, Streak }, now });
+  expect(reached).toEqual(['7-day streak: Reached', '3-day streak: Reached']);
+  expect(ahead[0]).toBe('14-day streak: 4 of 14');
+});
+
 test('a learner who is always wrong has the streak to go for', () => {
   const { reached, ahead } = listed(
     loggedCourse(

@@ -1,5 +1,6 @@
 import * as fc from 'fast-check';
 import { meanMs } from '@/services/numbers/times';
+import { dayResultWords } from '@/services/progress/figureWords';
 import { lastFortnight } from '@/services/progress/fortnight';
 import { operationFigures } from '@/services/progress/operationFigures';
 import { EMPTY_RECORDS } from '@/services/records/records';
@@ -77,4 +78,16 @@ test('a workout quit at 19 is unfinished, however much is trained afterwards', (
   for (let round = 0; round < 45; round++) records = played(records, { kind: 'daily' }, noon(5));
   const workouts = lastFortnight(records, noon(5)).days.map((day) => day.workout);
   expect(workouts.slice(-4)).toEqual(['none', 'unfinished', 'none', 'done']);
+});
+
+test('a workout begun at 23:59 and answered after midnight makes sense on both days', () => {
+  const DayStat = [
+    { date: '2027-01-05', rightCount: 0, totalCount: 0, dailyDone: true },
+    { date: '2027-01-06', rightCount: 20, totalCount: 20, dailyDone: false },
+  ];
+  const { days } = lastFortnight({ ...EMPTY_RECORDS, DayStat }, at('2027-01-06T12:00:00+01:00'));
+  expect(days.slice(-2).map(dayResultWords)).toEqual([
+    'Workout done just after midnight',
+    '20 right of 20, workout counted for the day before',
+  ]);
 });

@@ -65,6 +65,14 @@ describe('what Progress says', () => {
     });
   });
 
+  test('one level down is no fall, and the level that was reached is kept', () => {
+    const { card, journey } = told(
+      loggedCourse([...climbTo(2), ...daysAt(2, 3), ...daysAt(1, 2)], 1)
+    );
+    expect(card).toBe('At level 1 since 5 Jan');
+    expect(journey.climbs[0]).toEqual({ op: 'add', level: 1, highest: 2 });
+  });
+
   test('25 days quicker and then 25 slower agree with both charts', () => {
     const paceOn = (day) => (day < 25 ? 9000 - 200 * day : 4000 + 100 * (day - 25));
     const { records, now } = loggedCourse(daysAt(4, 50, paceOn), 4);
@@ -180,12 +188,12 @@ test('a level’s typical effort is that of its whole range', () => {
   for (const op of OPERATIONS) {
     for (const level of LEVELS) {
       const pool = levelPool(op, level);
-      const random = seededRandom(level);
+      // A prime step, which visits every task of the smaller ranges.
+      const count = Math.min(pool.size, 8100);
       let logs = 0;
-      for (let n = 0; n < 3000; n++) {
-        logs += Math.log(effortOf(pool.at(Math.floor(random() * pool.size))));
-      }
-      expect(Math.abs(Math.log(typicalEffort(op, level)) - logs / 3000)).toBeLessThan(0.05);
+      for (let n = 0; n < count; n++)
+        logs += Math.log(effortOf(pool.at((n * 104_729) % pool.size)));
+      expect(Math.abs(Math.log(typicalEffort(op, level)) - logs / count)).toBeLessThan(0.05);
     }
   }
 });

@@ -1,64 +1,32 @@
 import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/shared/Card';
-import { Group } from '@/components/shared/Group';
-import { OperationBadge } from '@/components/shared/OperationBadge';
 import { Spread } from '@/components/shared/Spread';
-import { Heading, MathText, Text } from '@/components/shared/Text';
+import { Heading, Text } from '@/components/shared/Text';
+import { useIsTall } from '@/hooks/useIsTall';
 import { shortDate } from '@/services/calendar/dayNames';
 import type { Day } from '@/services/calendar/days';
-import { levelExample } from '@/services/levels/levelTable';
 import { plural, withCommas } from '@/services/numbers/numberWords';
-import { FIRST_LEVEL, type Journey } from '@/services/progress/journey';
-import { changeWords } from '@/services/progress/trendWords';
-import { OPERATIONS, type Level, type Operation } from '@/services/tasks/task';
-import { OPERATION_WORDS, spokenMath, writtenTask } from '@/services/tasks/taskWords';
+import type { Journey } from '@/services/progress/journey';
+import { percentChanged } from '@/services/progress/trendWords';
 import { SPACE } from '@/theme';
-import { LevelLadder } from './LevelLadder';
+import { ClimbRow } from './ClimbRow';
 import { PaceBars } from './PaceBars';
 
-const Total = ({ count, noun, isGain }: { count: number; noun: string; isGain?: boolean }) => (
-  <View accessible>
-    <Text preset="title" tone={isGain ? 'right' : 'text'}>
-      {isGain && '+'}
-      {withCommas(count)}
-    </Text>
-    <Text preset="caption" tone="quietText">
-      {plural(count, noun)}
-    </Text>
-  </View>
-);
-
-function Climb({ op, level }: { op: Operation; level: Level }) {
-  const hasClimbed = level > FIRST_LEVEL;
-  const levels = hasClimbed ? `Level ${FIRST_LEVEL} → ${level}` : `Level ${level}`;
-  const then = hasClimbed ? `${writtenTask(levelExample(op, FIRST_LEVEL))} → ` : '';
-  const now = writtenTask(levelExample(op, level));
-  const sentence = spokenMath(`${OPERATION_WORDS[op].name}. ${levels}: ${then}${now}`);
+function Total({ value, label, isGain }: { value: string; label: string; isGain?: boolean }) {
   return (
-    <Group sentence={sentence.replaceAll(' →', ', now')} style={styles.climb}>
-      <OperationBadge op={op} />
-      <View style={styles.wide}>
-        <Text preset="small" tone="quietText">
-          <MathText preset="small" tone="quietText">
-            {then}
-          </MathText>
-          <Text preset="strong">{now}</Text>
-        </Text>
-        <Spread>
-          <View style={styles.ladder}>
-            <LevelLadder op={op} level={level} />
-          </View>
-          <Text preset="tag" tone={op}>
-            {levels}
-          </Text>
-        </Spread>
-      </View>
-    </Group>
+    <View accessible style={styles.total}>
+      <Text preset={useIsTall() ? 'title' : 'heading'} tone={isGain ? 'right' : 'text'}>
+        {value}
+      </Text>
+      <Text preset="caption" tone="quietText">
+        {label}
+      </Text>
+    </View>
   );
 }
 
 export function JourneyCard({ journey, today }: { journey: Journey; today: Day }) {
-  const { firstDay, workouts, rightCount, levels, levelsGained, pace } = journey;
+  const { firstDay, workouts, rightCount, climbs, levelsGained, pace } = journey;
   return (
     <Card testID="journey" style={styles.card}>
       <View style={styles.part}>
@@ -68,22 +36,24 @@ export function JourneyCard({ journey, today }: { journey: Journey; today: Day }
             {shortDate(firstDay, today)}
           </Text>
         </Spread>
-        <Spread style={styles.totals}>
-          {levelsGained > 0 && <Total count={levelsGained} noun="level" isGain />}
-          <Total count={workouts} noun="workout" />
-          <Total count={rightCount} noun="right answer" />
+        <Spread>
+          {levelsGained > 0 && (
+            <Total value={`+${levelsGained}`} label={plural(levelsGained, 'level')} isGain />
+          )}
+          {pace && (
+            <Total
+              value={percentChanged(pace)}
+              label={pace.change}
+              isGain={pace.change === 'faster'}
+            />
+          )}
+          <Total value={withCommas(workouts)} label={plural(workouts, 'workout')} />
+          <Total value={withCommas(rightCount)} label={plural(rightCount, 'right answer')} />
         </Spread>
       </View>
       {pace && (
-        <View style={styles.part}>
-          <Spread>
-            <Text preset="heading" tone={pace.change === 'faster' ? 'right' : 'text'}>
-              {changeWords(pace)}
-            </Text>
-            <Text preset="caption" tone="quietText">
-              at the same levels
-            </Text>
-          </Spread>
+        <View style={styles.pace}>
+          <Text preset="tag">Time per task, at your present levels</Text>
           <PaceBars
             comparison={pace}
             earlier={`From ${shortDate(pace.since, today)}`}
@@ -92,8 +62,8 @@ export function JourneyCard({ journey, today }: { journey: Journey; today: Day }
         </View>
       )}
       <View style={styles.part}>
-        {OPERATIONS.map((op) => (
-          <Climb key={op} op={op} level={levels[op]} />
+        {climbs.map((climb) => (
+          <ClimbRow key={climb.op} {...climb} />
         ))}
       </View>
     </Card>
@@ -103,8 +73,6 @@ export function JourneyCard({ journey, today }: { journey: Journey; today: Day }
 const styles = StyleSheet.create({
   card: { gap: SPACE.md + SPACE.xs },
   part: { gap: SPACE.sm },
-  totals: { justifyContent: 'flex-start', columnGap: SPACE.lg },
-  climb: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md - SPACE.xs },
-  wide: { flex: 1 },
-  ladder: { width: '60%' },
+  pace: { gap: SPACE.xs },
+  total: { flexGrow: 1 },
 });

@@ -13,15 +13,17 @@ import { RADIUS, themedStyles, usePalette } from '@/theme';
 import { Tile } from './Tile';
 
 /** Where the goal's tick stands on every tile's bar, in percent. */
-const GOAL_AT = 70;
+const GOAL_AT = 60;
 
+/** The time beyond the goal is grey. */
 function TimeBar({ op, shareOfGoal }: { op: Operation; shareOfGoal: number }) {
   const styles = useStyles();
   const backgroundColor = usePalette()[op];
-  const width = `${Math.min(100, GOAL_AT * shareOfGoal)}%` as const;
+  const upTo = (most: number) => `${Math.min(most, GOAL_AT * shareOfGoal)}%` as const;
   return (
     <View style={styles.track}>
-      <View style={[styles.time, { width, backgroundColor }]} />
+      <View style={[styles.time, { width: upTo(100) }]} />
+      <View style={[styles.time, { width: upTo(GOAL_AT), backgroundColor }]} />
       <View style={styles.goal} />
     </View>
   );
@@ -76,7 +78,7 @@ export function OperationTile({ result }: { result: LevelResult }) {
         </Spread>
         <TimeBar op={op} shareOfGoal={ms / goalMs} />
       </View>
-      {isTall && (
+      {isTall && (isNewBest || outlook !== '') && (
         <Text preset={isNewBest ? 'tag' : 'caption'} tone={isNewBest ? 'right' : 'quietText'}>
           {isNewBest ? 'New best' : outlook}
         </Text>
@@ -95,7 +97,12 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: RADIUS.pill,
     backgroundColor: colors.hairline,
   },
-  time: { height: 4, borderRadius: RADIUS.pill },
+  time: {
+    position: 'absolute',
+    height: 4,
+    borderRadius: RADIUS.pill,
+    backgroundColor: colors.quietMark,
+  },
   goal: {
     position: 'absolute',
     left: `${GOAL_AT}%`,

@@ -5,6 +5,7 @@ import { Group } from '@/components/shared/Group';
 import { Spread } from '@/components/shared/Spread';
 import { Text } from '@/components/shared/Text';
 import { ValueRow } from '@/components/shared/ValueRow';
+import { useIsTall } from '@/hooks/useIsTall';
 import { counted, inSeconds } from '@/services/numbers/numberWords';
 import type { RoundSummary } from '@/services/overviews/roundSummary';
 import { MIDNIGHT_WORDS, newsWords, praiseFor } from '@/services/overviews/summaryWords';
@@ -26,6 +27,7 @@ function AnswerStrip({ answered }: Pick<RoundSummary, 'answered'>) {
 
 export function Scoreboard({ summary }: { summary: RoundSummary }) {
   const styles = useStyles();
+  const isTall = useIsTall();
   const { session, answered, meanMs, skipped, workout, sprint, trick } = summary;
   const { rightCount, totalCount } = session;
   const praise = praiseFor(summary);
@@ -34,7 +36,7 @@ export function Scoreboard({ summary }: { summary: RoundSummary }) {
       <View style={styles.board}>
         <Spread>
           <Group sentence={`${rightCount} of ${totalCount} right`}>
-            <Text preset="hero" testID="summary-score">
+            <Text preset={isTall || !workout ? 'hero' : 'figure'} testID="summary-score">
               {rightCount}/{totalCount}
             </Text>
           </Group>

@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import { Card } from '@/components/shared/Card';
 import type { GroupProps } from '@/components/shared/Group';
 import { useIsTall } from '@/hooks/useIsTall';
-import { RADIUS, SPACE } from '@/theme';
+import { RADIUS } from '@/theme';
 
 /** Half a row, or a whole one with large text. Tight on small phones, to show what follows. */
 export function Tile(props: GroupProps) {
@@ -11,6 +11,6 @@ export function Tile(props: GroupProps) {
 
 const styles = StyleSheet.create({
   tile: { flexGrow: 1, minWidth: '48.5%', maxWidth: '100%' },
-  tight: { gap: 0, padding: 7, paddingVertical: 6, borderRadius: RADIUS.control },
-  roomy: { gap: 6, padding: SPACE.md - SPACE.xs },
+  tight: { gap: 2, padding: 7, paddingVertical: 6, borderRadius: RADIUS.control },
+  roomy: { gap: 6, padding: 12, paddingHorizontal: 11 },
 });

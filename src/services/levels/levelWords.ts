@@ -61,7 +61,7 @@ export const medianWords = (medianMs: number, level: Level) =>
 /** What comes next, or what stood in its way. */
 function outlookFor({ op, from, to, right, medianMs }: LevelOutcome): string {
   if (to !== from) return `Next: ${exampleWords(op, to)}`;
-  if (from === TOP_LEVEL) return 'Top level';
+  if (from === TOP_LEVEL) return '';
   const overMs = shownMedianMs(medianMs, from) - targetMsOf(from);
   const answers = right < TASKS_PER_OPERATION && counted(TASKS_PER_OPERATION - right, 'answer');
   const time = overMs > 0 && inSeconds(overMs);

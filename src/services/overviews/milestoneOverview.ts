@@ -18,11 +18,13 @@ const nearness = ({ kind, way }: Milestone) => (way && kind !== 'level' ? way.co
 
 export function milestoneOverview(records: Records, now: Moment): MilestoneOverview {
   const levels = currentLevels(records.OperationLevel);
-  const { reached, ahead } = milestonesOf({ ...records, levels }, dayOf(now));
+  const { current, longest } = streakToShow(records, now);
+  const lasting = { ...records, levels, longestStreak: longest };
+  const { reached, ahead } = milestonesOf(lasting, dayOf(now));
 
   function wayTo({ kind, goal }: Milestone): Milestone['way'] {
     if (kind === 'right') return { count: rightInAll(records.DayStat), of: goal };
-    if (kind === 'streak') return { count: streakToShow(records, now).current, of: goal };
+    if (kind === 'streak') return { count: current, of: goal };
     if (kind === 'perfect') return undefined;
     return { count: OPERATIONS.filter((op) => levels[op] >= goal).length, of: OPERATIONS.length };
   }

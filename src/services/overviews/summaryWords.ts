@@ -1,4 +1,4 @@
-import { TOP_LEVEL } from '@/services/levels/levelRule';
+import { TASKS_PER_OPERATION, TOP_LEVEL } from '@/services/levels/levelRule';
 import { targetMsOf } from '@/services/levels/levelTable';
 import { medianWords, targetWords } from '@/services/levels/levelWords';
 import { inSeconds } from '@/services/numbers/numberWords';
@@ -37,9 +37,9 @@ export function newsWords(news: News): string {
   }
 }
 
-/** The median against the level's target or, with no level left, the pace against the best. */
-export function timeAndGoal({ from, to, medianMs, paceMs, bestMs, isNewBest }: LevelResult) {
-  if (from === TOP_LEVEL && to === TOP_LEVEL && paceMs && bestMs) {
+/** The median against the target or, for five right at the top level, the pace against the best. */
+export function timeAndGoal({ from, right, medianMs, paceMs, bestMs, isNewBest }: LevelResult) {
+  if (from === TOP_LEVEL && right === TASKS_PER_OPERATION && paceMs && bestMs) {
     const goal = `${isNewBest ? 'was' : 'best'} ${inSeconds(bestMs)}`;
     return { name: 'Pace', ms: paceMs, time: inSeconds(paceMs), goalMs: bestMs, goal };
   }

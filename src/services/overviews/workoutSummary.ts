@@ -69,10 +69,10 @@ function recordsAround(records: Records, workout: Session, outcomes: LevelOutcom
 }
 
 function newMilestone(before: LastingRecords, after: LastingRecords, day: Day): News | undefined {
-  const old = milestonesOf(before, day).reached;
-  const milestone = milestonesOf(after, day).reached.find(
-    ({ kind, goal }) => !old.some((one) => one.kind === kind && one.goal === goal)
-  );
+  const wasReached = ({ kind, goal }: Milestone) =>
+    milestonesOf(before, day).reached.some((one) => one.kind === kind && one.goal === goal);
+  const { reached } = milestonesOf(after, day);
+  const milestone = reached.find((one) => one.reachedOn >= day && !wasReached(one));
   return milestone && { kind: 'milestone', milestone };
 }
 
@@ -118,7 +118,7 @@ export function summarizeWorkout(
     news:
       newMilestone(before, after, day) ??
       speedNews(levels, comparePace({ earlier: usual, later: results })),
-    week: weekReview(after.WorkoutLog, day),
+    week: weekReview(after, day),
     streak: streakToShow(records, now).current,
     midnight: midnightOf(records, workout, now),
   };

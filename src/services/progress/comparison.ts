@@ -3,8 +3,9 @@ import { mean, total } from '@/services/numbers/averages';
 import { groupsOf } from '@/services/numbers/groups';
 import { toTenths } from '@/services/numbers/times';
 import { OPERATIONS, type Levels } from '@/services/tasks/task';
+import { daysAtLevel } from './logScans';
 import { lastDays, RECENT_DAYS } from './periods';
-import { daysAtLevel, loggedOperations, type Log, type LoggedOperation } from './workoutLog';
+import { loggedOperations, type Log, type LoggedOperation } from './workoutLog';
 
 /** With fewer right answers of five, a pace may be luck or guessing. */
 const LEAST_RIGHT = 3;

@@ -2,20 +2,26 @@ import type { Day } from '@/services/calendar/days';
 import { currentLevels } from '@/services/levels/levelRule';
 import { total } from '@/services/numbers/averages';
 import type { Records } from '@/services/records/records';
-import { LEVELS, type Levels } from '@/services/tasks/task';
+import { LEVELS, OPERATIONS, type Level, type Operation } from '@/services/tasks/task';
 import { comparePace, thenAndNow, type Comparison } from './comparison';
 import { rightInAll } from './dayFigures';
+import { highestLevel, workoutCount } from './logScans';
 import { sinceStart } from './periods';
-import { workoutCount } from './workoutLog';
 
 /** Everyone starts here, also those whose first workouts are older than the log. */
 export const [FIRST_LEVEL] = LEVELS;
+
+export interface Climb {
+  op: Operation;
+  level: Level;
+  highest: number;
+}
 
 export interface Journey {
   firstDay: Day;
   workouts: number;
   rightCount: number;
-  levels: Levels;
+  climbs: Climb[];
   levelsGained: number;
   /** Over all four operations, and only when it is beyond noise. */
   pace: Comparison | undefined;
@@ -31,7 +37,11 @@ export function journeyOf(records: Records, today: Day): Journey {
     firstDay: sinceStart(DayStat, today)[0]?.date ?? today,
     workouts: workoutCount(WorkoutLog) + Math.max(0, unloggedDays),
     rightCount: rightInAll(DayStat),
-    levels,
+    climbs: OPERATIONS.map((op) => ({
+      op,
+      level: levels[op],
+      highest: Math.max(levels[op], highestLevel(WorkoutLog, op)),
+    })),
     levelsGained: total(Object.values(levels).map((level) => level - FIRST_LEVEL)),
     pace: pace?.change === 'unclear' ? undefined : pace,
   };

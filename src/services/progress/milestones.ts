@@ -2,14 +2,18 @@ import { daysBetween, type Day } from '@/services/calendar/days';
 import { WORKOUT_LENGTH } from '@/services/levels/levelRule';
 import type { Records } from '@/services/records/records';
 import type { Levels } from '@/services/tasks/task';
+import { dayAllReached, firstPerfectDay } from './logScans';
 import { sinceStart } from './periods';
-import { dayAllReached, firstPerfectDay } from './workoutLog';
+
+/** Stands for the date of a streak whose days were lost, and sorts before any other. */
+export const UNDATED: Day = '0001-01-01';
 
 export type MilestoneKind = 'right' | 'streak' | 'level' | 'perfect';
 
 /** What milestones are worked out from. It is all kept for good, so none needs storing. */
 export interface LastingRecords extends Pick<Records, 'DayStat' | 'WorkoutLog'> {
   levels: Levels;
+  longestStreak?: number;
 }
 
 export interface Milestone {
@@ -38,7 +42,7 @@ function rightAnswerDays({ DayStat }: LastingRecords, goals: readonly number[]) 
   return days;
 }
 
-function streakDays({ DayStat }: LastingRecords, goals: readonly number[]) {
+function streakDays({ DayStat, longestStreak = 0 }: LastingRecords, goals: readonly number[]) {
   const days: Day[] = [];
   const done = DayStat.filter((day) => day.dailyDone);
   done.forEach(({ date }, at) => {
@@ -46,7 +50,7 @@ function streakDays({ DayStat }: LastingRecords, goals: readonly number[]) {
     const first = done[at + 1 - goal];
     if (first && daysBetween(first.date, date) + 1 === goal) days.push(date);
   });
-  return days;
+  return goals.map((goal, at) => days[at] ?? (goal <= longestStreak ? UNDATED : undefined));
 }
 
 /** Of two that are reached on one day, the later in this list is told first. */

@@ -1,8 +1,9 @@
 import { daysBetween, shiftDay, type Day } from '@/services/calendar/days';
+import { total } from '@/services/numbers/averages';
 import { rowsUpTo } from '@/services/records/datedRows';
 import type { Level, Operation } from '@/services/tasks/task';
 import { MONTH_DAYS, sinceStart } from './periods';
-import { loggedOperations, meanPace, type Log } from './workoutLog';
+import { loggedOperations, type Log, type LoggedOperation } from './workoutLog';
 
 const SPAN_DAYS = { month: MONTH_DAYS, year: 364, all: Infinity };
 const MOST_SLOTS = 52;
@@ -26,6 +27,13 @@ export interface Timeline {
   slots: number;
   /** Only those with a workout. */
   stretches: Stretch[];
+}
+
+/** The geometric mean of the paces at one level, in which each right answer has one vote. */
+export function meanPace(results: readonly LoggedOperation[], level: Level): number | null {
+  const paced = results.filter((result) => result.level === level && result.paceMs !== null);
+  const logs = total(paced.map(({ right, paceMs }) => right * Math.log(paceMs ?? 1)));
+  return paced.length ? Math.exp(logs / total(paced.map(({ right }) => right))) : null;
 }
 
 /** Level and pace up to today. It starts no earlier than the learner did. */

@@ -1,12 +1,16 @@
-import type { Day } from '@/services/calendar/days';
+import { daysBetween, type Day } from '@/services/calendar/days';
 import { groupsOf } from '@/services/numbers/groups';
 import type { Level, Operation } from '@/services/tasks/task';
 import { BEYOND_NOISE, comparePace, thenAndNow, type Comparison } from './comparison';
 import { FIRST_LEVEL } from './journey';
+import { presentStay } from './logScans';
 import { lastDays, MONTH_DAYS, RECENT_DAYS, sinceStart } from './periods';
-import { loggedOperations, meanPace, presentStay, type Log } from './workoutLog';
+import { meanPace } from './timeline';
+import { loggedOperations, type Log } from './workoutLog';
 
 const CHART_POINTS = { pace: 10, level: 30 };
+/** One level down is the usual to and fro. */
+const LEAST_FALL = 2;
 
 export interface TrendChart {
   of: 'pace' | 'level';
@@ -33,36 +37,34 @@ function levelChart(days: Log, op: Operation, level: Level): TrendChart {
   return { of: 'level', points: [...loggedOperations(sample, op).map((one) => one.level), level] };
 }
 
-/** One step down from a level above the first is the usual to and fro, and is not called a fall. */
-function recentFall(recent: Log, op: Operation, level: Level) {
-  const results = loggedOperations(recent, op);
+function fallWithin(days: Log, op: Operation, level: Level) {
+  const results = loggedOperations(days, op);
   const highest = Math.max(...results.map((result) => result.level));
   const peak = results.findLast((result) => result.level === highest);
-  const isFall = highest - level >= (level === FIRST_LEVEL ? 1 : 2);
-  return isFall && peak && { from: peak.level, since: peak.day };
+  return highest - level >= LEAST_FALL && peak && { from: peak.level, since: peak.day };
 }
 
 /** The first that applies: an absence, a fall, a change of pace, a new level, or the stay. */
 export function trendOf(wholeLog: Log, op: Operation, level: Level, today: Day): Trend {
   const log = sinceStart(wholeLog, today);
-  const recent = lastDays(log, RECENT_DAYS, today);
   const lastDay = log.at(-1)?.date;
   if (!lastDay) return { kind: 'none', level };
-  if (recent.length === 0) return { kind: 'away', level, since: lastDay };
+  if (daysBetween(lastDay, today) >= RECENT_DAYS) return { kind: 'away', level, since: lastDay };
 
-  const fall = recentFall(recent, op, level);
-  if (fall) return { kind: 'fall', level, ...fall, chart: levelChart(recent, op, level) };
+  const month = lastDays(log, MONTH_DAYS, today);
+  const fall = fallWithin(month, op, level);
+  if (fall) return { kind: 'fall', level, ...fall, chart: levelChart(month, op, level) };
 
   const stay = presentStay(log, op, level);
-  const month = lastDays(stay, MONTH_DAYS, today);
-  const chart = paceChart(month, op, level);
-  const sides = thenAndNow(month, { [op]: level }, today);
+  const compared = stay.slice(-month.length);
+  const chart = paceChart(compared, op, level);
+  const sides = thenAndNow(compared, { [op]: level }, today);
   const comparison = comparePace(sides, BEYOND_NOISE.oneOperation);
   if (comparison && comparison.change !== 'unclear') {
     return { kind: 'pace', level, comparison, chart };
   }
 
-  const isNewLevel = level > FIRST_LEVEL && stay.length < lastDays(log, MONTH_DAYS, today).length;
+  const isNewLevel = level > FIRST_LEVEL && stay.length < month.length;
   if (isNewLevel) return { kind: 'climb', level, chart: levelChart(log, op, level) };
   return { kind: 'stay', level, since: stay[0]?.date ?? lastDay, chart };
 }

@@ -3,8 +3,10 @@ import { TASKS_PER_OPERATION } from '@/services/levels/levelRule';
 import { mean } from '@/services/numbers/averages';
 import { rowsUpTo } from '@/services/records/datedRows';
 import { comparePace, type Comparison } from './comparison';
+import { workoutCount } from './logScans';
+import type { LastingRecords } from './milestones';
 import { lastDays } from './periods';
-import { allLogged, workoutCount, type Log, type LoggedOperation } from './workoutLog';
+import { allLogged, type LoggedOperation } from './workoutLog';
 
 const WEEK = 7;
 
@@ -20,9 +22,11 @@ function percentRight(results: readonly LoggedOperation[]) {
   return Math.min(share < 1 ? 99 : 100, Math.round(100 * share));
 }
 
-/** After the first workout of every seventh day in the log: the last seven days and those before. */
-export function weekReview(log: Log, day: Day): WeekReview | undefined {
-  if (log.length % WEEK !== 0 || workoutCount(log.slice(-1)) !== 1) return undefined;
+/** After the first workout of every seventh workout day: the last seven days, and those before. */
+export function weekReview(records: LastingRecords, day: Day): WeekReview | undefined {
+  const { DayStat, WorkoutLog: log } = records;
+  const workoutDays = DayStat.filter(({ date, dailyDone }) => dailyDone && date <= day).length;
+  if (workoutDays % WEEK !== 0 || workoutCount(log.slice(-1)) !== 1) return undefined;
   const weekEnding = (last: Day) => allLogged(lastDays(rowsUpTo(log, last, WEEK), WEEK, last));
   const [earlier, later] = [weekEnding(shiftDay(day, -WEEK)), weekEnding(day)];
   if (earlier.length === 0) return undefined;

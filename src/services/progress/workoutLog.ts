@@ -1,10 +1,9 @@
 import { shiftDay, type Day } from '@/services/calendar/days';
 import { paceMs } from '@/services/learner/pace';
 import { TASKS_PER_OPERATION } from '@/services/levels/levelRule';
-import { total } from '@/services/numbers/averages';
 import { rowOn, rowsUpTo, withDatedRow } from '@/services/records/datedRows';
 import type { Attempt, Records } from '@/services/records/records';
-import { LEVELS, OPERATIONS, type Level, type Levels, type Operation } from '@/services/tasks/task';
+import { LEVELS, OPERATIONS, type Level, type Operation } from '@/services/tasks/task';
 
 // A workout is six digits for each operation: its level, its right answers, and four for the pace
 // in hundredths of a second. Zeros stand for what is unknown. Spaces part a day's workouts.
@@ -13,7 +12,7 @@ import { LEVELS, OPERATIONS, type Level, type Levels, type Operation } from '@/s
 const WORKOUT = '(?:[1-6][1-5](?!0000)\\d\\d\\d\\d|[0-6]00000)'.repeat(OPERATIONS.length);
 const PACKED = new RegExp(`^${WORKOUT}(?: ${WORKOUT})*$`);
 const UNKNOWN = '000000';
-const WORKOUT_STRIDE = UNKNOWN.length * OPERATIONS.length + 1;
+export const WORKOUT_STRIDE = UNKNOWN.length * OPERATIONS.length + 1;
 const PACE_UNIT_MS = 10;
 const MAX_PACE = 9999;
 
@@ -64,7 +63,7 @@ function unpacked(day: Day, op: Operation, workouts: string, at: number) {
   return level && { day, op, level, right: Number(workouts[at + 1]), paceMs };
 }
 
-const placeOf = (op: Operation) => OPERATIONS.indexOf(op) * UNKNOWN.length;
+export const placeOf = (op: Operation) => OPERATIONS.indexOf(op) * UNKNOWN.length;
 
 /** One operation's results, oldest first. */
 export function loggedOperations(log: Log, op: Operation): LoggedOperation[] {
@@ -80,50 +79,7 @@ export function loggedOperations(log: Log, op: Operation): LoggedOperation[] {
 
 export const allLogged = (log: Log) => OPERATIONS.flatMap((op) => loggedOperations(log, op));
 
-/** The geometric mean of the paces at one level, in which each right answer has one vote. */
-export function meanPace(results: readonly LoggedOperation[], level: Level): number | null {
-  const paced = results.filter((result) => result.level === level && result.paceMs !== null);
-  const logs = total(paced.map(({ right, paceMs }) => right * Math.log(paceMs ?? 1)));
-  return paced.length ? Math.exp(logs / total(paced.map(({ right }) => right))) : null;
-}
-
-// The rest may read all years, and so look at the digits without unpacking them.
-
-export const workoutCount = (log: Log) =>
-  log.reduce((count, { workouts }) => count + (workouts.length + 1) / WORKOUT_STRIDE, 0);
-
-/** The days that began at this level. */
-export function daysAtLevel(log: Log, op: Operation, level: Level): Log {
-  const [place, digit] = [placeOf(op), String(level)];
-  return log.filter(({ workouts }) => workouts[place] === digit);
-}
-
-/** The days since the last one that began at another level. */
-export function presentStay(log: Log, op: Operation, level: Level): Log {
-  const [place, sameOrUnknown] = [placeOf(op), `${level}0`];
-  const left = log.findLastIndex(({ workouts }) => !sameOrUnknown.includes(workouts.charAt(place)));
-  return log.slice(left + 1);
-}
-
-/** Matches a workout in which every operation's first two digits are as given. */
-const allFour = (levelAndRight: string) =>
-  new RegExp(`(?:^| )${`${levelAndRight}....`.repeat(OPERATIONS.length)}`);
-
-export function firstPerfectDay(log: Log): Day | undefined {
-  const perfect = allFour(`.${TASKS_PER_OPERATION}`);
-  return log.find(({ workouts }) => perfect.test(workouts))?.date;
-}
-
-/** The log has the levels that were played, so they were reached one workout earlier. */
-export function dayAllReached(log: Log, level: number, present: Levels): Day | undefined {
-  const atLevel = allFour(`[${level}-9].`);
-  const at = log.findIndex(({ workouts }) => atLevel.test(workouts));
-  const played = log[at];
-  if (played) return ((played.workouts.search(atLevel) === 0 && log[at - 1]) || played).date;
-  return OPERATIONS.every((op) => present[op] >= level) ? log.at(-1)?.date : undefined;
-}
-
-/** The quickest workout with every answer right. */
+/** The quickest workout with every answer right. Unpacks only that one, since it reads all years. */
 export function bestLogged(log: Log, op: Operation, level: Level): LoggedOperation | undefined {
   const place = placeOf(op);
   const allRight = `${level}${TASKS_PER_OPERATION}`;
