@@ -15,7 +15,7 @@ const LEAST_CHANGE = 0.05;
 const MOST_DAYS_A_SIDE = 10;
 
 /** The standard errors that a change has to exceed. Four cards are four chances of a false one. */
-export const BEYOND_NOISE = { allOperations: 2.2, oneOperation: 3 };
+export const BEYOND_NOISE = { allOperations: 2.2, oneOperation: 3.5 };
 
 export interface Comparison {
   change: 'faster' | 'slower' | 'unclear';
