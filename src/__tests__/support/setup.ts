@@ -1,9 +1,7 @@
 import * as fc from 'fast-check';
-import { setUpTests } from 'react-native-reanimated';
 import { device as mockDevice } from './fakeDevice';
 import { disk as mockDisk } from './fakeDisk';
 
-setUpTests();
 fc.configureGlobal({ seed: 20270106, numRuns: 100 });
 
 // A mock keeps all its calls and callers. Left to pile up, they hold every screen of every test,
@@ -12,7 +10,7 @@ afterEach(() => jest.clearAllMocks());
 // The preset's clock is a mock too, and React reads it for each view that it draws.
 performance.now = Date.now;
 // React keeps a stack for every element, and Jest would have 100 frames in each.
-Error.stackTraceLimit = 6;
+Error.stackTraceLimit = 4;
 
 // Only the device is faked: every test runs the real rules, store and screens.
 jest.mock('@react-native-async-storage/async-storage', () => mockDisk.api);
