@@ -10,6 +10,7 @@ const PATIENCE_MS = 30_000;
 /** A deliberate learner's look at a screen, after which no tap is taken for a stray one. */
 const LOOK_MS = 600;
 const KEYS = '123456789 0';
+const OFF_THE_PAD = { pageX: 0, pageY: 2 * FRAME.height };
 
 function learnerWith({ views, errors }) {
   async function until(what: string, find) {
@@ -26,7 +27,7 @@ function learnerWith({ views, errors }) {
       views.all().findLast(({ props }) => [props.testID, props.accessibilityLabel].includes(name))
     );
 
-  async function tap(name: string, spot = { pageX: 0, pageY: 0 }) {
+  async function tap(name: string, spot = OFF_THE_PAD) {
     const view = await see(name);
     const finger = { ...spot, identifier: 0, target: view.tag, timestamp: performance.now() };
     views.send(view, 'topTouchStart', { ...finger, changedTouches: [finger], touches: [finger] });
