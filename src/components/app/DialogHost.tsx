@@ -1,4 +1,4 @@
-import { useEffect, useLayoutEffect, useState } from 'react';
+import { useLayoutEffect, useState } from 'react';
 import { Modal, Platform, ScrollView, View } from 'react-native';
 import { useOldestDialog, type DialogProps } from '@/components/shared/Dialog';
 import { Tappable } from '@/components/shared/Tappable';
@@ -19,14 +19,12 @@ export function DialogHost() {
   const isOpen = dialog !== undefined && !isLeaving;
 
   useLayoutEffect(() => {
-    if (isOpen && Platform.OS === 'ios') return () => setIsLeaving(true);
+    if (!isOpen || Platform.OS !== 'ios') return;
+    return () => {
+      setIsLeaving(true);
+      setTimeout(setIsLeaving, LEAVING_MS, false);
+    };
   }, [isOpen]);
-
-  useEffect(() => {
-    if (!isLeaving) return;
-    const timer = setTimeout(setIsLeaving, LEAVING_MS, false);
-    return () => clearTimeout(timer);
-  }, [isLeaving]);
 
   return isOpen && <DialogModal {...dialog} />;
 }

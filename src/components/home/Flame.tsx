@@ -30,6 +30,5 @@ export function Flame({ lit, height, moving }: Props) {
       <Path d={CORE} {...paint(colors.flameCore)} />
     </Svg>
   );
-  if (!hasSettled) return picture;
-  return <Flicker on={lit && moving && !reducedMotion}>{picture}</Flicker>;
+  return hasSettled ? <Flicker on={lit && moving && !reducedMotion}>{picture}</Flicker> : picture;
 }
