@@ -18,7 +18,7 @@ const verdict = (level, right, median) =>
 test.each([
   [3, 5, 5000, 4, 'Division 3 → 4: Next: 282\u00a0÷\u00a06'],
   [3, 5, 5001, 3, 'Division: 0.1 s from level 4'],
-  [3, 4, 5800, 3, 'Division: 1 answer, 0.8 s to go'],
+  [3, 4, 5800, 3, 'Division: 1 wrong, 0.8 s over'],
   [3, 4, 1000, 3, 'Division: 1 answer from level 4'],
   [3, 3, 1000, 3, 'Division: 2 answers from level 4'],
   [3, 2, 1000, 2, 'Division 3 → 2: Next: 56\u00a0÷\u00a08'],

@@ -63,11 +63,9 @@ function outlookFor({ op, from, to, right, medianMs }: LevelOutcome): string {
   if (to !== from) return `Next: ${exampleWords(op, to)}`;
   if (from === TOP_LEVEL) return '';
   const overMs = shownMedianMs(medianMs, from) - targetMsOf(from);
-  const answers = right < TASKS_PER_OPERATION && counted(TASKS_PER_OPERATION - right, 'answer');
-  const time = overMs > 0 && inSeconds(overMs);
-  return answers && time
-    ? `${answers}, ${time} to go`
-    : `${answers || time} from level ${from + 1}`;
+  const wrong = TASKS_PER_OPERATION - right;
+  if (wrong > 0 && overMs > 0) return `${wrong} wrong, ${inSeconds(overMs)} over`;
+  return `${wrong > 0 ? counted(wrong, 'answer') : inSeconds(overMs)} from level ${from + 1}`;
 }
 
 export function verdictWords(verdict: LevelOutcome) {
