@@ -12,18 +12,18 @@ import { playDays } from '../player';
 /** Every kind of learner at every level, three times. */
 const LEARNERS = 126;
 
-/** What learners are told on day 30, either held at one level or moved by the level rule. */
+/** What learners are told in 30 days, either held at one level or moved by the level rule. */
 function told(seed: number, gain: number, isHeld: boolean) {
   return times(LEARNERS, (index) => {
     const random = randomFor(seed, 'trends', gain, index);
     const heldAt = isHeld ? LEVELS[index % LEVELS.length] : undefined;
     const learner = inventLearner(random, { ...kindAt(index), gain });
-    const { records, now, workoutId } = [...playDays(learner, random, { days: 30, heldAt })].at(-1);
-    const workout = findSession(records, workoutId);
-    return {
-      changes: paceChangesTold(records, dayOf(now)),
-      news: summarizeWorkout(records, workout, attemptsIn(records, workoutId), now).news,
-    };
+    const days = [...playDays(learner, random, { days: 30, heldAt })];
+    const summaries = days.map(({ records, now, workoutId: id }) =>
+      summarizeWorkout(records, findSession(records, id), attemptsIn(records, id), now)
+    );
+    const { records, now } = days.at(-1);
+    return { changes: paceChangesTold(records, dayOf(now)), summaries };
   });
 }
 
@@ -50,8 +50,11 @@ export function trends(seed: number): Table[] {
         misled('no gain, one level: Progress tells of a change', shareOf(held, isToldOfChange)),
         misled('no gain, moving levels: Progress does', shareOf(moving, isToldOfChange)),
         misled(
-          'no gain: the summary does',
-          shareOf([...held, ...moving], ({ news }) => news?.kind === 'pace')
+          'no gain: summaries of days 1 to 30 that do',
+          shareOf(
+            [...held, ...moving].flatMap(({ summaries }) => summaries),
+            ({ news }) => news?.kind === 'pace'
+          )
         ),
       ],
     },
