@@ -13,25 +13,35 @@ export interface Press {
   at: number;
 }
 
-let last: { control: string; spot: Press['spot']; actedAt: number } | undefined;
+/** The latest run of taps at one spot, and the control that it was aimed at, if any. */
+let run: { control: string | null; spot: Press['spot']; lastAt: number } | undefined;
 
 const isSameSpot = (one: Press['spot'], other: Press['spot']) =>
   one === 'focus' || other === 'focus'
     ? one === other
     : Math.hypot(one.x - other.x, one.y - other.y) < SAME_SPOT_POINTS;
 
+const continuesRun = ({ spot, at }: Press) =>
+  run !== undefined && at - run.lastAt < DOUBLE_TAP_MS && isSameSpot(spot, run.spot);
+
+/** A tap that does nothing keeps its run going, so that the taps after it do nothing either. */
+export function ignorePress(press: Press, now: number): false {
+  const control = (continuesRun(press) && run?.control) || null;
+  if (press.spot !== 'focus') run = { control, spot: press.spot, lastAt: now };
+  return false;
+}
+
 /**
- * Whether `control` may act on a press, now. It may not on the second half of a double tap that
- * began on another control: that press was aimed before the screen changed under it.
+ * Whether `control` may act on a press, now. It may not within a run of taps that began on another
+ * control: those were aimed before the screen changed under them.
  */
-export function admitPress(control: string, { spot, at }: Press, now: number): boolean {
-  const isSecondHalf = last && at - last.actedAt < DOUBLE_TAP_MS && isSameSpot(spot, last.spot);
-  if (isSecondHalf && last?.control !== control) return false;
-  last = { control, spot, actedAt: now };
+export function admitPress(control: string, press: Press, now: number): boolean {
+  if (continuesRun(press) && run?.control !== control) return ignorePress(press, now);
+  run = { control, spot: press.spot, lastAt: now };
   return true;
 }
 
 /** The next press is aimed anew, as when the learner has moved the focus. */
 export function forgetLastPress() {
-  last = undefined;
+  run = undefined;
 }

@@ -1,6 +1,6 @@
 import { useContext, useId } from 'react';
 import { monotonicMs } from '@/services/device/clock';
-import { admitPress, SETTLE_MS, type Press } from './presses';
+import { admitPress, ignorePress, SETTLE_MS, type Press } from './presses';
 import { SettlingSince, useShownAt } from './settling';
 import { usePressStart } from './usePressStart';
 
@@ -19,7 +19,7 @@ export function useMeantPress(control?: string) {
     const now = monotonicMs();
     const press = touch ?? { spot: 'focus', at: now };
     const settledAt = settlingSince ? settlingSince.current + SETTLE_MS : -Infinity;
-    if (press.at < Math.max(shownAt.current, settledAt)) return false;
+    if (press.at < Math.max(shownAt.current, settledAt)) return ignorePress(press, now);
     return admitPress(control ?? ownName, press, now);
   }
 
