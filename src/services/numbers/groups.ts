@@ -10,3 +10,10 @@ export function groupsOf<Item, Key>(
   });
   return groups;
 }
+
+/** The lowest rank first. Each item is ranked once. */
+export const sortedBy = <Item>(items: readonly Item[], rankOf: (item: Item) => number): Item[] =>
+  items
+    .map((item) => ({ item, rank: rankOf(item) }))
+    .sort((x, y) => x.rank - y.rank)
+    .map(({ item }) => item);

@@ -25,23 +25,24 @@ export function pairPool(xs: Span, ys: Span, make: (x: number, y: number) => Pro
   };
 }
 
-/**
- * Any accepted problem, each as likely as the next. The pool is shuffled only as far as it is read,
- * so that the search ends however few are accepted, or after `tries`.
- */
+/** Up to `count` of the pool's problems in random order. It is shuffled only as far as it is read. */
+export function* shuffledProblems(pool: Pool, random: Random, count: number): Generator<Problem> {
+  const swapped = new Map<number, number>();
+  for (let taken = 0; taken < Math.min(count, pool.size); taken++) {
+    const place = taken + Math.floor(random() * (pool.size - taken));
+    yield pool.at(swapped.get(place) ?? place);
+    swapped.set(place, swapped.get(taken) ?? taken);
+  }
+}
+
+/** Any accepted problem, each as likely as the next. It gives up after `tries`. */
 export function drawProblem(
   pool: Pool,
   random: Random,
   accepts: (problem: Problem) => boolean,
   tries = pool.size
 ): Problem | undefined {
-  const swapped = new Map<number, number>();
-  for (let tried = 0; tried < Math.min(tries, pool.size); tried++) {
-    const place = tried + Math.floor(random() * (pool.size - tried));
-    const problem = pool.at(swapped.get(place) ?? place);
-    if (accepts(problem)) return problem;
-    swapped.set(place, swapped.get(tried) ?? tried);
-  }
+  for (const problem of shuffledProblems(pool, random, tries)) if (accepts(problem)) return problem;
   return undefined;
 }
 

@@ -1,12 +1,9 @@
+import { sortedBy } from '@/services/numbers/groups';
+
 /** A source of numbers in [0, 1), such as `Math.random`. */
 export type Random = () => number;
 
-export function shuffled<T>(items: readonly T[], random: Random): T[] {
-  return items
-    .map((item) => ({ item, rank: random() }))
-    .sort((x, y) => x.rank - y.rank)
-    .map(({ item }) => item);
-}
+export const shuffled = <T>(items: readonly T[], random: Random): T[] => sortedBy(items, random);
 
 /** Merges the queues in random order, keeping the order within each. */
 export function interleaved<T>(queues: readonly (readonly T[])[], random: Random): T[] {
