@@ -1,7 +1,7 @@
 import type { Problem } from '@/services/tasks/task';
 import { CUES } from './cueWords';
 import { explain, explainBy, type Explanation } from './explain';
-import type { Slip } from './slips';
+import { nameSlip, type Slip } from './slips';
 import type { Step } from './steps';
 import { goodWorkingBy } from './workings';
 
@@ -19,6 +19,10 @@ const onThePad = ({ methodId, steps }: Explanation): Walkthrough | undefined =>
 
 /** The working that the task's card shows. Nothing for a task that has nothing to take apart. */
 export const walkthroughOf = (problem: Problem, slip?: Slip) => onThePad(explain(problem, slip));
+
+/** The same for an answered task, whose slip decides the working. */
+export const walkthroughAfter = (problem: Problem, typed?: number | null) =>
+  walkthroughOf(problem, typeof typed === 'number' ? nameSlip(problem, typed) : undefined);
 
 /** Nothing unless that method is a good one for the task. */
 export function walkthroughBy(problem: Problem, methodId: string): Walkthrough | undefined {

@@ -13,6 +13,9 @@ export interface PanelLayout {
   /** The answer stands beside the task instead of under it. */
   isOneLine: boolean;
   noteHeight: number;
+  /** The room that it has. */
+  width: number;
+  height: number;
 }
 
 export interface RoundLayout {
@@ -35,6 +38,8 @@ const SPARE_HEIGHT = 52;
 const SIDE_MARGINS = 32;
 const LINE_GAPS = 8;
 
+export const LEAST_PANEL_HEIGHT = TASK_SIZE.least * SLOT_EMS.height + NOTE_HEIGHT.least;
+
 const clamp = (value: number, { least, most }: { least: number; most: number }) =>
   Math.max(least, Math.min(most, Math.round(value)));
 
@@ -42,17 +47,21 @@ const heightOf = ({ keyHeight, keyGap, marginBelow }: PadLayout) =>
   PAD_ROWS.length * (keyHeight + keyGap) + marginBelow;
 
 /** The answer stands under the task, unless that makes both small. */
-function panelIn(width: number, height: number): PanelLayout {
-  const noteHeight = clamp(height * 0.4 - 8, NOTE_HEIGHT);
+export function panelIn(
+  width: number,
+  height: number,
+  taskEms = TASK_EMS.width,
+  noteHeight = clamp(height * 0.4 - 8, NOTE_HEIGHT)
+): PanelLayout {
   const [across, down] = [width - SIDE_MARGINS, height - noteHeight];
   const stacked = Math.min(
-    across / TASK_EMS.width,
+    across / taskEms,
     (down - LINE_GAPS) / (TASK_EMS.height + SLOT_EMS.height)
   );
-  const oneLine = Math.min(across / (TASK_EMS.width + SLOT_EMS.width), down / SLOT_EMS.height);
+  const oneLine = Math.min(across / (taskEms + SLOT_EMS.width), down / SLOT_EMS.height);
   const isOneLine = stacked < Math.min(oneLine, TASK_SIZE.roomy);
   const size = Math.floor(Math.min(TASK_SIZE.most, isOneLine ? oneLine : stacked));
-  return { size, isOneLine, noteHeight };
+  return { size, isOneLine, noteHeight, width, height };
 }
 
 /**
@@ -78,7 +87,7 @@ export function roundLayout({ width, height }: { width: number; height: number }
   }
 
   const tight = { isBesideTask, keyHeight: KEY_HEIGHT.least, keyGap: 4, marginBelow: 4 };
-  const leastAbove = HEADER_HEIGHT + TASK_SIZE.least * SLOT_EMS.height + NOTE_HEIGHT.least;
+  const leastAbove = HEADER_HEIGHT + LEAST_PANEL_HEIGHT;
   const excess = Math.max(0, heightOf(tight) + (isBesideTask ? 0 : leastAbove) - height);
   const pad = { ...tight, keyHeight: tight.keyHeight - Math.ceil(excess / PAD_ROWS.length) };
   return { isTight: true, pad, panel: panelWith(pad, 0) };
