@@ -1,14 +1,14 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/shared/Icon';
+import { ProgressBar } from '@/components/shared/ProgressBar';
 import { Spread } from '@/components/shared/Spread';
 import { Text } from '@/components/shared/Text';
 import type { Day } from '@/services/calendar/days';
 import type { Milestone } from '@/services/progress/milestones';
 import { milestoneState, milestoneTitle } from '@/services/progress/milestoneWords';
-import { RADIUS, SPACE, themedStyles } from '@/theme';
+import { SPACE } from '@/theme';
 
 export function MilestoneRow({ milestone, today }: { milestone: Milestone; today: Day }) {
-  const styles = useStyles();
   const { reachedOn, way } = milestone;
   return (
     <View accessible style={styles.row}>
@@ -20,19 +20,13 @@ export function MilestoneRow({ milestone, today }: { milestone: Milestone; today
             {milestoneState(milestone, today)}
           </Text>
         </Spread>
-        {way && (
-          <View style={styles.track}>
-            <View style={[styles.done, { width: `${(100 * way.count) / way.of}%` }]} />
-          </View>
-        )}
+        {way && <ProgressBar fraction={way.count / way.of} />}
       </View>
     </View>
   );
 }
 
-const useStyles = themedStyles((colors) => ({
+const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACE.sm, paddingVertical: SPACE.xs },
   words: { flex: 1, gap: 6 },
-  track: { borderRadius: RADIUS.pill, backgroundColor: colors.hairline },
-  done: { height: 6, borderRadius: RADIUS.pill, backgroundColor: colors.accent },
-}));
+});
