@@ -104,7 +104,7 @@ test('a screen reader hears each task and result of a whole workout', async ({ l
     const [, a, word, b] = /^(\d+) (plus|minus|times|divided by) (\d+)$/.exec(await hear());
     const answer = solve(`${a} ${SIGNS[word]} ${b}`);
     const right = index !== 3;
-    await learner.wait(250);
+    await learner.wait(300);
     // A screen reader activates a button with a click that no pointer made.
     for (const digit of String(right ? answer : wrongFor(answer))) {
       await learner.button(digit).dispatchEvent('click');

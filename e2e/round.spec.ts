@@ -81,7 +81,7 @@ test('a sprint skips by key, and its summary ignores a thumb still typing', asyn
   await learner.press('Practice', '60-second sprint', 'Start');
   for (const key of ['s', 'ArrowRight']) {
     await page.keyboard.press(key);
-    await learner.wait(450);
+    await learner.wait(500);
   }
   await page.clock.fastForward(60_000);
   await expect(learner.text('Skipped').locator('..')).toHaveText('Skipped2');

@@ -1,58 +1,53 @@
-import { solve } from '../src/__tests__/support/arithmetic';
-import { Pupil, weakAt } from '../src/__tests__/support/pupil';
-import { usesSkill } from '../src/services/skills/skills';
-import { effortOf } from '../src/services/tasks/effort';
-import { problemOf, type Operation } from '../src/services/tasks/task';
+import { asStored } from '../src/__tests__/support/histories';
+import { needs, Pupil, usualMs, weakAt } from '../src/__tests__/support/pupil';
+import { problemFrom } from '../src/__tests__/support/taskSamples';
 import { expect, test } from './learner';
 
-const SIGNS: Record<string, Operation> = { '+': 'add', '−': 'sub', '×': 'mul', '÷': 'div' };
+const unhurried = (task: string) => ({ thinkMs: 3000 + usualMs(problemFrom(task)) });
 
-function problemIn(task: string) {
-  const [a, sign, b] = task.split(' ');
-  return problemOf(SIGNS[sign], Number(a), Number(b));
-}
-
-const fluently = (task: string) => ({ thinkMs: Math.round(800 * effortOf(problemIn(task))) });
-
-test('a weak skill: its card, its example, its round, and its recovery', async ({ learner }) => {
-  const { Attempt, Session, OperationLevel, DayStat } = new Pupil(1, 3).train(
-    7,
-    weakAt('borrowing')
-  ).records;
-  await learner.open({ records: { Attempt, Session, OperationLevel, DayStat } });
-  const card = learner.id('weak-skill').filter({ visible: true });
+test('an upgrade brings a focus, which is trained for three days and then ends', async ({
+  learner,
+}) => {
+  const { Entitlement, ...records } = new Pupil(1, 2).train(7, weakAt('borrowing')).records;
+  await learner.open({ raw: asStored(records, 2) });
+  const step = learner.id('next-step').filter({ visible: true });
 
   await learner.press('Progress');
-  await expect(card).toContainText(/Borrowing1\d of 20 right and .+ for your other subtractions\./);
-
-  await learner.press(/^Work on this/);
-  const misses = Attempt.slice(-100).filter((attempt) => !attempt.correct);
-  const [miss] = misses.reverse().sort((x, y) => effortOf(x) - effortOf(y));
-  await expect(learner.text(`You typed ${miss.typed}. It is ${miss.answer}.`)).toBeVisible();
-  await expect(learner.id('worked-steps')).toContainText(`${miss.answer}`);
-
-  await learner.press('Practise this');
-  const tasks = await learner.answerMany(20, fluently);
-  expect(tasks.filter((task) => usesSkill(problemIn(task), 'borrowing'))).toHaveLength(20);
-  expect([tasks[0], tasks[19]].map((task) => `${solve(task)}`.length)).toEqual([1, 2]);
-  await expect(learner.id('practised-skill')).toContainText('At your level: 8 of 8 right');
-  await expect(learner.button('Go again')).toBeVisible();
-
-  await learner.press('Home', 'Progress');
-  await expect(card).toBeVisible();
+  await expect(learner.id('weak-skill')).toContainText(/day 1 of 3Borrowing.+These tasks/);
   await learner.press('Back');
 
-  const recovered = learner.id('recovered-skill');
-  for (let workouts = 0; workouts < 10 && !(await recovered.count()); workouts++) {
-    if (workouts > 0) await learner.press('Home');
-    await learner.doWorkout(fluently);
-    await learner.id('summary-score').waitFor();
-  }
-  await expect(recovered).toContainText('You have caught up on borrowing');
-  await expect(card).toHaveCount(0);
+  await learner.doWorkout(unhurried);
+  await expect(step).toContainText('BorrowingYour focus, day 2 of 3');
+  await learner.press('Train your focus');
+  expect((await learner.doSteps()).length).toBeGreaterThanOrEqual(4);
+  await expect(learner.id('round-progress')).toHaveText('2/10');
+  const tasks = await learner.answerMany(8);
+  expect(tasks.filter((task) => needs(problemFrom(task), 'borrowing'))).toHaveLength(8);
+  await learner.press('Back');
+  await expect(step).toContainText('Done');
 
-  await learner.press('Home');
-  await learner.doWorkout(fluently);
-  await learner.id('summary-score').waitFor();
-  await expect(recovered).toHaveCount(0);
+  await learner.reopen('2027-01-07T10:00:00+01:00');
+  await learner.doWorkout(unhurried);
+  await expect(step).toContainText('day 3 of 3');
+
+  await learner.reopen('2027-01-12T10:00:00+01:00');
+  await learner.doWorkout(unhurried);
+  await expect(learner.id('focus-result')).toContainText(
+    /Borrowing, level 2Before4 of 12 missed.+Since0 of \d missed/
+  );
+  await expect(step).not.toContainText('Borrowing');
+  await learner.press('Home', 'Progress');
+  await expect(learner.id('weak-skill')).toHaveCount(0);
+});
+
+test('a table’s page opens each fact, and teaches the chosen one step by step', async ({
+  learner,
+}) => {
+  await learner.open();
+  await learner.press(/^Multiplication: level/, /^The 7 times table/, '9 times 7 equals 63');
+  await expect(learner.id('worked-steps')).toHaveText('10 × 7 = 7070 − 7 = 63');
+  await learner.press('Step by step');
+  expect((await learner.doSteps()).slice(0, 2)).toEqual(['10 × 7', '70 − 7']);
+  expect(await learner.answerMany(1)).toEqual(['9 × 7']);
+  await expect(learner.button('9 times 7 equals 63')).toHaveAttribute('aria-pressed', 'true');
 });

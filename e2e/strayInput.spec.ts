@@ -142,7 +142,10 @@ test('Enter, doubled or held, presses one button; after Tab it presses the next 
   await expect(learner.id('workout-state')).toBeVisible();
 });
 
-test('the browser’s Back passes no older summary', async ({ learner, page }) => {
+test('the browser’s Back leads to the summary that a round was begun from', async ({
+  learner,
+  page,
+}) => {
   await learner.open();
   await learner.doWorkout((_, index) => ({ right: index > 0 }));
   await learner.press('Practise these');
@@ -151,7 +154,10 @@ test('the browser’s Back passes no older summary', async ({ learner, page }) =
   await expect(learner.id('summary-score')).toHaveText('19/20');
   await learner.press('Practise these');
   await learner.answerMany(1);
-  await expect(learner.id('summary-score')).toHaveText('1/1');
+  await expect(learner.id('summary-score')).toHaveText(['19/20', '1/1']);
+  await learner.look();
+  await page.evaluate(() => history.back());
+  await expect(learner.id('summary-score')).toHaveText(['19/20']);
   await learner.look();
   await page.evaluate(() => history.back());
   await expect(learner.id('workout-state')).toBeVisible();

@@ -24,7 +24,7 @@ test('slow right answers show their time and steps, and can be practised', async
   await expect(learner.page.getByLabel('Division stays at 6')).toBeVisible();
   await learner.press('Practise these');
   expect(await learner.answerMany(1)).toEqual([tasks[7]]);
-  await expect(learner.id('summary-score')).toHaveText('1/1');
+  await expect(learner.id('summary-score')).toHaveText(['20/20', '1/1']);
 });
 
 test('at 320 × 568 the next step starts on the first screen, below rises, news and the weeks', async ({
@@ -37,7 +37,7 @@ test('at 320 × 568 the next step starts on the first screen, below rises, news 
   await expect(learner.id('summary-news')).toHaveText('Milestone: All four at level 6');
   await expect(learner.text('Multiplication 5 → 6')).toBeInViewport({ ratio: 1 });
   await expect(learner.id('week-review')).toBeInViewport({ ratio: 1 });
-  await expect(learner.button('Train again')).toBeInViewport();
+  await expect(learner.text('Another workout')).toBeInViewport({ ratio: 1 });
 });
 
 test('a workout finished just after midnight says that it counted for yesterday', async ({

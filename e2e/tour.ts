@@ -1,8 +1,9 @@
 import { solve, wrongFor } from '../src/__tests__/support/arithmetic';
 import { course, rightIn } from '../src/__tests__/support/courses';
 import { at, played } from '../src/__tests__/support/histories';
+import { needs } from '../src/__tests__/support/pupil';
 import { seededRandom } from '../src/__tests__/support/seeded';
-import { usesSkill } from '../src/services/skills/skills';
+import { withFirstFocus } from '../src/services/focus/focus';
 import { problemOf } from '../src/services/tasks/task';
 import { NOW, type Learner } from './learner';
 
@@ -10,12 +11,13 @@ import { NOW, type Learner } from './learner';
 function aMonthOfTraining() {
   const random = seededRandom(5);
   function answer(task, day) {
-    const isHard = usesSkill(task, 'borrowing');
+    const isHard = needs(task, 'borrowing');
     const paceMs = (isHard ? 8000 : 6200 - 60 * day) * (0.8 + 0.4 * random());
     const isMissed = random() < (isHard ? 0.3 : 0.06);
     return { ...rightIn(paceMs), ...(isMissed && { outcome: 'wrong' }) };
   }
   let { records } = course({ days: 31, heldAt: 3, answer, workoutsOn: (day) => Number(day < 30) });
+  records = withFirstFocus({ ...records, Focus: [] }, at(NOW));
   for (const [day, rounds] of Object.entries({
     '2026-12-26': 1,
     '2026-12-29': 2,
@@ -37,7 +39,7 @@ function aMonthOfTraining() {
 
 function thinkMsFor(task: string) {
   const [a, b] = task.match(/\d+/g).map(Number);
-  if (task.includes('−')) return usesSkill(problemOf('sub', a, b), 'borrowing') ? 9500 : 2900;
+  if (task.includes('−')) return needs(problemOf('sub', a, b), 'borrowing') ? 9500 : 2900;
   return task.includes('÷') ? 5800 : 3400;
 }
 
@@ -68,6 +70,12 @@ export async function tour(learner: Learner, look: (name: string) => Promise<voi
   await look('summary');
   await learner.id('missed-task').last().scrollIntoViewIfNeeded();
   await look('summary-misses');
+  await learner.press('Step by step');
+  await learner.answer();
+  await look('step');
+  await learner.doSteps();
+  await learner.answerMany(1);
+  await look('summary-ticked');
   await learner.press('Home');
   await look('home');
   await learner.press('Progress');
@@ -81,14 +89,19 @@ export async function tour(learner: Learner, look: (name: string) => Promise<voi
   await look('operation');
   await learner.text('Your bests').scrollIntoViewIfNeeded();
   await look('operation-skills');
-  await learner.press('Back', /^Current streak/);
+  await learner.press(/^The 7 times table/);
+  await look('table');
+  await learner.press('Back', 'Back', /^Current streak/);
   await look('streaks');
-  await learner.press('Back', /^Work on this/);
+  await learner.press('Back', /^Your focus/);
   await look('skill');
   await learner.press('Practise this');
-  await learner.answerMany(20, (_, index) => ({ right: index !== 15, thinkMs: 3000 }));
+  await learner.doSteps();
+  await learner.answerMany(8, (_, index) => ({ right: index !== 5, thinkMs: 3000 }));
   await look('skill-summary');
-  await learner.press('Home', 'Practice', '60-second sprint');
+  await learner.press('Home');
+  await look('home-at-rest');
+  await learner.press('Practice', '60-second sprint');
   await look('practice');
   await learner.press('Start');
   await learner.answerMany(3, () => ({ thinkMs: 2000 }));

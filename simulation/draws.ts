@@ -1,11 +1,11 @@
 import { dayOf } from '@/services/calendar/days';
-import { weakSkill } from '@/services/focus/diagnosis';
 import { currentLevels, TASKS_PER_OPERATION } from '@/services/levels/levelRule';
 import { levelPool, liesInLevel } from '@/services/levels/levelTable';
 import { newSession, type PlanSources, type RoundPlan } from '@/services/planning/newSession';
 import { isDue, openMisses } from '@/services/planning/returningMisses';
 import { planRound } from '@/services/planning/roundPlan';
 import type { Records } from '@/services/records/records';
+import { alone } from '@/services/round/questions';
 import { drawProblems } from '@/services/tasks/pool';
 import { factKey, OPERATIONS, taskOf } from '@/services/tasks/task';
 
@@ -28,9 +28,8 @@ export const evenDraw: Draw = (records, sources) => {
       .concat(returning ?? [])
       .map((problem) => taskOf({ ...problem, level }));
   });
-  const skill = weakSkill(records)?.skill;
-  const session = newSession({ kind: 'daily', op: 'mix', skill }, sources);
-  return { session, tasks, answeredBefore: 0 };
+  const session = newSession({ kind: 'daily', op: 'mix' }, sources);
+  return { session, questions: tasks.map(alone), answeredBefore: 0 };
 };
 
 /** In the order of the tables' columns. */

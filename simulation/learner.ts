@@ -59,6 +59,17 @@ export const KINDS = {
   keen: { keenness: 0.5 },
 } satisfies Record<string, Partial<Traits>>;
 
+/** Three learners whose days are followed one by one. */
+export const PORTRAITS: Record<string, Partial<Traits>> = {
+  quick: KINDS.quick,
+  slow: { slowness: 3.2, errorRate: 0.01, gain: 0.2 },
+  struggling: {
+    slowness: 1.3,
+    errorRate: 0.05,
+    weaknesses: [{ skill: 'borrowing', ...WEAKNESSES.strong }],
+  },
+};
+
 /** The kinds in turn, so that every sample holds them all. */
 export const kindAt = (index: number): Partial<Traits> =>
   Object.values(KINDS)[index % Object.keys(KINDS).length];

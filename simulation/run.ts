@@ -3,12 +3,11 @@ import { parseArgs, promisify } from 'node:util';
 import { asMarkdown } from '../bench/report';
 import { climb } from './measures/climb';
 import { fairness } from './measures/fairness';
-import { falseCards } from './measures/falseCards';
-import { naming } from './measures/naming';
-import { recovery } from './measures/recovery';
+import { focus } from './measures/focus';
+import { cards, nextSteps } from './measures/nextSteps';
 import { trends } from './measures/trends';
 
-const MEASURES = { naming, falseCards, recovery, fairness, climb, trends };
+const MEASURES = { focus, nextSteps, fairness, climb, trends, cards };
 
 const { values, positionals } = parseArgs({
   allowPositionals: true,

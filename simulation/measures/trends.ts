@@ -9,8 +9,8 @@ import { inventLearner, kindAt } from '../learner';
 import { paceChangesTold } from '../paceTold';
 import { playDays } from '../player';
 
-/** Every kind of learner at every level, three times. */
-const LEARNERS = 126;
+/** Every kind of learner at every level, ten times. */
+const LEARNERS = 420;
 
 /** What learners are told in 30 days, either held at one level or moved by the level rule. */
 function told(seed: number, gain: number, isHeld: boolean) {

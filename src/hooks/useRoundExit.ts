@@ -1,8 +1,8 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useCallback, useEffect, useState } from 'react';
 import { endingOf, hasTasksLeft } from '@/services/round/roundMachine';
-import { useTrainer } from '@/store/trainerStore';
-import { pushWithout } from './pushWithout';
+import { trainer, useTrainer } from '@/store/trainerStore';
+import { outOfRound } from './roundRoutes';
 
 /** Asks before any way back out of a round, and leaves the screen once the round has ended. */
 export function useRoundExit() {
@@ -10,7 +10,6 @@ export function useRoundExit() {
   const [asking, setAsking] = useState(false);
   const askToQuit = useCallback(() => setAsking(true), []);
   const ending = useTrainer(({ round }) => (round ? endingOf(round) : 'quit'));
-  const sessionId = useTrainer(({ round }) => round?.sessionId);
   const isAskingToQuit = useTrainer(
     ({ round }) => asking && !ending && round !== null && hasTasksLeft(round)
   );
@@ -18,12 +17,10 @@ export function useRoundExit() {
   usePreventRemove(!ending, askToQuit);
 
   useEffect(() => {
-    if (ending === 'over') {
-      const summary = { name: 'Summary', params: { sessionId, followsRound: true } };
-      // It replaces the summary that the round was begun from too, so that they don't pile up.
-      navigation.dispatch(pushWithout(['Round', 'Summary'], summary));
-    } else if (ending) navigation.goBack();
-  }, [ending, navigation, sessionId]);
+    const { round, records } = trainer();
+    if (round && ending === 'over') navigation.dispatch(outOfRound(round, records));
+    else if (ending) navigation.goBack();
+  }, [ending, navigation]);
 
   return { isAskingToQuit, askToQuit, keepGoing: () => setAsking(false) };
 }

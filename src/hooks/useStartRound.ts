@@ -1,11 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
-import type { RoundRequest } from '@/services/planning/roundPlan';
+import type { RoundRequest } from '@/services/planning/roundRequest';
 import { trainer } from '@/store/trainerStore';
-import { pushWithout } from './pushWithout';
-
-/** The screens that a round replaces, so that leaving it does not lead back to them. */
-const PASSED_THROUGH = ['Paywall', 'Skill'];
+import { intoRound } from './roundRoutes';
 
 /** The gate in front of every round: it opens the round, or the paywall first. */
 export function useStartRound() {
@@ -14,7 +11,7 @@ export function useStartRound() {
     (request: RoundRequest) => {
       const result = trainer().beginRound(request);
       if (result === 'locked') navigation.navigate('Paywall', { wanted: request });
-      if (result === 'begun') navigation.dispatch(pushWithout(PASSED_THROUGH, { name: 'Round' }));
+      if (result === 'begun') navigation.dispatch(intoRound);
     },
     [navigation]
   );

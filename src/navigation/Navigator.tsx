@@ -36,11 +36,17 @@ const BROWSER_HISTORY: LinkingOptions<Routes> = {
 /** Android mounts the app again on a change of text size, display size or language. */
 const BACK_IN_THE_ROUND = { routes: [{ name: 'Home' }, { name: 'Round' }] };
 
-function screenLayout({ route, children }: { route: { params?: object }; children: ReactElement }) {
-  // A thumb may still be typing when a round ends.
-  const followsRound = route.params && 'followsRound' in route.params;
-  return <ScreenFocus>{followsRound ? <Settling>{children}</Settling> : children}</ScreenFocus>;
+interface LayoutProps {
+  route: { params?: object & { afterRound?: string } };
+  children: ReactElement;
 }
+
+// A thumb may still be typing when a round ends.
+const screenLayout = ({ route, children }: LayoutProps) => (
+  <ScreenFocus>
+    <Settling occasion={route.params?.afterRound ?? null}>{children}</Settling>
+  </ScreenFocus>
+);
 
 export function Navigator() {
   const { page } = usePalette();

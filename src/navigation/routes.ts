@@ -1,14 +1,14 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { LegalTopic } from '@/services/billing/legalTexts';
-import type { RoundRequest } from '@/services/planning/roundPlan';
+import type { RoundRequest } from '@/services/planning/roundRequest';
 import type { SkillId } from '@/services/skills/skillIds';
 import type { Operation, TrickId } from '@/services/tasks/task';
 
 export type Routes = {
   Home: undefined;
   Round: undefined;
-  /** After a round, the summary takes no press for a moment. */
-  Summary: { sessionId: string; followsRound?: true };
+  /** `afterRound` names a round that has just ended here, so that no press is taken for a moment. */
+  Summary: { sessionId: string; afterRound?: string };
   Progress: undefined;
   Operation: { op: Operation };
   Streaks: undefined;

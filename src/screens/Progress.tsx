@@ -6,7 +6,7 @@ import { OperationCard } from '@/components/progress/OperationCard';
 import { StreakTiles } from '@/components/progress/StreakTiles';
 import { Message } from '@/components/shared/Message';
 import { Page } from '@/components/shared/Page';
-import { WeakSkillCard } from '@/components/skill/WeakSkillCard';
+import { FocusCard } from '@/components/skill/FocusCard';
 import { useRecords } from '@/hooks/useRecords';
 import { useStartRound } from '@/hooks/useStartRound';
 import type { ScreenProps } from '@/navigation/routes';
@@ -18,7 +18,7 @@ export function Progress({ navigation }: ScreenProps<'Progress'>) {
   const today = dayOf(now);
   const startRound = useStartRound();
   const overview = useMemo(() => progressOverview(records, now), [records, now]);
-  const weak = overview?.weak;
+  const focus = overview?.focus;
 
   return (
     <Page title="Progress" onBack={navigation.goBack}>
@@ -27,10 +27,10 @@ export function Progress({ navigation }: ScreenProps<'Progress'>) {
           <StreakTiles {...overview.streak} onOpen={() => navigation.navigate('Streaks')} />
           <FortnightCard {...overview.fortnight} />
           <JourneyCard journey={overview.journey} today={today} />
-          {weak && (
-            <WeakSkillCard
-              finding={weak}
-              onOpen={() => navigation.navigate('Skill', { skill: weak.skill })}
+          {focus && (
+            <FocusCard
+              focus={focus}
+              onOpen={() => navigation.navigate('Skill', { skill: focus.skill })}
             />
           )}
           <MilestoneCard

@@ -1,45 +1,54 @@
+import { useMemo, useState } from 'react';
 import { Button } from '@/components/shared/Button';
 import { Card } from '@/components/shared/Card';
 import { Page } from '@/components/shared/Page';
-import { Text } from '@/components/shared/Text';
-import { SkillExample } from '@/components/skill/SkillExample';
+import { MathText } from '@/components/shared/Text';
+import { FactGrid } from '@/components/skill/FactGrid';
+import { MathSentence } from '@/components/working/MathSentence';
+import { WorkedSteps } from '@/components/working/WorkedSteps';
 import { useRecords } from '@/hooks/useRecords';
 import { useStartRound } from '@/hooks/useStartRound';
 import type { ScreenProps } from '@/navigation/routes';
-import { skillLesson } from '@/services/focus/skillLesson';
-import { evidenceWords, figureWords } from '@/services/focus/skillWords';
-import { SKILLS } from '@/services/skills/skills';
+import { walkthroughOf } from '@/services/coaching/walkthrough';
+import { skillOverview } from '@/services/overviews/skillOverview';
+import { SKILL_WORDS } from '@/services/skills/skillWords';
+import { writtenTask } from '@/services/tasks/taskWords';
 
 export function Skill({ navigation, route: { params } }: ScreenProps<'Skill'>) {
   const { skill } = params;
-  const { name, meaning } = SKILLS[skill];
-  const { figures, finding, example, attempt } = skillLesson(useRecords().records, skill);
+  const { name, idea } = SKILL_WORDS[skill];
+  const { records } = useRecords();
+  const { example, facts } = useMemo(() => skillOverview(records, skill), [records, skill]);
+  const [shown, show] = useState(example);
   const startRound = useStartRound();
+  const task = walkthroughOf(shown) ? shown : example;
 
   return (
     <Page
       title={name}
       onBack={navigation.goBack}
       footer={
-        <Button wide label="Practise this" onPress={() => startRound({ kind: 'skill', skill })} />
+        <>
+          <Button
+            wide
+            label="Practise this"
+            look="secondary"
+            onPress={() => startRound({ kind: 'skill', skill })}
+          />
+          <Button
+            wide
+            label="Step by step"
+            onPress={() => startRound({ kind: 'stepByStep', task, skill })}
+          />
+        </>
       }
     >
-      <Text tone="quietText">{meaning}</Text>
-      <SkillExample example={example} attempt={attempt} />
-      {figures.answered > 0 && (
-        <Card>
-          <Text preset="label" tone="accent">
-            Your recent answers
-          </Text>
-          <Text>{finding ? evidenceWords(finding) : `${figureWords(figures)}.`}</Text>
-          <Text preset="small" tone="quietText">
-            Times are typical of your right answers. Mistyped keys and long pauses are left out.
-          </Text>
-        </Card>
-      )}
-      <Text preset="small" tone="quietText" centered>
-        Practice is 20 tasks, starting with the simplest. It moves no level.
-      </Text>
+      <MathSentence preset="body">{idea}</MathSentence>
+      {facts.length > 0 && <FactGrid facts={facts} chosen={shown} onChoose={show} />}
+      <Card aria-live="polite">
+        <MathText preset="title">{writtenTask(shown)}</MathText>
+        <WorkedSteps problem={shown} />
+      </Card>
     </Page>
   );
 }

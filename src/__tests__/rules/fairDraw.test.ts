@@ -1,18 +1,20 @@
 import * as fc from 'fast-check';
-import { weakSkill } from '@/services/focus/diagnosis';
+import { currentFocus } from '@/services/focus/focus';
 import { levelPool } from '@/services/levels/levelTable';
 import { effortBands, nearestBand } from '@/services/planning/effortBands';
 import { openMisses } from '@/services/planning/returningMisses';
-import { planRound, type RoundRequest } from '@/services/planning/roundPlan';
+import { planRound } from '@/services/planning/roundPlan';
+import type { RoundRequest } from '@/services/planning/roundRequest';
 import { drawWorkout } from '@/services/planning/workoutTasks';
+import { tasksIn } from '@/services/round/questions';
 import { SKILL_IDS } from '@/services/skills/skillIds';
-import { carriesOrBorrows, isTrivial, SKILLS, usesSkill } from '@/services/skills/skills';
+import { carriesOrBorrows, isTrivial, SKILLS } from '@/services/skills/skills';
 import { effortOf } from '@/services/tasks/effort';
 import { drawProblem } from '@/services/tasks/pool';
 import { spaced } from '@/services/tasks/spacing';
 import { factKey, LEVELS, OPERATIONS, problemOf, TRICK_IDS } from '@/services/tasks/task';
 import { at } from '../support/histories';
-import { farOff, heldAt, Pupil, weakAt } from '../support/pupil';
+import { farOff, heldAt, needs, Pupil, weakAt } from '../support/pupil';
 import { seededRandom } from '../support/seeded';
 import { tableOperands } from '../support/specRanges';
 
@@ -66,7 +68,7 @@ describe('order', () => {
     fc.assert(
       fc.property(fc.integer(), fc.constantFrom(1, 1, 2, 5), request, (seed, level, wanted) => {
         const sources = { now, random: seededRandom(seed), newId: () => 'id' };
-        expect(clashesIn(planRound(heldAt(level), wanted, sources).tasks)).toEqual([]);
+        expect(clashesIn(tasksIn(planRound(heldAt(level), wanted, sources).questions))).toEqual([]);
       }),
       { numRuns: 400 }
     );
@@ -137,7 +139,9 @@ describe.each(LEVELS)('workouts at level %i', (level) => {
 test.each([
   [1, 0, OPERATIONS],
   [1, 10, OPERATIONS],
+  [2, 0, ['mul', 'div']],
   [2, 10, ['mul', 'div']],
+  [3, 0, ['mul', 'div']],
   [3, 10, ['mul', 'div']],
 ] as const)('every task of level %i comes up after %i workouts', (level, workouts, ops) => {
   const asked = workoutsFrom(new Pupil(level, level).train(workouts).records, 1500).flat();
@@ -166,14 +170,14 @@ test.each(SKILL_IDS)(
     fc.assert(
       fc.property(fc.integer(), fc.integer({ min: 3, max: 6 }), (seed, level) => {
         const habit = weakAt(skill);
-        const pupil = new Pupil(seed, level as never).train(10, habit);
-        fc.pre(weakSkill(pupil.records)?.skill === skill);
+        const pupil = new Pupil(seed, level as never).trainUntilFocus(habit);
+        fc.pre(currentFocus(pupil.records)?.skill === skill);
         const missed = openMisses(pupil.records, pupil.now);
         const tasks = pupil.play(habit);
         expect(pupil.records.Session.at(-1).skill).toBe(skill);
         expect(new Set(tasks.map(familyOf)).size).toBe(20);
         for (const op of SKILLS[skill].ops) {
-          const aimed = of(op, tasks).filter((task) => usesSkill(task, skill));
+          const aimed = of(op, tasks).filter((task) => needs(task, skill));
           expect(aimed.length).toBeGreaterThanOrEqual(2);
           expect(aimed.some((task) => !missed.has(factKey(task)))).toBe(true);
         }
@@ -184,10 +188,10 @@ test.each(SKILL_IDS)(
 );
 
 test.each([1, 2] as const)('the few facts of a table at level %i are shared out', (level) => {
-  const slowAtSevens = (task, ms) => usesSkill(task, 'table-7') && { ms: 2 * ms };
-  const pupil = new Pupil(1, level).train(10, slowAtSevens);
-  for (let day = 0; day < 10; day++) {
-    const aimed = pupil.play(slowAtSevens).filter((task) => usesSkill(task, 'table-7'));
+  const slowAtSevens = (task, ms) => needs(task, 'table-7') && { ms: 2 * ms };
+  const pupil = new Pupil(1, level).trainUntilFocus(slowAtSevens);
+  for (let day = 0; day < 3; day++) {
+    const aimed = pupil.play(slowAtSevens).filter((task) => needs(task, 'table-7'));
     expect(Math.min(of('mul', aimed).length, of('div', aimed).length)).toBeGreaterThanOrEqual(2);
   }
 });

@@ -1,4 +1,5 @@
 import * as fc from 'fast-check';
+import { alone } from '@/services/round/questions';
 import { msUntilTick, openRound, stepRound } from '@/services/round/roundMachine';
 import { problemOf } from '@/services/tasks/task';
 
@@ -6,7 +7,7 @@ const task = (op, a, b) => ({ ...problemOf(op, a, b), level: 1 as const });
 
 /** Sends each event at its time, with the ticks that fall due before it and their drawing. */
 function run(kind, tasks, events: [at: number, keyOrType: string][]) {
-  let round = openRound({ sessionId: 's', kind, decided: 0 }, tasks);
+  let round = openRound({ sessionId: 's', kind, decided: 0 }, tasks.map(alone));
   let time = 0;
   const decisions = [];
   const send = (event) => {
@@ -44,7 +45,7 @@ test('13 − 6, typed 1 and 100 ms later 3: one miss, and the next answer is emp
     ]
   );
   expect(decisions).toMatchObject([{ outcome: 'wrong', typed: 1 }]);
-  expect(round).toMatchObject({ phase: 'asking', typed: '', task: SUMS[0] });
+  expect(round).toMatchObject({ phase: 'asking', typed: '', question: { task: SUMS[0] } });
 });
 
 test('11 × 9, two 9s 50 ms apart: right', () => {
@@ -110,7 +111,7 @@ test('Skip works in sprints only, and a double tap skips one task', () => {
   expect(run('practice', SUMS, taps).decisions).toEqual([]);
   const { round, decisions } = run('sprint', SUMS, taps);
   expect(decisions).toMatchObject([{ outcome: 'skipped', typed: null }]);
-  expect(round.task).toBe(SUMS[1]);
+  expect(round.question.task).toBe(SUMS[1]);
 });
 
 test('a sprint key after second 60 does not count, even if the timer is late', () => {
@@ -134,9 +135,9 @@ test.each([
   ['in the pause', { 1149: '1' }, ''],
   ['in the next task’s first 250 ms', { 1399: '1' }, ''],
   ['after them', { 1400: '1' }, '1'],
-  ['within 300 ms of an ignored key', { 1300: '1', 1599: '2' }, ''],
-  ['that goes on a run of ignored keys', { 1300: '1', 1550: '2', 1800: '3' }, ''],
-  ['300 ms after an ignored key', { 1300: '1', 1600: '2', 1601: '3' }, '23'],
+  ['after an ignored one', { 1250: '4', 1520: '2', 1680: '3' }, '23'],
+  ['that repeats the deciding one', { 1430: '4', 1499: '4' }, ''],
+  ['that repeats it after 500 ms', { 1430: '4', 1500: '4', 1550: '4' }, '44'],
   ['after a tap on the empty Skip cell', { 1399: 'skip', 1400: '1' }, '1'],
 ])('20 ÷ 5 answered at 1,000 ms, then a key %s: %j types "%s"', (_, keys, typed) => {
   const events = Object.entries({ 1000: '4', ...keys, 2000: 'tick' }).map(([at, key]) => [
@@ -147,6 +148,34 @@ test.each([
   expect(run('daily', tasks, events).round).toMatchObject({ decided: 1, typed });
 });
 
+test.each([
+  ['untouched', { 1850: '1' }, '1'],
+  ['typed into', { 1500: 'backspace', 1850: '1', 2099: '2', 2100: '3' }, '3'],
+  ['over when the first key comes', { 1700: 'backspace', 1850: '1' }, '1'],
+])('20 ÷ 5 missed at 1,000 ms, and its red flash %s: %j types "%s"', (_, keys, typed) => {
+  const events = Object.entries({ 1000: '5', ...keys }).map(([at, key]) => [+at, key]);
+  const tasks = [task('div', 20, 5), task('add', 500, 500)];
+  expect(run('daily', tasks, events).round).toMatchObject({ decided: 1, typed });
+});
+
+test('a key that came down in the red flash counts as such, however late it is handled', () => {
+  const { round } = run(
+    'daily',
+    [task('div', 20, 5), ...SUMS],
+    [
+      [1000, '5'],
+      [1700, 'tick'],
+    ]
+  );
+  const late = stepRound(round, { type: 'key', key: '4', at: 1550 }).round;
+  expect(stepRound(late, { type: 'key', key: '1', at: 2000 }).round.typed).toBe('');
+});
+
+test('ten Skips 250 ms apart skip five tasks', () => {
+  const taps = Array.from({ length: 10 }, (_, count) => [500 + 250 * count, 'skip']);
+  expect(run('sprint', [...SUMS, ...SUMS, ...SUMS], taps).decisions).toHaveLength(5);
+});
+
 test('a learner who reads each task for 250 ms loses no key, however fast they type', () => {
   const pace = fc.record({
     reading: fc.integer({ min: 250, max: 900 }),
@@ -155,13 +184,13 @@ test('a learner who reads each task for 250 ms loses no key, however fast they t
   fc.assert(
     fc.property(fc.array(pace, { minLength: 1, maxLength: 20 }), (paces) => {
       let time = -150;
-      const keys = paces.flatMap(({ reading, between }) => [
-        [(time += 150 + reading), '9'],
-        [(time += between), '9'],
+      const keys = paces.flatMap(({ reading, between }, at) => [
+        [(time += 150 + reading), '98'[at % 2]],
+        [(time += between), '98'[at % 2]],
       ]);
       const { decisions } = run(
         'daily',
-        paces.map(() => task('mul', 11, 9)),
+        paces.map((_, at) => task('mul', 11, 9 - (at % 2))),
         keys
       );
       expect(decisions).toMatchObject(

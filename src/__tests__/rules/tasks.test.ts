@@ -2,6 +2,7 @@ import * as fc from 'fast-check';
 import { levelPool, targetMsOf } from '@/services/levels/levelTable';
 import { planRound } from '@/services/planning/roundPlan';
 import { EMPTY_RECORDS } from '@/services/records/records';
+import { tasksIn } from '@/services/round/questions';
 import { drawProblem } from '@/services/tasks/pool';
 import { factKey, LEVELS, OPERATIONS, TRICK_IDS } from '@/services/tasks/task';
 import { spokenTask, writtenTask } from '@/services/tasks/taskWords';
@@ -13,7 +14,9 @@ import { isInSpecRange, specRange, tableOperands } from '../support/specRanges';
 
 const now = at('2027-01-06T10:00:00+01:00');
 const plan = (request, seed: number, records = EMPTY_RECORDS) =>
-  planRound(records, request, { now, random: seededRandom(seed), newId: () => 'id' }).tasks;
+  tasksIn(
+    planRound(records, request, { now, random: seededRandom(seed), newId: () => 'id' }).questions
+  );
 const repeatsInARow = (tasks) =>
   tasks.filter((task, i) => i > 0 && factKey(task) === factKey(tasks[i - 1]));
 const perOperation = (tasks) =>

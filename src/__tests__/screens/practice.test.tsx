@@ -44,7 +44,10 @@ test('practice from an operation’s page leaves the remembered choices alone', 
   await press('Subtraction', 'Level 6', 'Back', 'Progress', /^Division/, 'Practice');
   expect(chosen()).toEqual(['Division', 'Level 4', '20 tasks']);
   await press('Level 2', '60-second sprint', 'Start');
-  expect(trainer().round).toMatchObject({ kind: 'sprint', task: { op: 'div', level: 2 } });
+  expect(trainer().round).toMatchObject({
+    kind: 'sprint',
+    question: { task: { op: 'div', level: 2 } },
+  });
   await press('Back', 'Quit', 'Back', 'Back', 'Back', 'Practice');
   expect(chosen()).toEqual(['Subtraction', 'Level 6', '20 tasks']);
 });

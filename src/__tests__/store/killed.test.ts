@@ -53,6 +53,13 @@ const SCENES = {
     });
     await answerMany(trainer().round.length);
   },
+  'a next step': async () => {
+    await doWorkout(() => ({ thinkMs: 11_000 }));
+    trainer().swapNextStep();
+    await pass(1);
+    await begin({ kind: 'nextLevel', op: 'add', level: 6 });
+    while (trainer().round.phase !== 'over') await answerMany(1);
+  },
   'a round that is quit': async () => {
     await begin({ kind: 'practice', op: 'sub', level: 4 });
     await answerMany(3);

@@ -1,4 +1,4 @@
-import { loggedOperations } from '@/services/progress/workoutLog';
+import { loggedOperations, withWorkoutLogged } from '@/services/progress/workoutLog';
 import { EMPTY_RECORDS, RECORD_TYPES } from '@/services/records/records';
 import { FORMAT_VERSION } from '@/services/storage/migrations';
 import { OPERATIONS } from '@/services/tasks/task';
@@ -6,6 +6,7 @@ import { trainer } from '@/store/trainerStore';
 import { disk } from '../support/fakeDisk';
 import { figures } from '../support/figures';
 import { asStored, at, history } from '../support/histories';
+import { Pupil, weakAt } from '../support/pupil';
 import { key, phoneWithSample, sample, SAMPLES, textOfValue } from '../support/samples';
 import { answerMany, begin, doWorkout, newPhone, reopen } from '../support/storeDriver';
 
@@ -23,11 +24,11 @@ async function disksDuring(scene: () => Promise<unknown>) {
 
 /** The same values, as format 1 would have written them. */
 function inFormat1(values: Map<string, string>) {
-  const NEW_FIELDS = ['WorkoutLog', 'plan', 'utcOffsetMinutes'];
+  const NEW_FIELDS = ['WorkoutLog', 'Focus', 'NextStep', 'plan', 'utcOffsetMinutes'];
   const older = (name, value) =>
     name === 'version' ? 1 : NEW_FIELDS.includes(name) ? undefined : value;
   return [...values]
-    .filter(([name]) => name !== key('WorkoutLog'))
+    .filter(([name]) => !NEW_FIELDS.map(key).includes(name))
     .map(([name, text]): [string, string] => [name, JSON.stringify(JSON.parse(text), older)]);
 }
 
@@ -79,6 +80,36 @@ test('format 1 gets a log of every workout whose answers survive', async () => {
     expect(filled).toEqual(loggedOperations(records.WorkoutLog, op).slice(-filled.length));
   }
 });
+
+test('format 2’s answers still give the paces that it logged, so the chart has no step', () => {
+  const workouts = sample('Session').filter((s) => s.kind === 'daily' && s.status === 'finished');
+  const log = workouts.reduce(
+    (rows, { id, day }) =>
+      withWorkoutLogged(
+        rows,
+        day,
+        sample('Attempt').filter((a) => a.sessionId === id)
+      ),
+    []
+  );
+  const paces = (rows) =>
+    OPERATIONS.flatMap((op) => loggedOperations(rows, op)).map((one) => one.paceMs);
+  const steps = paces(log).map((ms, place) => Math.log(ms / paces(sample('WorkoutLog'))[place]));
+  expect(steps).toHaveLength(8);
+  // Its answers all took equally long, so the old allowance for effort overshoots by the most.
+  expect(Math.abs(steps.reduce((x, y) => x + y) / 8)).toBeLessThan(0.04);
+  expect(Math.max(...steps.map(Math.abs))).toBeLessThan(0.07);
+});
+
+test.each([1, 2])(
+  'format %i gets its first focus from the stored answers, once',
+  async (version) => {
+    const { records } = new Pupil(1, 2).train(8, weakAt('borrowing'));
+    newPhone();
+    const { Focus } = await upgradedDespiteKills(Object.entries(asStored(records, version)));
+    expect(Focus).toMatchObject([{ skill: 'borrowing', daysDone: 0, isOver: false }]);
+  }
+);
 
 /** Kills the start from `values` after each of its writes, and returns the one state all reach. */
 async function upgradedDespiteKills(values: Iterable<[string, string]>) {
@@ -146,7 +177,7 @@ test('a later migration reshapes each row once, in values and in a pending save 
     const { recordsFromTexts } = jest.requireActual('@/services/storage/recordsFromTexts');
     const best = (key, score) => ({ key, score, achievedAt: '2027-01-05T08:00:00.000Z' });
     const healthy = Object.fromEntries(
-      RECORD_TYPES.map((type) => [type, textOfValue(sample(type))])
+      RECORD_TYPES.filter((type) => sample(type)).map((type) => [type, textOfValue(sample(type))])
     );
 
     for (const [valueVersion, stored] of [

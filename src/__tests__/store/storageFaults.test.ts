@@ -169,7 +169,7 @@ test('an answer is saved without a frame, though not within the frame of its dig
   await begin();
   await pass(1000);
   const frames = jest.spyOn(global, 'requestAnimationFrame').mockReturnValue(0);
-  type(...String(trainer().round.task.answer));
+  type(...String(trainer().round.question.task.answer));
   await pass(17);
   expect(disk.data('Attempt')).toBeUndefined();
   await pass(33);

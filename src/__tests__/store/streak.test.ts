@@ -309,7 +309,8 @@ test('a miss dated in the future comes back in the next workout', async () => {
 });
 
 describe('the tasks of a resumed workout', () => {
-  const toCome = () => [trainer().round.task, ...trainer().round.upcoming].map(taskOf);
+  const toCome = () =>
+    [trainer().round.question, ...trainer().round.upcoming].map(({ task }) => taskOf(task));
 
   test.each([0, 7, 19])('are the same after %i answers, whether quit or killed', async (count) => {
     await install();

@@ -7,7 +7,8 @@ import {
 } from '@/services/history/bookkeeping';
 import { levelAfter } from '@/services/levels/levelRule';
 import { targetMsOf } from '@/services/levels/levelTable';
-import { planRound, type RoundRequest } from '@/services/planning/roundPlan';
+import { planRound } from '@/services/planning/roundPlan';
+import type { RoundRequest } from '@/services/planning/roundRequest';
 import { EMPTY_RECORDS, type Records } from '@/services/records/records';
 import { FORMAT_VERSION } from '@/services/storage/migrations';
 import { OPERATIONS, TRICK_IDS, type Levels } from '@/services/tasks/task';
@@ -29,7 +30,10 @@ export const newId = () => `00000000-0000-4000-8000-${String(++idsMade).padStart
 
 interface Play {
   random?: () => number;
-  answer?: (task, index: number) => { outcome: 'right' | 'wrong' | 'skipped'; ms: number };
+  answer?: (
+    task,
+    index: number
+  ) => { outcome: 'right' | 'wrong' | 'skipped'; ms: number; typed?: number };
   /** Leaves the round after this many answers. */
   stopAfter?: number;
 }
@@ -38,12 +42,14 @@ interface Play {
 export function played(records: Records, request: RoundRequest, now, play: Play = {}): Records {
   const { random = seededRandom(1), answer = () => ({ outcome: 'right', ms: 1000 }) } = play;
   let next = withLeftRoundsClosed(records, now);
-  const { session, tasks } = planRound(next, request, { now, random, newId });
+  const { session, questions } = planRound(next, request, { now, random, newId });
+  const tasks = questions.flatMap(({ type, task }) => (type === 'task' ? [task] : []));
   next = withSession(next, session);
   const length = request.kind === 'sprint' ? 20 : tasks.length;
   tasks.slice(0, play.stopAfter ?? length).forEach((task, index) => {
-    const { outcome, ms } = answer(task, index);
-    const typed = { right: task.answer, wrong: task.answer + 1, skipped: null }[outcome];
+    const { outcome, ms, ...given } = answer(task, index);
+    const typed =
+      given.typed ?? { right: task.answer, wrong: task.answer + 1, skipped: null }[outcome];
     next = withAnswer(
       next,
       { id: newId(), sessionId: session.id },
@@ -131,13 +137,15 @@ export function history({ days, answersPerDay, now, seed = 1 }): Records {
   return records;
 }
 
-/** Records as the keys and texts that hold them. Format 1 had no log of workouts. */
+const FIRST_FORMATS = { WorkoutLog: 2, Focus: 3, NextStep: 3, UntimedLevel: 3 };
+
+/** Records as the keys and texts that hold them, without those that the format lacks. */
 export const asStored = (
   records: Partial<Records>,
   version = FORMAT_VERSION
 ): Record<string, string> =>
   Object.fromEntries(
     Object.entries(records)
-      .filter(([type]) => version > 1 || type !== 'WorkoutLog')
+      .filter(([type]) => version >= (FIRST_FORMATS[type] ?? 1))
       .map(([type, data]) => [`mental-math/${type}`, JSON.stringify({ version, data })])
   );

@@ -83,7 +83,7 @@ export const newSpot = () => ({ pageX: 1000 + 100 * spotsUsed++, pageY: 0 });
 export function pressElement(element) {
   let view = element;
   while (view && view.type?.name !== 'Settling') view = view.parent;
-  if (view) act(() => jest.advanceTimersByTime(SETTLE_MS));
+  if (view && view.props.occasion !== null) act(() => jest.advanceTimersByTime(SETTLE_MS));
   tapElement(element, newSpot());
 }
 
@@ -115,12 +115,12 @@ export function tapBlindly(...keys: string[]) {
 }
 
 export function tap(...keys: string[]) {
-  act(readTask);
+  act(() => readTask(keys));
   tapBlindly(...keys);
 }
 
 export async function answerOnPad(right = true) {
-  const answer = solve(textOf('task-text'));
+  const answer = solve(textOf(screen.queryByTestId('step-text') ? 'step-text' : 'task-text'));
   tap(...String(right ? answer : wrongFor(answer)));
   await wait(right ? 150 : 600);
 }

@@ -1,12 +1,13 @@
 import format1 from '../fixtures/format-1.json';
 import format2 from '../fixtures/format-2.json';
+import format3 from '../fixtures/format-3.json';
 import { device } from './fakeDevice';
 import { disk } from './fakeDisk';
 import { newId } from './histories';
 import { newPhone } from './storeDriver';
 
 /** Three days of use, as each format stored them. The third has a workout paused at 7 of 20. */
-export const SAMPLES = { 1: format1, 2: format2 };
+export const SAMPLES = { 1: format1, 2: format2, 3: format3 };
 
 export const key = (type: string) => `mental-math/${type}`;
 export const sample = (type: string, version = 2) => SAMPLES[version][key(type)]?.data;

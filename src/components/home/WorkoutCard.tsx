@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/shared/Button';
 import { Card } from '@/components/shared/Card';
@@ -16,6 +17,8 @@ interface Props extends HomeOverview {
   onOpenOperation(op: Operation): void;
   onStart(): void;
   onOpenSummary(sessionId: string): void;
+  /** The next step, which takes the main button's place once the workout is done. */
+  children: ReactNode;
 }
 
 export function WorkoutCard({
@@ -25,6 +28,8 @@ export function WorkoutCard({
   onStart,
   onOpenOperation,
   onOpenSummary,
+  nextStep,
+  children,
 }: Props) {
   const partWay = answered ? `${answered} of ${WORKOUT_LENGTH}` : null;
   const again = partWay ? `Resume ${partWay}` : 'Train again';
@@ -50,36 +55,45 @@ export function WorkoutCard({
           yesterday.
         </Text>
       )}
-      {finished && (
-        <Tappable
-          label={`${score}, ${finishedForYesterday ? 'counted for yesterday, ' : ''}see summary`}
-          onPress={() => onOpenSummary(finished.id)}
-          style={styles.score}
-        >
-          <Spread style={styles.scoreWords}>
-            <View style={styles.result}>
-              <Text preset="strong">{score}</Text>
-              {finishedForYesterday && (
-                <Text preset="caption" tone="quietText">
-                  Counted for yesterday
-                </Text>
-              )}
-            </View>
-            <Text preset="small" tone="accent">
-              Summary
-            </Text>
-          </Spread>
-          <Icon name="forward" size={20} tone="accent" />
-        </Tappable>
+      {nextStep && (
+        <View testID="next-step" style={styles.nextStep}>
+          {children}
+        </View>
       )}
-      <Button label={done ? again : 'Daily workout'} onPress={onStart} />
+      {(finished || done) && (
+        <Spread style={styles.links}>
+          {finished && (
+            <Tappable
+              label={`${score}, ${finishedForYesterday ? 'counted for yesterday, ' : ''}see summary`}
+              onPress={() => onOpenSummary(finished.id)}
+              style={styles.score}
+            >
+              <Text preset="label" tone="accent">
+                {finishedForYesterday ? `For yesterday: ${score}` : score}
+              </Text>
+              <Icon name="forward" size={16} tone="accent" />
+            </Tappable>
+          )}
+          {done && (partWay || !nextStep?.offersWorkout) && (
+            <Button label={again} look="inline" onPress={onStart} />
+          )}
+        </Spread>
+      )}
+      {!done && <Button label="Daily workout" onPress={onStart} />}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: { gap: SPACE.md - SPACE.xs },
-  score: { flexDirection: 'row', marginVertical: -SPACE.sm, borderRadius: RADIUS.control },
-  result: { flexShrink: 1, alignItems: 'flex-start' },
-  scoreWords: { flex: 1 },
+  nextStep: { gap: SPACE.sm },
+  links: { rowGap: SPACE.lg },
+  score: {
+    flexDirection: 'row',
+    flexShrink: 1,
+    minHeight: 44,
+    marginVertical: -12,
+    paddingVertical: 12,
+    borderRadius: RADIUS.control,
+  },
 });

@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { Text } from '@/components/shared/Text';
 import { useRound } from '@/hooks/useRound';
+import { answerTo } from '@/services/round/questions';
 import { hintFor } from '@/services/round/roundWords';
 import { useTrainer } from '@/store/trainerStore';
 
@@ -11,7 +12,9 @@ interface Props {
 
 /** The correct answer after a miss, or else a hint if one is due. */
 export function AnswerNote({ height, isTight }: Props) {
-  const correction = useRound(({ phase, task }) => (phase === 'wrong' ? task.answer : null));
+  const correction = useRound(({ phase, question }) =>
+    phase === 'wrong' ? answerTo(question) : null
+  );
   const hint = useRound(hintFor);
   // A tight window has no other place for it.
   const warns = useTrainer(({ saveFailed }) => isTight && saveFailed);

@@ -4,12 +4,16 @@ import { Announcer } from '@/components/shared/Announcer';
 import { SaveWarning } from '@/components/shared/SaveWarning';
 import { MathText } from '@/components/shared/Text';
 import { useRound } from '@/hooks/useRound';
+import { writtenOperands } from '@/services/coaching/steps';
 import { TASK_EMS, type RoundLayout } from '@/services/pad/roundLayout';
+import { stepLayout } from '@/services/pad/stepLayout';
+import type { Question } from '@/services/round/questions';
 import { roundAnnouncement } from '@/services/round/roundWords';
-import { spokenTask, writtenTask } from '@/services/tasks/taskWords';
 import { SPACE } from '@/theme';
 import { AnswerNote } from './AnswerNote';
 import { AnswerSlot } from './AnswerSlot';
+import { StepsSoFar } from './StepsSoFar';
+import { TaskText } from './TaskText';
 import { WrongFlash } from './WrongFlash';
 
 interface Props {
@@ -17,37 +21,33 @@ interface Props {
   onTaskDrawn(): void;
 }
 
-function TaskText({ size, onTaskDrawn }: Pick<Props, 'onTaskDrawn'> & { size: number }) {
-  const task = useRound((round) => round.task);
-  useLayoutEffect(onTaskDrawn, [onTaskDrawn, task]);
-  return (
-    <MathText
-      role="heading"
-      aria-label={spokenTask(task)}
-      preset="strong"
-      fixedSize={size}
-      testID="task-text"
-    >
-      {writtenTask(task)}
-    </MathText>
-  );
-}
-
-function Commentary() {
+function Commentary({ question }: { question: Question }) {
   const phase = useRound((round) => round.phase);
-  const task = useRound((round) => round.task);
-  return <Announcer words={roundAnnouncement({ phase, task })} />;
+  return <Announcer words={roundAnnouncement({ phase, question })} />;
 }
 
 export function TaskPanel({ layout: { isTight, panel }, onTaskDrawn }: Props) {
-  const { size, isOneLine, noteHeight } = panel;
+  const question = useRound((round) => round.question);
+  useLayoutEffect(onTaskDrawn, [onTaskDrawn, question]);
+  const isStep = question.type === 'step';
+  const withSteps = isStep
+    ? stepLayout(panel, question.walkthrough.steps.map(writtenOperands))
+    : null;
+  const { size, isOneLine, noteHeight } = withSteps?.panel ?? panel;
   return (
-    <View style={[styles.panel, !isTight && styles.roomy]}>
+    <View style={[styles.panel, !isTight && !isStep && styles.roomy]}>
       <WrongFlash />
+      {isStep && withSteps && <StepsSoFar question={question} layout={withSteps} />}
       <View style={isOneLine ? styles.oneLine : styles.stacked}>
         {/* As wide as the widest task, so that the answer stays in its place. */}
         <View style={[styles.task, { minWidth: size * TASK_EMS.width }]}>
-          <TaskText size={size} onTaskDrawn={onTaskDrawn} />
+          {isStep ? (
+            <MathText preset="strong" fixedSize={size} testID="step-text">
+              {writtenOperands(question.step)}
+            </MathText>
+          ) : (
+            <TaskText task={question.task} size={size} />
+          )}
         </View>
         <AnswerSlot size={size} />
       </View>
@@ -59,7 +59,7 @@ export function TaskPanel({ layout: { isTight, panel }, onTaskDrawn }: Props) {
           <SaveWarning />
         </View>
       )}
-      <Commentary />
+      <Commentary question={question} />
     </View>
   );
 }

@@ -9,6 +9,7 @@ const TONES = {
   tinted: 'accent',
   danger: 'wrong',
   quiet: 'accent',
+  inline: 'accent',
 } as const;
 
 interface Props {
@@ -28,7 +29,11 @@ export function Button({ look = 'primary', wide, ...props }: Props) {
       style={[styles.base, styles[look === 'danger' ? 'secondary' : look], wide && styles.wide]}
       pressedStyle={look === 'primary' ? styles.primaryPressed : undefined}
     >
-      <Text preset={look === 'quiet' ? 'label' : 'strong'} tone={TONES[look]} centered>
+      <Text
+        preset={look === 'quiet' || look === 'inline' ? 'label' : 'strong'}
+        tone={TONES[look]}
+        centered
+      >
         {props.label}
       </Text>
     </Tappable>
@@ -58,5 +63,15 @@ const useStyles = themedStyles((colors) => ({
   secondary: { backgroundColor: colors.card, borderWidth: 1, borderColor: colors.hairline },
   tinted: { minHeight: 44, borderRadius: RADIUS.control, backgroundColor: colors.page },
   quiet: { minHeight: SIZE.touch },
+  // Its words line up with the text around it, and its touch area reaches beyond them.
+  inline: {
+    minHeight: 44,
+    marginVertical: -12,
+    marginHorizontal: -SPACE.sm,
+    paddingVertical: 12,
+    paddingHorizontal: SPACE.sm,
+    borderRadius: RADIUS.control,
+    zIndex: 1,
+  },
   wide: { flexGrow: 1, maxWidth: '100%' },
 }));

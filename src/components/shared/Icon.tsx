@@ -8,8 +8,6 @@ const OUTLINES = {
   collapse: 'M6 15l6-6 6 6',
   check: 'M5 12.5l4.5 4.5L19 7.5',
   cross: 'M6 6l12 12M18 6L6 18',
-  up: 'M12 19V5M6 11l6-6 6 6',
-  down: 'M12 5v14M6 13l6 6 6-6',
   flag: 'M6 21V4h13l-3 4.5 3 4.5H6',
   backspace: 'M9 5h11a2 2 0 012 2v10a2 2 0 01-2 2H9l-7-7zM12 9.5l5 5M17 9.5l-5 5',
   settings:

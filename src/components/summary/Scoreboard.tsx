@@ -8,9 +8,7 @@ import { ValueRow } from '@/components/shared/ValueRow';
 import { useIsTall } from '@/hooks/useIsTall';
 import { counted, inSeconds } from '@/services/numbers/numberWords';
 import type { RoundSummary } from '@/services/overviews/roundSummary';
-import { MIDNIGHT_WORDS, newsWords, praiseFor } from '@/services/overviews/summaryWords';
-import { MASTERED_AT } from '@/services/tricks/trickProgress';
-import { TRICK_ROUND_LENGTH } from '@/services/tricks/trickTasks';
+import { goalWords, MIDNIGHT_WORDS, newsWords, praiseFor } from '@/services/overviews/summaryWords';
 import { RADIUS, SPACE, themedStyles } from '@/theme';
 
 /** The answers in their order: a miss is hollow. */
@@ -28,8 +26,9 @@ function AnswerStrip({ answered }: Pick<RoundSummary, 'answered'>) {
 export function Scoreboard({ summary }: { summary: RoundSummary }) {
   const styles = useStyles();
   const isTall = useIsTall();
-  const { session, answered, meanMs, skipped, workout, sprint, trick } = summary;
+  const { session, answered, meanMs, skipped, workout, sprint } = summary;
   const { rightCount, totalCount } = session;
+  const goal = goalWords(summary);
   const praise = praiseFor(summary);
   return (
     <>
@@ -62,9 +61,9 @@ export function Scoreboard({ summary }: { summary: RoundSummary }) {
               {MIDNIGHT_WORDS[workout.midnight]}
             </Text>
           )}
-          {trick?.mastered === false && (
+          {goal && (
             <Text preset="small" tone="quietText">
-              {MASTERED_AT} of {TRICK_ROUND_LENGTH} right masters this trick
+              {goal}
             </Text>
           )}
         </Spread>

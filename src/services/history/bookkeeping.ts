@@ -1,11 +1,21 @@
 import { dayOf, timestampOf, type Moment } from '@/services/calendar/days';
+import { withFocusMovedOn } from '@/services/focus/focus';
 import { judgeWorkout } from '@/services/levels/levelRule';
+import { withUntimedScore } from '@/services/levels/untimedLevels';
+import { requestKey } from '@/services/planning/roundRequest';
 import { withDayChanged } from '@/services/progress/dayFigures';
 import { withSprintScore } from '@/services/progress/sprintBest';
 import { withWorkoutLogged } from '@/services/progress/workoutLog';
 import type { Attempt, Records, Session } from '@/services/records/records';
-import { isWorkout, rulesOf } from '@/services/records/roundKinds';
-import { attemptDay, attemptsIn, findSession, tallied, withRow } from '@/services/records/rows';
+import { isWorkout, rulesOf, subjectOf } from '@/services/records/roundKinds';
+import {
+  attemptDay,
+  attemptsIn,
+  findSession,
+  sessionDay,
+  tallied,
+  withRow,
+} from '@/services/records/rows';
 import type { Decision } from '@/services/round/roundMachine';
 import { streakAfterWorkout } from '@/services/streak/streak';
 import { creditedDay, resumableWorkout } from '@/services/streak/workoutDay';
@@ -71,13 +81,23 @@ function withWorkoutCredited(records: Records, workout: Session, now: Moment): R
   );
   const DayStat = withDayChanged(records.DayStat, day, (row) => ({ ...row, dailyDone: true }));
   const { utcOffsetMinutes } = now;
-  return {
+  const credited = {
     ...withSession(records, { ...sessionOf(records, workout.id), day, utcOffsetMinutes }),
     OperationLevel,
     DayStat,
     WorkoutLog: withWorkoutLogged(records.WorkoutLog, day, attempts),
     Streak: streakAfterWorkout({ ...records, DayStat }, day),
   };
+  return withFocusMovedOn(credited, workout.id, day, now);
+}
+
+/** The day's next step is done with any round like it, wherever that was begun. */
+function withStepTicked(records: Records, session: Session, now: Moment): Records {
+  const step = records.NextStep.at(-1);
+  const isIt =
+    step?.date === sessionDay(session, now) && requestKey(step) === requestKey(subjectOf(session));
+  if (!isIt || step.done) return records;
+  return { ...records, NextStep: withRow(records.NextStep, 'turn', { ...step, done: true }) };
 }
 
 export function withRoundFinished(records: Records, sessionId: string, now: Moment): Records {
@@ -87,7 +107,8 @@ export function withRoundFinished(records: Records, sessionId: string, now: Mome
   else next = withDayCounts(next, attemptsIn(next, sessionId), now);
   if (rulesOf(session).isSprint) next = withSprintScore(next, session, timestampOf(now));
   if (session.trickId) next = withTrickScore(next, session.trickId, session.rightCount);
-  return trimHistory(next, now);
+  if (rulesOf(session).opensLevel) next = withUntimedScore(next, session);
+  return trimHistory(withStepTicked(next, session, now), now);
 }
 
 /**

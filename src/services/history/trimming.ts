@@ -1,14 +1,13 @@
 import { dayOf, daysEnding, shiftDay, type Moment } from '@/services/calendar/days';
-import { READ_PER_OPERATION } from '@/services/learner/evidence';
 import { ANSWERS_THAT_DECIDE, openMisses } from '@/services/planning/returningMisses';
-import { newestAnswered } from '@/services/progress/operationFigures';
 import type { Attempt, Records } from '@/services/records/records';
 import { isWorkout } from '@/services/records/roundKinds';
-import { isMiss, workoutAnswers } from '@/services/records/rows';
+import { newestAnswered, isMiss, workoutAnswers } from '@/services/records/rows';
 import { MAX_DAYS_AHEAD } from '@/services/streak/streak';
 import { finishedWorkoutOn } from '@/services/streak/workoutDay';
 import { factKey, OPERATIONS } from '@/services/tasks/task';
 
+const KEPT_PER_OPERATION = { answers: 200, ofWorkouts: 150 };
 const MAX_ATTEMPTS = 2000;
 const RECENT_SESSIONS = 30;
 /** About 55 years. */
@@ -28,7 +27,7 @@ function sessionsKeptWhole(records: Records, now: Moment): Set<string | undefine
 }
 
 function keptAttempts(records: Records, whole: Set<unknown>, now: Moment): Set<Attempt> {
-  const { answers, workoutAnswers: ofWorkouts } = READ_PER_OPERATION;
+  const { answers, ofWorkouts } = KEPT_PER_OPERATION;
   const inWorkouts = workoutAnswers(records);
   const kept = new Set([
     ...OPERATIONS.flatMap((op) => newestAnswered(records.Attempt, op, answers)),

@@ -1,23 +1,21 @@
 import { typicalEffort } from '@/services/levels/levelEffort';
 import { mean } from '@/services/numbers/averages';
-import { medianMs } from '@/services/numbers/times';
+import { TIME_CAP_MS } from '@/services/numbers/times';
 import type { Attempt } from '@/services/records/records';
 import { EFFORT_POWER, effortOf } from '@/services/tasks/effort';
-
-/** An answer counts as at most this many times the median, or that part of it: a pause says nothing. */
-const OUTLIER = 2;
+import { clippedLogs } from './outliers';
 
 /** The time that this answer would have taken for a typical task of its level. */
 const levelledMs = (attempt: Attempt) =>
-  attempt.ms * (typicalEffort(attempt.op, attempt.level) / effortOf(attempt)) ** EFFORT_POWER;
+  Math.min(attempt.ms, TIME_CAP_MS) *
+  (typicalEffort(attempt.op, attempt.level) / effortOf(attempt)) ** EFFORT_POWER;
 
-/** The time per typical task that the right answers show, so that an easy draw earns nothing. */
+/**
+ * The time per typical task that the right answers show, so that an easy draw earns nothing. It is
+ * stored, and so never relative to the learner: that would cancel their progress.
+ */
 export function paceMs(attempts: readonly Attempt[]): number | null {
-  const times = attempts.filter((one) => one.correct).map((one) => ({ ms: levelledMs(one) }));
-  const median = medianMs(times);
-  if (!median) return null;
-  const logs = times.map(({ ms }) =>
-    Math.log(Math.min(Math.max(ms, median / OUTLIER), median * OUTLIER))
-  );
-  return Math.exp(mean(logs) ?? 0);
+  const right = attempts.filter((attempt) => attempt.correct);
+  const logPace = mean(clippedLogs(right.map(levelledMs)));
+  return logPace === null ? null : Math.exp(logPace);
 }

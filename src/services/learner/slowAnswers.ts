@@ -1,25 +1,12 @@
-import { median } from '@/services/numbers/averages';
-import { TIME_CAP_MS } from '@/services/numbers/times';
 import type { Attempt } from '@/services/records/records';
-import { effortOf, msPerEffort } from '@/services/tasks/effort';
+import { isSlow, readAnswers, timeRatio } from './answers';
 
-const MOST_SHOWN = 3;
-const SLOW = { times: 1.5, leastMs: 1000, overQuickest: 1.2 };
+const MOST_SHOWN = 2;
 
-/** The right answers that took longest for their effort, against the rest of their round. */
-export function slowAnswers(attempts: readonly Attempt[]): Attempt[] {
-  // An answer beyond the cap is a pause, not a struggle.
-  const right = attempts.filter(({ correct, ms }) => correct && ms < TIME_CAP_MS);
-  const usual = median(right.map(msPerEffort)) ?? 0;
-  return right
-    .map((attempt) => ({ attempt, dueMs: usual * effortOf(attempt) }))
-    .filter(
-      ({ attempt: { op, ms }, dueMs }) =>
-        ms >= Math.max(dueMs * SLOW.times, dueMs + SLOW.leastMs) &&
-        // Effort is an estimate, so an operation's quickest answer is never called slow.
-        right.some((other) => other.op === op && other.ms * SLOW.overQuickest < ms)
-    )
-    .sort((x, y) => y.attempt.ms / y.dueMs - x.attempt.ms / x.dueMs)
+/** A round's slow answers, the slowest first. `recent` helps to know what is usual. */
+export const slowAnswers = (round: readonly Attempt[], recent: readonly Attempt[]): Attempt[] =>
+  readAnswers([...new Set([...recent, ...round])])
+    .filter((answer) => isSlow(answer) && round.includes(answer.attempt))
+    .sort((x, y) => timeRatio(y) - timeRatio(x))
     .slice(0, MOST_SHOWN)
     .map(({ attempt }) => attempt);
-}

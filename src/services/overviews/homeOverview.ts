@@ -5,6 +5,7 @@ import type { DayStat, Records } from '@/services/records/records';
 import type { StreakFigures } from '@/services/streak/streak';
 import { streakToShow, workoutToday, type WorkoutToday } from '@/services/streak/workoutDay';
 import type { Levels } from '@/services/tasks/task';
+import { nextStepOverview, type NextStepOverview } from './nextStepOverview';
 
 export interface HomeOverview {
   streak: StreakFigures;
@@ -12,6 +13,7 @@ export interface HomeOverview {
   week: DayStat[];
   workout: WorkoutToday;
   levels: Levels;
+  nextStep: NextStepOverview | undefined;
   /** No workout was ever finished, so Home says what one is. */
   isNewcomer: boolean;
 }
@@ -19,10 +21,12 @@ export interface HomeOverview {
 /** Every figure on Home. */
 export function homeOverview(records: Records, now: Moment): HomeOverview {
   const streak = streakToShow(records, now);
+  const workout = workoutToday(records, now);
   return {
     streak,
     week: statsEnding(records.DayStat, dayOf(now), 7),
-    workout: workoutToday(records, now),
+    workout,
+    nextStep: workout.done ? nextStepOverview(records, now) : undefined,
     levels: currentLevels(records.OperationLevel),
     isNewcomer: streak.longest === 0,
   };

@@ -1,5 +1,5 @@
 import { dayOf, type Moment } from '@/services/calendar/days';
-import { skillStandings, type SkillStanding } from '@/services/focus/standings';
+import { skillRows, type SkillRow } from '@/services/focus/skillRows';
 import { currentLevels, shiftedLevel } from '@/services/levels/levelRule';
 import { bestSprint } from '@/services/progress/sprintBest';
 import { timelineOf, type Timeline, type TimeSpan } from '@/services/progress/timeline';
@@ -12,7 +12,7 @@ export interface OperationOverview {
   level: Level;
   trend: Trend;
   timeline: Timeline;
-  skills: SkillStanding[];
+  skills: SkillRow[];
   /** At this level or, while it has none, at the one before. */
   bestPace: LoggedOperation | undefined;
   sprintBests: { level: Level; score: number }[];
@@ -33,7 +33,7 @@ export function operationOverview(
     level,
     trend: trendOf(log, op, level, today),
     timeline: timelineOf(log, op, span, today),
-    skills: skillStandings(records, op),
+    skills: skillRows(records, op),
     bestPace: bestLogged(log, op, level) ?? (below && bestLogged(log, op, below)),
     sprintBests: LEVELS.flatMap((each) => {
       const best = bestSprint(records.SprintBest, { op, level: each });

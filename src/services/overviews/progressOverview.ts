@@ -1,11 +1,11 @@
 import { dayOf, type Moment } from '@/services/calendar/days';
-import { weakSkill, type Finding } from '@/services/focus/diagnosis';
+import { currentFocus } from '@/services/focus/focus';
 import { currentLevels } from '@/services/levels/levelRule';
 import { lastFortnight, type Fortnight } from '@/services/progress/fortnight';
 import { journeyOf, type Journey } from '@/services/progress/journey';
 import { operationFigures, type OperationFigures } from '@/services/progress/operationFigures';
 import { trendOf, type Trend } from '@/services/progress/trend';
-import type { Records } from '@/services/records/records';
+import type { Focus, Records } from '@/services/records/records';
 import { hasTrained } from '@/services/records/rows';
 import type { StreakFigures } from '@/services/streak/streak';
 import { streakToShow } from '@/services/streak/workoutDay';
@@ -21,7 +21,7 @@ export interface OperationRow {
 
 export interface ProgressOverview {
   streak: StreakFigures;
-  weak: Finding | undefined;
+  focus: Focus | undefined;
   fortnight: Fortnight;
   journey: Journey;
   milestones: MilestoneOverview;
@@ -34,7 +34,7 @@ export function progressOverview(records: Records, now: Moment): ProgressOvervie
   const levels = currentLevels(records.OperationLevel);
   return {
     streak: streakToShow(records, now),
-    weak: weakSkill(records),
+    focus: currentFocus(records),
     fortnight: lastFortnight(records, now),
     journey: journeyOf(records, dayOf(now)),
     milestones: milestoneOverview(records, now),

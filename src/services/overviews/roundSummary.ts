@@ -1,16 +1,19 @@
-import type { Moment } from '@/services/calendar/days';
-import { skillNews, type SkillNews } from '@/services/focus/skillNews';
+import { dayOf, type Moment } from '@/services/calendar/days';
+import { focusResult, type FocusResult } from '@/services/focus/focusFigures';
+import { recentEvidence } from '@/services/learner/evidence';
 import { slowAnswers } from '@/services/learner/slowAnswers';
 import { meanMs } from '@/services/numbers/times';
+import { requestFor, type RoundRequest } from '@/services/planning/roundRequest';
+import { paceThen, type PaceThen } from '@/services/progress/paceThen';
 import { bestSprint } from '@/services/progress/sprintBest';
 import type { Attempt, Records, Session } from '@/services/records/records';
-import { rulesOf } from '@/services/records/roundKinds';
+import { rulesOf, subjectOf } from '@/services/records/roundKinds';
 import { attemptsIn, findSession, isMiss } from '@/services/records/rows';
 import { trickProgressOf } from '@/services/tricks/trickProgress';
-import { suggestionAfter, type Suggestion } from './suggestion';
+import { nextStepOverview, type NextStepOverview } from './nextStepOverview';
 import { summarizeWorkout, type WorkoutSummary } from './workoutSummary';
 
-export interface RoundSummary extends Omit<SkillNews, 'weak'> {
+export interface RoundSummary {
   session: Session;
   /** Empty if some were lost, as the mean time is then null. */
   answered: Attempt[];
@@ -18,10 +21,39 @@ export interface RoundSummary extends Omit<SkillNews, 'weak'> {
   skipped: number;
   misses: Attempt[];
   slow: Attempt[];
-  suggestion: Suggestion | undefined;
+  /** The ids of the answers whose method was done step by step, and then right alone. */
+  ticked: string[];
+  /** The same round once more, where that is worth offering. */
+  again: RoundRequest | undefined;
   workout?: WorkoutSummary;
+  nextStep?: NextStepOverview;
+  focusResult?: FocusResult;
+  paceThen?: PaceThen;
   sprint?: { best: number; isNewBest: boolean };
   trick?: { mastered: boolean };
+}
+
+function tickedAnswers(records: Records, answers: readonly Attempt[]): string[] {
+  const endsRight = ({ id }: Session) => attemptsIn(records, id).at(-1)?.correct;
+  const taught = records.Session.filter(
+    ({ attemptId, status }) => attemptId && status === 'finished'
+  );
+  return answers
+    .map(({ id }) => id)
+    .filter((id) =>
+      taught
+        .filter(({ attemptId }) => attemptId === id)
+        .slice(-1)
+        .some(endsRight)
+    );
+}
+
+function workoutParts(records: Records, session: Session, answered: Attempt[], now: Moment) {
+  const workout = summarizeWorkout(records, session, answered, now);
+  const nextStep = nextStepOverview(records, now);
+  const hasRisen = workout.levels.some(({ from, to }) => to > from);
+  const parts = { workout, nextStep, focusResult: focusResult(records, session.id) };
+  return hasRisen && !nextStep?.offersWorkout ? parts : { ...parts, again: undefined };
 }
 
 /** Every figure on a summary, from stored records alone, so that it can be reopened. */
@@ -36,8 +68,6 @@ export function summarizeRound(
   const attempts = attemptsIn(records, sessionId);
   const answered = attempts.filter((attempt) => !attempt.skipped);
   const whole = answered.length === session.totalCount ? answered : [];
-  const workout = rules.isWorkout ? summarizeWorkout(records, session, answered, now) : undefined;
-  const { weak, ...skillNotes } = skillNews(records, session);
   const best = bestSprint(records.SprintBest, session);
   return {
     session,
@@ -45,10 +75,11 @@ export function summarizeRound(
     meanMs: meanMs(whole),
     skipped: attempts.length - answered.length,
     misses: answered.filter(isMiss),
-    slow: rules.listsSlowAnswers ? slowAnswers(whole) : [],
-    suggestion: suggestionAfter(session, workout?.levels ?? [], weak),
-    workout,
-    ...skillNotes,
+    slow: rules.listsSlowAnswers ? slowAnswers(whole, recentEvidence(records)) : [],
+    ticked: tickedAnswers(records, answered),
+    again: requestFor(subjectOf(session)),
+    ...(rules.isWorkout && workoutParts(records, session, answered, now)),
+    ...(rules.comparesPace && { paceThen: paceThen(records.WorkoutLog, whole, dayOf(now)) }),
     ...(rules.isSprint && {
       sprint: { best: best?.score ?? 0, isNewBest: best?.achievedAt === session.endedAt },
     }),

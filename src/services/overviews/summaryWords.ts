@@ -1,12 +1,15 @@
 import { TASKS_PER_OPERATION, TOP_LEVEL } from '@/services/levels/levelRule';
 import { targetMsOf } from '@/services/levels/levelTable';
 import { medianWords, targetWords } from '@/services/levels/levelWords';
+import { RIGHT_TO_PASS, SHORT_ROUND_LENGTH } from '@/services/levels/untimedLevels';
 import { inSeconds } from '@/services/numbers/numberWords';
 import { milestoneTitle } from '@/services/progress/milestoneWords';
 import { RECENT_DAYS } from '@/services/progress/periods';
 import { changeWords } from '@/services/progress/trendWords';
+import { rulesOf } from '@/services/records/roundKinds';
 import { OPERATION_WORDS } from '@/services/tasks/taskWords';
 import { MASTERED_AT } from '@/services/tricks/trickProgress';
+import { TRICK_ROUND_LENGTH } from '@/services/tricks/trickTasks';
 import type { RoundSummary } from './roundSummary';
 import type { LevelResult, News } from './workoutSummary';
 
@@ -19,7 +22,18 @@ export function praiseFor({ session, skipped, sprint, trick }: RoundSummary): st
   const { rightCount, totalCount } = session;
   if (sprint?.isNewBest) return `New best: ${sprint.best}`;
   if (trick && rightCount >= MASTERED_AT) return 'Trick mastered';
+  if (rulesOf(session).opensLevel && rightCount >= RIGHT_TO_PASS) {
+    return `Level ${session.level} passed without the clock`;
+  }
   return totalCount > 0 && rightCount === totalCount && skipped === 0 ? 'Perfect' : null;
+}
+
+/** What a round with a pass mark still lacks. */
+export function goalWords({ session, trick }: RoundSummary): string | null {
+  if (trick?.mastered === false)
+    return `${MASTERED_AT} of ${TRICK_ROUND_LENGTH} right masters this trick`;
+  const isShort = rulesOf(session).opensLevel && session.rightCount < RIGHT_TO_PASS;
+  return isShort ? `${RIGHT_TO_PASS} of ${SHORT_ROUND_LENGTH} right passes this level` : null;
 }
 
 export function newsWords(news: News): string {

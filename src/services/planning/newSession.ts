@@ -1,12 +1,13 @@
 import { dayOf, timestampOf, type Moment } from '@/services/calendar/days';
-import type { Session } from '@/services/records/records';
+import { SESSION_VARIANTS, type Session } from '@/services/records/records';
+import { ROUND_RULES, type RoundSubject } from '@/services/records/roundKinds';
+import type { Question } from '@/services/round/questions';
 import type { Random } from '@/services/tasks/random';
-import type { Task } from '@/services/tasks/task';
 
 export interface RoundPlan {
   session: Session;
-  /** The tasks still to be asked. */
-  tasks: Task[];
+  /** What is still to be asked. */
+  questions: Question[];
   answeredBefore: number;
 }
 
@@ -16,15 +17,20 @@ export interface PlanSources {
   newId(): string;
 }
 
-export const newSession = (
-  about: Pick<Session, 'kind' | 'op' | 'level' | 'trickId' | 'skill'>,
+export function newSession(
+  { kind, ...about }: RoundSubject & Pick<Session, 'attemptId'>,
   { now, newId }: PlanSources
-): Session => ({
-  id: newId(),
-  ...about,
-  startedAt: timestampOf(now),
-  status: 'active',
-  rightCount: 0,
-  totalCount: 0,
-  day: dayOf(now),
-});
+): Session {
+  const variant = SESSION_VARIANTS.find((one) => one === kind);
+  return {
+    id: newId(),
+    kind: ROUND_RULES[kind].storedAs,
+    ...(variant && { variant }),
+    ...about,
+    startedAt: timestampOf(now),
+    status: 'active',
+    rightCount: 0,
+    totalCount: 0,
+    day: dayOf(now),
+  };
+}

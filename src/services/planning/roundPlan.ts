@@ -1,40 +1,40 @@
 import { currentLevels } from '@/services/levels/levelRule';
 import { levelPool } from '@/services/levels/levelTable';
-import type { OperationChoice, Records, Session } from '@/services/records/records';
+import { SHORT_ROUND_LENGTH } from '@/services/levels/untimedLevels';
+import type { Records } from '@/services/records/records';
 import { attemptsIn, isMiss } from '@/services/records/rows';
+import { alone, type Question } from '@/services/round/questions';
 import { FEEDBACK_MS, SPRINT_MS } from '@/services/round/roundMachine';
-import type { SkillId } from '@/services/skills/skillIds';
 import { SKILLS } from '@/services/skills/skills';
 import { drawProblems, type Pool } from '@/services/tasks/pool';
 import { interleaved, shuffled } from '@/services/tasks/random';
 import { spaced } from '@/services/tasks/spacing';
-import { factKey, OPERATIONS, taskOf } from '@/services/tasks/task';
-import type { Level, Task, TrickId } from '@/services/tasks/task';
+import {
+  factKey,
+  OPERATIONS,
+  taskOf,
+  type Level,
+  type Operation,
+  type Task,
+} from '@/services/tasks/task';
 import { TRICK_ROUND_LENGTH, trickOperation, trickPool } from '@/services/tricks/trickTasks';
 import { newSession, type PlanSources, type RoundPlan } from './newSession';
+import type { RoundRequest } from './roundRequest';
 import { drawSkillPractice } from './skillPractice';
+import { OPENING_TASKS_IN_STEPS, openingInSteps, planStepByStep } from './stepByStep';
 import { planWorkout } from './workoutPlan';
 
-const PRACTICE_LENGTH = 20;
-/** As many tasks as the pauses alone leave room for, so a sprint never runs out. */
-const SPRINT_LENGTH = SPRINT_MS / FEEDBACK_MS.right + OPERATIONS.length;
+const LENGTHS = {
+  practice: 20,
+  // As many tasks as the pauses alone leave room for, so a sprint never runs out.
+  sprint: SPRINT_MS / FEEDBACK_MS.right + OPERATIONS.length,
+};
 
-export type RoundRequest =
-  | { kind: 'daily' }
-  /** Without a level, each operation uses its own. */
-  | { kind: 'practice' | 'sprint'; op: OperationChoice; level?: Level }
-  | { kind: 'trick'; trickId: TrickId }
-  /** A practice round on one skill. */
-  | { kind: 'skill'; skill: SkillId }
-  /** A round's misses, or else those of its attempts that are listed. */
-  | { kind: 'review'; sessionId: string; attemptIds?: readonly string[] };
+const allAlone = (tasks: readonly Task[]) => spaced(tasks).map(alone);
 
-/** Another round like a finished one. Home offers the workout; a review has nothing to repeat. */
-export function requestLike(session: Session): RoundRequest | undefined {
-  const { kind, op, level, trickId, skill } = session;
-  if (kind === 'practice' && skill) return { kind: 'skill', skill };
-  if (kind === 'practice' || kind === 'sprint') return { kind, op, level: level ?? undefined };
-  return kind === 'trick' && trickId ? { kind, trickId } : undefined;
+function operationAmong(ops: readonly Operation[]) {
+  const [first, second] = new Set(ops);
+  return first && !second ? first : 'mix';
 }
 
 export function planRound(
@@ -46,8 +46,10 @@ export function planRound(
   const levels = currentLevels(records.OperationLevel);
   const draw = (pool: Pool, count: number, level: Level): Task[] =>
     drawProblems(pool, count, random).map((problem) => ({ ...problem, level }));
-  const newPlan = (tasks: Task[], about: Parameters<typeof newSession>[0]): RoundPlan => ({
-    tasks: spaced(tasks),
+  const drawAt = (op: Operation, level: Level, count: number) =>
+    draw(levelPool(op, level), count, level);
+  const newPlan = (questions: Question[], about: Parameters<typeof newSession>[0]): RoundPlan => ({
+    questions,
     answeredBefore: 0,
     session: newSession(about, sources),
   });
@@ -57,29 +59,27 @@ export function planRound(
       return planWorkout(records, sources);
     case 'practice':
     case 'sprint': {
-      const { kind, op: choice, level: chosen } = request;
-      const ops = choice === 'mix' ? OPERATIONS : [choice];
-      const each = (kind === 'sprint' ? SPRINT_LENGTH : PRACTICE_LENGTH) / ops.length;
-      const queues = ops.map((op) => {
-        const level = chosen ?? levels[op];
-        return draw(levelPool(op, level), each, level);
-      });
-      return newPlan(interleaved(queues, random), { kind, op: choice, level: chosen });
+      const ops = request.op === 'mix' ? OPERATIONS : [request.op];
+      const each = LENGTHS[request.kind] / ops.length;
+      const queues = ops.map((op) => drawAt(op, request.level ?? levels[op], each));
+      return newPlan(allAlone(interleaved(queues, random)), request);
     }
+    case 'nextLevel':
+    case 'catchUp': {
+      const count = OPENING_TASKS_IN_STEPS + SHORT_ROUND_LENGTH;
+      return newPlan(openingInSteps(drawAt(request.op, request.level, count)), request);
+    }
+    case 'passedLevel':
+      return newPlan(allAlone(drawAt(request.op, request.level, SHORT_ROUND_LENGTH)), request);
     case 'skill': {
-      const { skill } = request;
-      const [op, secondOp] = SKILLS[skill].ops;
-      const tasks = drawSkillPractice(skill, levels, PRACTICE_LENGTH, random);
-      return newPlan(tasks, { kind: 'practice', op: secondOp ? 'mix' : op, skill });
+      const tasks = drawSkillPractice(request.skill, levels, random);
+      const op = operationAmong(SKILLS[request.skill].ops);
+      return newPlan(openingInSteps(tasks), { ...request, op });
     }
     case 'trick': {
-      const { kind, trickId } = request;
-      const op = trickOperation(trickId);
-      return newPlan(draw(trickPool(trickId), TRICK_ROUND_LENGTH, levels[op]), {
-        kind,
-        op,
-        trickId,
-      });
+      const op = trickOperation(request.trickId);
+      const tasks = draw(trickPool(request.trickId), TRICK_ROUND_LENGTH, levels[op]);
+      return newPlan(allAlone(tasks), { ...request, op });
     }
     case 'review': {
       const { kind, sessionId, attemptIds } = request;
@@ -87,8 +87,16 @@ export function planRound(
         (attempt) => attemptIds?.includes(attempt.id) ?? isMiss(attempt)
       );
       const once = new Map(chosen.map((attempt) => [factKey(attempt), taskOf(attempt)]));
-      const [op = 'mix', secondOp] = new Set(chosen.map((attempt) => attempt.op));
-      return newPlan(shuffled([...once.values()], random), { kind, op: secondOp ? 'mix' : op });
+      const op = operationAmong(chosen.map((attempt) => attempt.op));
+      return newPlan(allAlone(shuffled([...once.values()], random)), { kind, op });
+    }
+    case 'stepByStep': {
+      const { kind, task, attempt } = request;
+      return newPlan(planStepByStep(request, random), {
+        kind,
+        op: task.op,
+        attemptId: attempt?.id,
+      });
     }
   }
 }

@@ -34,14 +34,14 @@ export function workoutDraft(levels: Levels, random: Random) {
     tasks.push(taskOf({ ...problem, level: levels[problem.op] }));
   }
 
-  /** Adds any accepted task of a free band, or else the nearest that is within `reach` of one. */
-  function draw(op: Operation, accepts: (problem: Problem) => boolean, reach = Infinity): boolean {
+  /** Adds any accepted task of a free band, or else the nearest to one. */
+  function draw(op: Operation, accepts: (problem: Problem) => boolean): boolean {
     if (!hasRoom(op)) return false;
     let nearest: { problem: Problem; gap: number } | undefined;
     function isInFreeBand(problem: Problem) {
       if (!accepts(problem) || !admits(problem)) return false;
       const { gap } = nearestBand(bandsLeft(op), problem);
-      if (gap <= reach && (!nearest || gap < nearest.gap)) nearest = { problem, gap };
+      if (!nearest || gap < nearest.gap) nearest = { problem, gap };
       return gap === 0;
     }
     drawProblem(levelPool(op, levels[op]), random, isInFreeBand, TRIES);

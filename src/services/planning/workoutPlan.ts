@@ -2,6 +2,7 @@ import { WORKOUT_LENGTH } from '@/services/levels/levelRule';
 import { liesInLevel } from '@/services/levels/levelTable';
 import type { Attempt, Records } from '@/services/records/records';
 import { attemptsIn } from '@/services/records/rows';
+import { alone } from '@/services/round/questions';
 import { resumableWorkout } from '@/services/streak/workoutDay';
 import { LEVELS, OPERATIONS, problemOf, type Task } from '@/services/tasks/task';
 import { newSession, type PlanSources, type RoundPlan } from './newSession';
@@ -35,12 +36,13 @@ export function planWorkout(records: Records, sources: PlanSources): RoundPlan {
   const answeredBefore = answered.length;
   const left = tasksLeft(underWay?.plan, answered);
   if (underWay && answeredBefore + left.length === WORKOUT_LENGTH) {
-    return { session: underWay, tasks: left, answeredBefore };
+    return { session: underWay, questions: left.map(alone), answeredBefore };
   }
   const { tasks, skill } = drawWorkout(records, answered, now, random);
   const session = underWay ?? {
     ...newSession({ kind: 'daily', op: 'mix', skill }, sources),
     utcOffsetMinutes: now.utcOffsetMinutes,
   };
-  return { session: { ...session, plan: tasks.map(packedTask).join(' ') }, tasks, answeredBefore };
+  const plan = tasks.map(packedTask).join(' ');
+  return { session: { ...session, plan }, questions: tasks.map(alone), answeredBefore };
 }

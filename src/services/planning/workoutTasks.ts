@@ -1,17 +1,33 @@
 import { dayOf, type Moment } from '@/services/calendar/days';
-import { diagnose } from '@/services/focus/diagnosis';
+import { currentFocus } from '@/services/focus/focus';
 import { currentLevels } from '@/services/levels/levelRule';
 import { liesInLevel } from '@/services/levels/levelTable';
 import type { Attempt, Records } from '@/services/records/records';
 import type { SkillId } from '@/services/skills/skillIds';
+import { isTrivial, SKILLS, usesSkill } from '@/services/skills/skills';
 import { shuffled, type Random } from '@/services/tasks/random';
 import { spaced } from '@/services/tasks/spacing';
 import { factKey, OPERATIONS, type Problem, type Task } from '@/services/tasks/task';
-import { aimAtDoubts, aimAtWeakness } from './aim';
 import { isDue, openMisses } from './returningMisses';
-import { workoutDraft } from './workoutDraft';
+import { workoutDraft, type WorkoutDraft } from './workoutDraft';
 
-/** The tasks that complete a workout in which `answered` are already done, and its weak skill. */
+/** Of an operation's five. */
+const FOCUS_TASKS = 2;
+
+function aimAtSkill(draft: WorkoutDraft, skill: SkillId, isFresh: (problem: Problem) => boolean) {
+  // Trivial tasks come last. Level 1 needs them, with four facts of a table for two operations.
+  for (const mayBeTrivial of [false, true]) {
+    for (const op of SKILLS[skill].ops) {
+      const uses = (problem: Problem) => problem.op === op && usesSkill(problem, skill);
+      const suits = (one: Problem) =>
+        uses(one) && isFresh(one) && (mayBeTrivial || !isTrivial(one));
+      let count = draft.tasks.filter(uses).length;
+      while (count < FOCUS_TASKS && draft.draw(op, suits)) count++;
+    }
+  }
+}
+
+/** The tasks that complete a workout in which `answered` are already done, and its focus. */
 export function drawWorkout(
   records: Records,
   answered: readonly Attempt[],
@@ -26,7 +42,7 @@ export function drawWorkout(
     : records;
   const misses = openMisses(before, now);
   const isFresh = (problem: Problem) => !misses.has(factKey(problem));
-  const { weak, inDoubt } = diagnose(before);
+  const skill = currentFocus(records)?.skill;
 
   const draft = workoutDraft(levels, random);
   answered.forEach(draft.add);
@@ -38,8 +54,7 @@ export function drawWorkout(
     if (isWanted && isFirst && draft.admits(latest)) draft.add(latest);
   }
 
-  if (weak) aimAtWeakness(draft, weak.skill, isFresh);
-  aimAtDoubts(draft, shuffled(inDoubt, random), isFresh);
+  if (skill) aimAtSkill(draft, skill, isFresh);
 
   for (const op of shuffled(OPERATIONS, random)) {
     while (draft.hasRoom(op)) {
@@ -50,5 +65,5 @@ export function drawWorkout(
   }
 
   const toAsk = shuffled(draft.tasks.slice(answered.length), random);
-  return { tasks: spaced<Task>(toAsk, answered), skill: weak?.skill };
+  return { tasks: spaced<Task>(toAsk, answered), skill };
 }

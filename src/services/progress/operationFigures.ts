@@ -1,8 +1,9 @@
 import { medianMs } from '@/services/numbers/times';
 import type { Attempt } from '@/services/records/records';
+import { newestAnswered } from '@/services/records/rows';
 import type { Operation } from '@/services/tasks/task';
 
-const FIGURES_WINDOW = 100;
+export const FIGURES_WINDOW = 100;
 
 export interface OperationFigures {
   answered: number;
@@ -10,9 +11,6 @@ export interface OperationFigures {
   accuracy: number | null;
   medianMs: number | null;
 }
-
-export const newestAnswered = (attempts: readonly Attempt[], op: Operation, count: number) =>
-  attempts.filter((attempt) => attempt.op === op && !attempt.skipped).slice(-count);
 
 export function operationFigures(attempts: readonly Attempt[], op: Operation): OperationFigures {
   const answered = newestAnswered(attempts, op, FIGURES_WINDOW);

@@ -3,6 +3,18 @@ import type { SkillId } from '@/services/skills/skillIds';
 import type { Level, Operation, Task, TrickId } from '@/services/tasks/task';
 
 export const SESSION_KINDS = ['daily', 'practice', 'sprint', 'trick', 'review'] as const;
+export const SESSION_VARIANTS = ['stepByStep', 'nextLevel', 'catchUp', 'passedLevel'] as const;
+export const STEP_KINDS = [
+  'daily',
+  'skill',
+  'nextLevel',
+  'catchUp',
+  'passedLevel',
+  'trick',
+  'sprint',
+] as const;
+export const FOCUS_DAYS = 3;
+export const FOCUS_REASONS = ['misses', 'time'] as const;
 export const SESSION_STATUSES = ['active', 'finished', 'abandoned'] as const;
 export const PRACTICE_MODES = ['practice', 'sprint'] as const;
 export const ACCESS_STATUSES = ['none', 'trial', 'active', 'expired'] as const;
@@ -19,11 +31,15 @@ export interface OperationLevel {
 export interface Session {
   id: string;
   kind: (typeof SESSION_KINDS)[number];
+  /** Tells apart the rounds that are stored as practice or review. */
+  variant?: (typeof SESSION_VARIANTS)[number] | null;
   op: OperationChoice;
   level?: Level | null;
   trickId?: TrickId | null;
-  /** The skill that a practice round trains, or the weak one that a workout aims at. */
+  /** The skill that a practice round trains, or the focus that a workout aims at. */
   skill?: SkillId | null;
+  /** The miss or slow answer whose method a step-by-step round teaches. */
+  attemptId?: string | null;
   startedAt: string;
   endedAt?: string | null;
   status: (typeof SESSION_STATUSES)[number];
@@ -75,6 +91,37 @@ export interface TrickProgress {
   mastered: boolean;
 }
 
+/** A skill's latest time as the focus. */
+export interface Focus {
+  skill: SkillId;
+  startedAt: string;
+  /** Why it was picked: `own` and `others` are shares of answers missed, or milliseconds. */
+  reason: (typeof FOCUS_REASONS)[number];
+  own: number;
+  others: number;
+  /** The days with a workout since it was picked. */
+  daysDone: number;
+  /** The date on which it was picked, last trained or ended. */
+  lastDay: Day;
+  isOver: boolean;
+  /** The workout that completed it, unless the learner ended it early. */
+  endedBy?: string | null;
+}
+
+/** One offer of something to do after the workout. The newest is the one on show. */
+export interface NextStep extends Pick<Session, 'op' | 'level' | 'trickId' | 'skill'> {
+  turn: number;
+  date: Day;
+  kind: (typeof STEP_KINDS)[number];
+  done: boolean;
+}
+
+/** The highest level that was passed without the clock. */
+export interface UntimedLevel {
+  op: Operation;
+  level: Level;
+}
+
 export interface Streak {
   current: number;
   longest: number;
@@ -111,6 +158,9 @@ export interface Records {
   WorkoutLog: readonly WorkoutLog[];
   SprintBest: readonly SprintBest[];
   TrickProgress: readonly TrickProgress[];
+  Focus: readonly Focus[];
+  NextStep: readonly NextStep[];
+  UntimedLevel: readonly UntimedLevel[];
   Streak: Streak;
   Entitlement: Entitlement;
   Settings: Settings;
@@ -126,6 +176,9 @@ export const EMPTY_RECORDS: Records = {
   WorkoutLog: [],
   SprintBest: [],
   TrickProgress: [],
+  Focus: [],
+  NextStep: [],
+  UntimedLevel: [],
   Streak: { current: 0, longest: 0 },
   Entitlement: { status: 'none', checkedAt: '1970-01-01T00:00:00.000Z' },
   Settings: { sound: true, haptics: true, practiceOp: 'add', practiceMode: 'practice' },

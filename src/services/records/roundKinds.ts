@@ -1,7 +1,12 @@
 import type { Session } from './records';
 
 /** Finer than the stored kinds: a round on one skill is stored as practice. */
-export type RoundKind = Session['kind'] | 'skill';
+export type RoundKind = Session['kind'] | NonNullable<Session['variant']> | 'skill';
+
+/** What a round is about, whether it is offered or has been played. */
+export interface RoundSubject extends Pick<Session, 'op' | 'level' | 'trickId' | 'skill'> {
+  kind: RoundKind;
+}
 
 interface RoundRules {
   storedAs: Session['kind'];
@@ -13,7 +18,13 @@ interface RoundRules {
   testsLearner?: true;
   /** Unless a level was chosen, its tasks carry the learner's own. */
   usesOwnLevels?: true;
+  /** A good score opens the level after its own for such rounds. */
+  opensLevel?: true;
   listsSlowAnswers?: true;
+  /** Its summary sets its pace beside that of the learner's first workouts at its level. */
+  comparesPace?: true;
+  /** It has no summary, and ends on the screen that it was begun from. */
+  leadsBack?: true;
 }
 
 export const ROUND_RULES: Record<RoundKind, RoundRules> = {
@@ -34,10 +45,19 @@ export const ROUND_RULES: Record<RoundKind, RoundRules> = {
   trick: { storedAs: 'trick', usesOwnLevels: true },
   review: { storedAs: 'review' },
   skill: { storedAs: 'practice', listsSlowAnswers: true },
+  stepByStep: { storedAs: 'review', leadsBack: true },
+  nextLevel: { storedAs: 'practice', opensLevel: true },
+  catchUp: { storedAs: 'practice', listsSlowAnswers: true },
+  passedLevel: { storedAs: 'practice', listsSlowAnswers: true, comparesPace: true },
 };
 
-export const kindOf = ({ kind, skill }: Session): RoundKind =>
-  kind === 'practice' && skill ? 'skill' : kind;
+export const kindOf = ({ kind, variant, skill }: Session): RoundKind =>
+  variant ?? (kind === 'practice' && skill ? 'skill' : kind);
+
+export const subjectOf = (session: Session): RoundSubject => ({
+  ...session,
+  kind: kindOf(session),
+});
 
 export const rulesOf = (session: Session) => ROUND_RULES[kindOf(session)];
 

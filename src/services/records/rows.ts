@@ -1,4 +1,5 @@
 import { dayOfTimestamp, type Day, type Moment } from '@/services/calendar/days';
+import type { Operation } from '@/services/tasks/task';
 import type { Attempt, Records, Session } from './records';
 import { isWorkout } from './roundKinds';
 
@@ -22,6 +23,9 @@ export function workoutAnswers(records: Records): Attempt[] {
   const workouts = new Set(records.Session.filter(isWorkout).map((s) => s.id));
   return records.Attempt.filter((attempt) => workouts.has(attempt.sessionId));
 }
+
+export const newestAnswered = (attempts: readonly Attempt[], op: Operation, count: number) =>
+  attempts.filter((attempt) => attempt.op === op && !attempt.skipped).slice(-count);
 
 export const isMiss = (attempt: Attempt) => !attempt.correct && !attempt.skipped;
 

@@ -29,7 +29,7 @@ export const inSteps = (task: Task, walkthrough: Walkthrough): StepQuestion[] =>
 export const answerTo = (question: Question) =>
   question.type === 'step' ? question.step.result : question.task.answer;
 
-export const completesTask = (question: Question) =>
+const completesTask = (question: Question) =>
   question.type === 'task' || question.step === question.walkthrough.steps.at(-1);
 
 export const tasksIn = (questions: readonly Question[]) =>

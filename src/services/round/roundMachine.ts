@@ -1,13 +1,11 @@
 import type { PadKey } from '@/services/pad/padGrid';
 import { ROUND_RULES, type RoundKind } from '@/services/records/roundKinds';
 import type { Task } from '@/services/tasks/task';
+import { answerTo, tasksIn, type Question } from './questions';
+import { afterIgnoredKey, keyCountsFrom, type DecidingKey } from './strayKeys';
 
 export const FEEDBACK_MS = { right: 150, skipped: 150, wrong: 600 } as const;
 export const SPRINT_MS = 60_000;
-/** No task is read and answered sooner, so an earlier key was meant for the task before. */
-export const READING_MS = 250;
-/** A key this soon after an ignored one belongs to the same run of keys. */
-const RUN_OF_KEYS_MS = 300;
 const STALL_MS = 3000;
 
 export type Outcome = keyof typeof FEEDBACK_MS;
@@ -19,10 +17,10 @@ export interface Round {
   sessionId: string;
   kind: RoundKind;
   isFirstEver: boolean;
-  task: Task;
+  question: Question;
   isDrawn: boolean;
-  upcoming: readonly Task[];
-  /** Tasks decided so far, counting those before a resume. */
+  upcoming: readonly Question[];
+  /** Tasks decided so far, counting those before a resume. One done in steps counts once. */
   decided: number;
   length: number;
   /** Right answers since the round was opened. */
@@ -31,8 +29,7 @@ export interface Round {
   secondsLeft: number;
   typed: string;
   typedAt: number;
-  /** When the last ignored key went down. */
-  ignoredAt: number;
+  decidingKey: DecidingKey | null;
   /** The answer is too short to be judged, and no key has come for a while. */
   isStalled: boolean;
   /** An outcome is the pause in which it is shown. */
@@ -62,6 +59,9 @@ export interface Transition {
   round: Round;
   /** Set for a key that counted. */
   isKeyTaken?: boolean;
+  /** Set for a key that decided a task or a step. */
+  outcome?: Outcome;
+  /** Set for a task alone. */
   decision?: Decision;
   /** Set once, at the moment the round's result is settled. */
   finished?: boolean;
@@ -69,20 +69,21 @@ export interface Transition {
 
 export function openRound(
   about: Pick<Round, 'sessionId' | 'kind' | 'isFirstEver' | 'decided'>,
-  [task, ...upcoming]: readonly Task[]
+  questions: readonly Question[]
 ): Round {
-  if (!task) throw new Error('A round needs a task');
+  const [question, ...upcoming] = questions;
+  if (!question) throw new Error('A round needs a question');
   return {
     ...about,
-    task,
+    question,
     isDrawn: false,
     upcoming,
-    length: about.decided + 1 + upcoming.length,
+    length: about.decided + tasksIn(questions).length,
     score: 0,
     secondsLeft: SPRINT_MS / 1000,
     typed: '',
     typedAt: 0,
-    ignoredAt: -Infinity,
+    decidingKey: null,
     isStalled: false,
     phase: 'asking',
     phaseSince: 0,
@@ -134,43 +135,54 @@ export function msUntilTick(round: Round, at: number): number {
   );
 }
 
-function decide(round: Round, outcome: Outcome, time: number): Transition {
-  const decided = round.decided + 1;
-  const score = round.score + Number(outcome === 'right');
+function decide(round: Round, outcome: Outcome, key: PadKey, time: number): Transition {
+  const { question } = round;
+  const isTask = question.type === 'task';
+  const added = (isTask && outcome === 'wrong' && question.ifMissed) || [];
+  const flashEndsAt = outcome === 'wrong' ? time + FEEDBACK_MS.wrong : time;
+  const next: Round = {
+    ...round,
+    phase: outcome,
+    phaseSince: time,
+    upcoming: [...added, ...round.upcoming],
+    decided: round.decided + tasksIn([question]).length,
+    length: round.length + tasksIn(added).length,
+    score: round.score + Number(outcome === 'right'),
+    decidingKey: { key, at: time, flashEndsAt, wasFlashTypedInto: false },
+  };
+  const typed = outcome === 'skipped' ? null : Number(round.typed);
+  const ms = Math.round(time - round.phaseSince);
   return {
-    round: { ...round, phase: outcome, phaseSince: time, decided, score },
-    decision: {
-      task: round.task,
-      outcome,
-      typed: outcome === 'skipped' ? null : Number(round.typed),
-      ms: Math.round(time - round.phaseSince),
-    },
-    finished: decided === round.length,
+    round: next,
+    outcome,
+    decision: isTask ? { task: question.task, outcome, typed, ms } : undefined,
+    finished: !hasTasksLeft(next),
   };
 }
 
 function enter(round: Round, key: PadKey, time: number): Transition {
   const holding = (typed: string) => ({ ...round, typed, typedAt: time, isStalled: false });
-  if (key === 'skip') return decide(holding(round.typed), 'skipped', time);
+  if (key === 'skip') return decide(holding(round.typed), 'skipped', key, time);
   if (key === 'backspace') return { round: holding(round.typed.slice(0, -1)) };
   const typed = round.typed + key;
-  const answer = String(round.task.answer);
+  const answer = String(answerTo(round.question));
   if (typed.length < answer.length) return { round: holding(typed) };
-  return decide(holding(typed), typed === answer ? 'right' : 'wrong', time);
+  return decide(holding(typed), typed === answer ? 'right' : 'wrong', key, time);
 }
 
-/** How long until a key would count; Infinity while no task is being asked. */
-export function msUntilKeysCount(round: Round, at: number): number {
+/** How long until `key` would count; Infinity while nothing is being asked. */
+export function msUntilKeyCounts(round: Round, key: PadKey, at: number): number {
   if (round.phase !== 'asking' || round.startedAt === null) return Infinity;
-  const from = Math.max(round.phaseSince + READING_MS, round.ignoredAt + RUN_OF_KEYS_MS);
+  const from = keyCountsFrom(key, round.phaseSince, round.decidingKey);
   return Math.max(0, from - roundTime(round, at));
 }
 
 function press(round: Round, key: PadKey, at: number): Transition {
   if (key === 'skip' && !isSprint(round)) return { round };
   const time = roundTime(round, at);
-  if (msUntilKeysCount(round, at) > 0) return { round: { ...round, ignoredAt: time } };
-  return { ...enter(round, key, time), isKeyTaken: true };
+  if (msUntilKeyCounts(round, key, at) === 0)
+    return { ...enter(round, key, time), isKeyTaken: true };
+  return { round: { ...round, decidingKey: afterIgnoredKey(round.decidingKey, time) } };
 }
 
 /** A task that is drawn again, as when Android rebuilds the screen, keeps its time. */
@@ -180,9 +192,9 @@ const drawn = (round: Round, time: number): Round =>
     : { ...round, isDrawn: true, phaseSince: time, startedAt: round.startedAt ?? time };
 
 function moveOn(round: Round, time: number): Round {
-  const [task, ...upcoming] = round.upcoming;
-  return task
-    ? { ...round, task, isDrawn: false, upcoming, typed: '', phase: 'asking', phaseSince: time }
+  const [question, ...upcoming] = round.upcoming;
+  return question
+    ? { ...round, question, isDrawn: false, upcoming, typed: '', phase: 'asking', phaseSince: time }
     : { ...round, phase: 'over' };
 }
 

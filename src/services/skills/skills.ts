@@ -1,18 +1,12 @@
 import { columnsOf } from '@/services/tasks/columns';
-import { isSum, OPERATIONS, partsOf, problemOf } from '@/services/tasks/task';
-import type { Level, Operation, Problem } from '@/services/tasks/task';
+import { isSum, OPERATIONS, partsOf } from '@/services/tasks/task';
+import type { Level, Levels, Operation, Problem } from '@/services/tasks/task';
 import { SKILL_IDS, type SkillId } from './skillIds';
 
 interface Skill {
-  name: string;
-  /** Which tasks use it, in a learner's words. */
-  meaning: string;
   ops: readonly [Operation, ...Operation[]];
-  /** Its simplest form, and the level whose range holds that. */
-  example: Problem;
+  /** The lowest level that has tasks with it. */
   firstLevel: Level;
-  /** Its tasks are the hard ones of other skills. */
-  isHardForm?: true;
   /** Asked only about tasks of its operations. */
   isIn(problem: Problem): boolean;
 }
@@ -33,11 +27,8 @@ const borrowsFromZero = (problem: Problem) =>
 const TABLE_DIGIT = /[2-9]/;
 
 const table = (digit: number): Skill => ({
-  name: `The ${digit} times table`,
-  meaning: `Multiplying and dividing by ${digit}, also inside longer tasks such as 38\u00a0×\u00a0${digit}.`,
   ops: ['mul', 'div'],
-  example: problemOf('mul', digit === 8 ? 7 : 8, digit),
-  firstLevel: 2,
+  firstLevel: 1,
   isIn(problem) {
     const meets = (x: number, y: number) => `${x}`.includes(`${digit}`) && TABLE_DIGIT.test(`${y}`);
     const [x, y] = partsOf(problem);
@@ -46,49 +37,11 @@ const table = (digit: number): Skill => ({
 });
 
 export const SKILLS: Record<SkillId, Skill> = {
-  carrying: {
-    name: 'Carrying',
-    meaning: 'Additions in which a place adds up to 10 or more.',
-    ops: ['add'],
-    example: problemOf('add', 8, 5),
-    firstLevel: 1,
-    isIn: carriesOrBorrows,
-  },
-  'carrying-twice': {
-    name: 'Carrying twice',
-    meaning: 'Additions in which two or more places add up to 10 or more.',
-    ops: ['add'],
-    example: problemOf('add', 68, 57),
-    firstLevel: 3,
-    isHardForm: true,
-    isIn: crossesTwice,
-  },
-  borrowing: {
-    name: 'Borrowing',
-    meaning: 'Subtractions in which a digit is too small for the one taken from it.',
-    ops: ['sub'],
-    example: problemOf('sub', 13, 7),
-    firstLevel: 1,
-    isIn: carriesOrBorrows,
-  },
-  'borrowing-twice': {
-    name: 'Borrowing twice',
-    meaning: 'Subtractions in which two or more places have to borrow.',
-    ops: ['sub'],
-    example: problemOf('sub', 132, 57),
-    firstLevel: 3,
-    isHardForm: true,
-    isIn: crossesTwice,
-  },
-  'borrowing-across-zero': {
-    name: 'Borrowing across a zero',
-    meaning: 'Subtractions in which the place to borrow from holds a 0.',
-    ops: ['sub'],
-    example: problemOf('sub', 103, 7),
-    firstLevel: 2,
-    isHardForm: true,
-    isIn: borrowsFromZero,
-  },
+  carrying: { ops: ['add'], firstLevel: 1, isIn: carriesOrBorrows },
+  'carrying-twice': { ops: ['add'], firstLevel: 3, isIn: crossesTwice },
+  borrowing: { ops: ['sub'], firstLevel: 1, isIn: carriesOrBorrows },
+  'borrowing-twice': { ops: ['sub'], firstLevel: 3, isIn: crossesTwice },
+  'borrowing-across-zero': { ops: ['sub'], firstLevel: 2, isIn: borrowsFromZero },
   'table-3': table(3),
   'table-4': table(4),
   'table-5': table(5),
@@ -97,15 +50,14 @@ export const SKILLS: Record<SkillId, Skill> = {
   'table-8': table(8),
   'table-9': table(9),
   'hard-facts': {
-    name: 'The hard table facts',
-    meaning: 'Products of 6, 7, 8 and 9 with each other, also in longer tasks and in division.',
     ops: ['mul', 'div'],
-    example: problemOf('mul', 7, 8),
     firstLevel: 2,
-    isHardForm: true,
     isIn: (problem) => partsOf(problem).every((part) => /[6-9]/.test(`${part}`)),
   },
 };
+
+export const skillsAt = (levels: Levels) =>
+  SKILL_IDS.filter((id) => SKILLS[id].ops.some((op) => levels[op] >= SKILLS[id].firstLevel));
 
 const BY_OPERATION = new Map(
   OPERATIONS.map((op) => [op, SKILL_IDS.filter((id) => SKILLS[id].ops.includes(op))])

@@ -13,6 +13,9 @@ export const ROW_KEYS: Partial<Record<RecordType, string>> = {
   WorkoutLog: 'date',
   SprintBest: 'key',
   TrickProgress: 'trickId',
+  Focus: 'skill',
+  NextStep: 'turn',
+  UntimedLevel: 'op',
 };
 
 export type Fields = Record<string, unknown>;

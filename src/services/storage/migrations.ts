@@ -1,4 +1,5 @@
 import type { Moment } from '@/services/calendar/days';
+import { withFirstFocus } from '@/services/focus/focus';
 import type { Records, RecordType } from '@/services/records/records';
 import type { Fields } from './format';
 import { filledLog } from './rebuild';
@@ -17,6 +18,7 @@ export interface Migration {
 /** The first leads from format 1 to format 2. Adding a step raises the version. */
 export const MIGRATIONS: readonly Migration[] = [
   { derive: (records, now) => ({ ...records, WorkoutLog: filledLog(records, now) }) },
+  { derive: withFirstFocus },
 ];
 
 export const FORMAT_VERSION = MIGRATIONS.length + 1;

@@ -2,9 +2,13 @@ import { isPackedWorkouts } from '@/services/progress/workoutLog';
 import {
   ACCESS_STATUSES,
   EMPTY_RECORDS,
+  FOCUS_DAYS,
+  FOCUS_REASONS,
   PRACTICE_MODES,
   SESSION_KINDS,
   SESSION_STATUSES,
+  SESSION_VARIANTS,
+  STEP_KINDS,
 } from '@/services/records/records';
 import type { Attempt, DayStat, Records, RecordType, Session } from '@/services/records/records';
 import { SKILL_IDS } from '@/services/skills/skillIds';
@@ -30,7 +34,7 @@ const within =
     Number.isInteger(value) && Number(value) >= min && Number(value) <= max;
 const count = within(0, Number.MAX_SAFE_INTEGER);
 const dayCount = within(0, MAX_STREAK);
-const duration: Check = (value) => Number.isFinite(value) && Number(value) >= 0;
+const amount: Check = (value) => Number.isFinite(value) && Number(value) >= 0;
 /** Only a month's last days are parsed: 31 February comes out as no date, or as 3 March. */
 const day: Check = (value) =>
   typeof value === 'string' &&
@@ -51,16 +55,22 @@ const op = oneOf(OPERATIONS);
 const opChoice = oneOf([...OPERATIONS, 'mix']);
 const level = oneOf(LEVELS);
 const trickId = oneOf(TRICK_IDS);
+const skill = oneOf(SKILL_IDS);
+const roundSubject = {
+  op: opChoice,
+  level: optional(level),
+  trickId: optional(trickId),
+  skill: optional(skill),
+};
 
 const CHECKS: { [Type in RecordType]: Record<keyof RowOf<Records[Type]>, Check> } = {
   OperationLevel: { op, level, updatedAt: timestamp },
   Session: {
     id: text,
     kind: oneOf(SESSION_KINDS),
-    op: opChoice,
-    level: optional(level),
-    trickId: optional(trickId),
-    skill: optional(oneOf(SKILL_IDS)),
+    variant: optional(oneOf(SESSION_VARIANTS)),
+    ...roundSubject,
+    attemptId: optional(text),
     startedAt: timestamp,
     endedAt: optional(timestamp),
     status: oneOf(SESSION_STATUSES),
@@ -81,7 +91,7 @@ const CHECKS: { [Type in RecordType]: Record<keyof RowOf<Records[Type]>, Check> 
     typed: optional(count),
     correct: flag,
     skipped: flag,
-    ms: duration,
+    ms: amount,
     trickId: optional(trickId),
     createdAt: timestamp,
     day: optional(day),
@@ -95,6 +105,19 @@ const CHECKS: { [Type in RecordType]: Record<keyof RowOf<Records[Type]>, Check> 
     bestRight: within(0, TRICK_ROUND_LENGTH),
     mastered: flag,
   },
+  Focus: {
+    skill,
+    startedAt: timestamp,
+    reason: oneOf(FOCUS_REASONS),
+    own: amount,
+    others: amount,
+    daysDone: within(0, FOCUS_DAYS),
+    lastDay: day,
+    isOver: flag,
+    endedBy: optional(text),
+  },
+  NextStep: { turn: count, date: day, kind: oneOf(STEP_KINDS), ...roundSubject, done: flag },
+  UntimedLevel: { op, level },
   Streak: { current: dayCount, longest: dayCount, lastDay: optional(day) },
   Entitlement: {
     status: oneOf(ACCESS_STATUSES),

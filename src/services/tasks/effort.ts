@@ -78,5 +78,3 @@ export function effortOf({ op, a, b, trickId }: Omit<Problem, 'answer'>): number
   if (isSum(op)) return READ_AND_ANSWER + columnWork(op, a, b);
   return READ_AND_ANSWER + (op === 'mul' ? productWork(a, b) : UNDOING * productWork(a / b, b));
 }
-
-export const msPerEffort = (answer: Problem & { ms: number }) => answer.ms / effortOf(answer);

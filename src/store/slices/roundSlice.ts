@@ -8,8 +8,10 @@ import {
   withRoundFinished,
   withSession,
 } from '@/services/history/bookkeeping';
+import { withNextStep, withStepSwapped } from '@/services/overviews/nextStep';
 import type { PadKey } from '@/services/pad/padGrid';
-import { planRound, type RoundRequest } from '@/services/planning/roundPlan';
+import { planRound } from '@/services/planning/roundPlan';
+import type { RoundRequest } from '@/services/planning/roundRequest';
 import { kindOf } from '@/services/records/roundKinds';
 import { hasTrained } from '@/services/records/rows';
 import { awayLimitMs } from '@/services/round/awayLimit';
@@ -31,6 +33,7 @@ export interface RoundSlice {
   taskDrawn(): void;
   pressKey(key: PadKey, at: number): void;
   quitRound(): void;
+  swapNextStep(): void;
   suspendRound(): void;
   resumeRound(): void;
 }
@@ -52,7 +55,7 @@ export const roundSlice: Slice<RoundSlice> = (set, get) => {
     get().changeRecords((records, now) => {
       let next = records;
       if (decision) next = withAnswer(next, { id: randomUUID(), sessionId }, decision, now);
-      if (finished) next = withRoundFinished(next, sessionId, now);
+      if (finished) next = withNextStep(withRoundFinished(next, sessionId, now), now);
       return endingOf(round) ? withLeftRoundsClosed(next, now) : next;
     });
   }
@@ -61,12 +64,12 @@ export const roundSlice: Slice<RoundSlice> = (set, get) => {
     const before = get().round;
     if (!before || endingOf(before)) return;
     const transition = stepRound(before, event);
-    const { round, isKeyTaken, decision, finished } = transition;
+    const { round, isKeyTaken, outcome, decision, finished } = transition;
     const ending = endingOf(round);
     if (decision || finished || ending) record(transition);
     if (round !== before) set({ round });
     scheduleTick(round);
-    if (isKeyTaken) giveKeyFeedback(get().records.Settings, decision?.outcome);
+    if (isKeyTaken) giveKeyFeedback(get().records.Settings, outcome);
     if (ending) get().followDate();
     if (ending === 'lapsed') {
       get().tell({ about: isSprint(round) ? 'sprintLapsed' : 'workoutClosed' });
@@ -80,16 +83,16 @@ export const roundSlice: Slice<RoundSlice> = (set, get) => {
       if (isLive(get().round)) return 'busy';
       if (!grantsAccess(get().records.Entitlement)) return 'locked';
       const now = currentMoment();
-      const records = withLeftRoundsClosed(get().records, now);
+      const records = withNextStep(withLeftRoundsClosed(get().records, now), now);
       const sources = { now, random: Math.random, newId: randomUUID };
-      const { session, tasks, answeredBefore } = planRound(records, request, sources);
+      const { session, questions, answeredBefore } = planRound(records, request, sources);
       const about = {
         sessionId: session.id,
         kind: kindOf(session),
         isFirstEver: !hasTrained(records),
         decided: answeredBefore,
       };
-      set({ round: openRound(about, tasks) });
+      set({ round: openRound(about, questions) });
       get().changeRecords(() => withSession(records, session));
       // A purchase can end, and so begin a round, while the store's own sheet is still in front.
       if (isAppAway) get().suspendRound();
@@ -99,6 +102,7 @@ export const roundSlice: Slice<RoundSlice> = (set, get) => {
     taskDrawn: () => send({ type: 'drawn', at: monotonicMs() }),
     pressKey: (key, at) => send({ type: 'key', key, at }),
     quitRound: () => send({ type: 'quit', at: monotonicMs() }),
+    swapNextStep: () => get().changeRecords(withStepSwapped),
 
     suspendRound() {
       isAppAway = true;
