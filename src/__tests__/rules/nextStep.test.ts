@@ -1,6 +1,7 @@
 import { currentFocus } from '@/services/focus/focus';
 import { withNextStep, withStepSwapped } from '@/services/overviews/nextStep';
 import { nextStepOverview } from '@/services/overviews/nextStepOverview';
+import { progressOverview } from '@/services/overviews/progressOverview';
 import { summarizeRound } from '@/services/overviews/roundSummary';
 import { goalWords, praiseFor } from '@/services/overviews/summaryWords';
 import { course, rightIn } from '../support/courses';
@@ -118,6 +119,8 @@ test.each([
   dayWithStep(pupil, slowly, (task, ms) => asked++ < misses && wrongly(task, ms));
   const summary = summarizeRound(pupil.records, pupil.records.Session.at(-1).id, pupil.now);
   expect([asked, praiseFor(summary) ?? goalWords(summary)]).toEqual([10, words]);
+  const [climb] = progressOverview(pupil.records, pupil.now).journey.climbs;
+  expect(climb).toMatchObject({ level: 1, highest: offered - 1, isUntimed: offered === 3 });
   pupil.train(1, slowly).day--;
   const requests = allOffers(pupil).map(({ request }) => request);
   expect(requests.find(({ kind, op }) => kind === 'nextLevel' && op === 'add').level).toBe(offered);

@@ -70,7 +70,7 @@ describe('what Progress says', () => {
       loggedCourse([...climbTo(2), ...daysAt(2, 3), ...daysAt(1, 2)], 1)
     );
     expect(card).toBe('At level 1 since 5 Jan');
-    expect(journey.climbs[0]).toEqual({ op: 'add', level: 1, highest: 2 });
+    expect(journey.climbs[0]).toEqual({ op: 'add', level: 1, highest: 2, isUntimed: false });
   });
 
   test('25 days quicker and then 25 slower agree with both charts', () => {

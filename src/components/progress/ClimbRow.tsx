@@ -10,12 +10,13 @@ import { SPACE } from '@/theme';
 import { LevelLadder } from './LevelLadder';
 
 /** An operation's first level and its present one, with a task of each. */
-export function ClimbRow({ op, level, highest }: Climb) {
+export function ClimbRow({ op, level, highest, isUntimed }: Climb) {
   const hasClimbed = level > FIRST_LEVEL;
   const levels = hasClimbed ? `Level ${FIRST_LEVEL} → ${level}` : `Level ${level}`;
   const then = hasClimbed ? `${writtenTask(levelExample(op, FIRST_LEVEL))} → ` : '';
   const now = writtenTask(levelExample(op, level));
-  const peak = highest > level ? `reached ${highest}` : undefined;
+  const reached = isUntimed ? `level ${highest} untimed` : `reached ${highest}`;
+  const peak = highest > level ? reached : undefined;
   const sentence = `${OPERATION_WORDS[op].name}. ${levels}${peak ? `, ${peak}` : ''}: ${then}${now}`;
   return (
     <Group sentence={spokenMath(sentence.replaceAll(' →', ', now'))} style={styles.row}>

@@ -1,5 +1,6 @@
 import type { Day } from '@/services/calendar/days';
 import { currentLevels } from '@/services/levels/levelRule';
+import { reachedLevels } from '@/services/levels/untimedLevels';
 import { total } from '@/services/numbers/averages';
 import type { Records } from '@/services/records/records';
 import { LEVELS, OPERATIONS, type Level, type Operation } from '@/services/tasks/task';
@@ -15,6 +16,8 @@ export interface Climb {
   op: Operation;
   level: Level;
   highest: number;
+  /** The highest level was passed without the clock, and never reached in a workout. */
+  isUntimed: boolean;
 }
 
 export interface Journey {
@@ -27,6 +30,12 @@ export interface Journey {
   pace: Comparison | undefined;
 }
 
+function climbIn(records: Records, op: Operation, level: Level): Climb {
+  const inWorkouts = Math.max(level, highestLevel(records.WorkoutLog, op));
+  const highest = Math.max(inWorkouts, reachedLevels(records)[op]);
+  return { op, level, highest, isUntimed: highest > inWorkouts };
+}
+
 /** How far the learner has come since their first day. */
 export function journeyOf(records: Records, today: Day): Journey {
   const { DayStat, WorkoutLog } = records;
@@ -37,11 +46,7 @@ export function journeyOf(records: Records, today: Day): Journey {
     firstDay: sinceStart(DayStat, today)[0]?.date ?? today,
     workouts: workoutCount(WorkoutLog) + Math.max(0, unloggedDays),
     rightCount: rightInAll(DayStat),
-    climbs: OPERATIONS.map((op) => ({
-      op,
-      level: levels[op],
-      highest: Math.max(levels[op], highestLevel(WorkoutLog, op)),
-    })),
+    climbs: OPERATIONS.map((op) => climbIn(records, op, levels[op])),
     levelsGained: total(Object.values(levels).map((level) => level - FIRST_LEVEL)),
     pace: pace?.change === 'unclear' ? undefined : pace,
   };
