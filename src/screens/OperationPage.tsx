@@ -3,6 +3,7 @@ import { BestsCard } from '@/components/operation/BestsCard';
 import { LevelCard } from '@/components/operation/LevelCard';
 import { SkillList } from '@/components/operation/SkillList';
 import { TimelineCard } from '@/components/operation/TimelineCard';
+import { BelowFold } from '@/components/shared/BelowFold';
 import { Button } from '@/components/shared/Button';
 import { Page } from '@/components/shared/Page';
 import { useRecords } from '@/hooks/useRecords';
@@ -33,8 +34,10 @@ export function OperationPage({ navigation, route: { params } }: ScreenProps<'Op
     >
       <LevelCard op={op} level={level} />
       <TimelineCard op={op} trend={trend} timeline={timeline} span={span} onSpan={setSpan} />
-      <SkillList skills={skills} onOpen={(skill) => navigation.navigate('Skill', { skill })} />
-      <BestsCard {...overview} />
+      <BelowFold>
+        <SkillList skills={skills} onOpen={(skill) => navigation.navigate('Skill', { skill })} />
+        <BestsCard {...overview} />
+      </BelowFold>
     </Page>
   );
 }

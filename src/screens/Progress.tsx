@@ -4,6 +4,7 @@ import { JourneyCard } from '@/components/progress/JourneyCard';
 import { MilestoneCard } from '@/components/progress/MilestoneCard';
 import { OperationCard } from '@/components/progress/OperationCard';
 import { StreakTiles } from '@/components/progress/StreakTiles';
+import { BelowFold } from '@/components/shared/BelowFold';
 import { Message } from '@/components/shared/Message';
 import { Page } from '@/components/shared/Page';
 import { FocusCard } from '@/components/skill/FocusCard';
@@ -27,25 +28,27 @@ export function Progress({ navigation }: ScreenProps<'Progress'>) {
           <StreakTiles {...overview.streak} onOpen={() => navigation.navigate('Streaks')} />
           <FortnightCard {...overview.fortnight} />
           <JourneyCard journey={overview.journey} today={today} />
-          {focus && (
-            <FocusCard
-              focus={focus}
-              onOpen={() => navigation.navigate('Skill', { skill: focus.skill })}
-            />
-          )}
-          <MilestoneCard
-            {...overview.milestones}
-            today={today}
-            onOpen={() => navigation.navigate('Milestones')}
-          />
-          {overview.operations.map((row) => (
-            <OperationCard
-              key={row.op}
-              row={row}
+          <BelowFold>
+            {focus && (
+              <FocusCard
+                focus={focus}
+                onOpen={() => navigation.navigate('Skill', { skill: focus.skill })}
+              />
+            )}
+            <MilestoneCard
+              {...overview.milestones}
               today={today}
-              onPress={() => navigation.navigate('Operation', { op: row.op })}
+              onOpen={() => navigation.navigate('Milestones')}
             />
-          ))}
+            {overview.operations.map((row) => (
+              <OperationCard
+                key={row.op}
+                row={row}
+                today={today}
+                onPress={() => navigation.navigate('Operation', { op: row.op })}
+              />
+            ))}
+          </BelowFold>
         </>
       ) : (
         <Message
