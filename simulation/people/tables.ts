@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { groupsOf } from '@/services/numbers/groups';
 
 export type Row = Record<string, number>;
 
@@ -12,7 +13,6 @@ export function readTable(folder: string, name: string): Row[] {
   );
 }
 
-export function groupedBy<T>(items: readonly T[], keyOf: (item: T) => unknown): T[][] {
-  const keys = [...new Set(items.map(keyOf))];
-  return keys.map((key) => items.filter((item) => keyOf(item) === key));
-}
+export const groupedBy = <T>(items: readonly T[], keyOf: (item: T) => unknown) => [
+  ...groupsOf(items, keyOf).values(),
+];
