@@ -46,7 +46,7 @@ export function Summary({ navigation, route: { params } }: ScreenProps<'Summary'
       key={attempt.id}
       attempt={attempt}
       startsOpen={attempt === toPractise[0]}
-      isTicked={ticked.includes(attempt.id)}
+      isTicked={ticked.includes(attempt)}
       onStepByStep={() => startRound({ kind: 'stepByStep', task: attempt, attempt })}
     />
   );

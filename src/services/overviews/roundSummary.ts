@@ -21,8 +21,8 @@ export interface RoundSummary {
   skipped: number;
   misses: Attempt[];
   slow: Attempt[];
-  /** The ids of the answers whose method was done step by step, and then right alone. */
-  ticked: string[];
+  /** The answers whose method was done step by step, and then right alone. */
+  ticked: Attempt[];
   /** The same round once more, where that is worth offering. */
   again: RoundRequest | undefined;
   workout?: WorkoutSummary;
@@ -33,19 +33,12 @@ export interface RoundSummary {
   trick?: { mastered: boolean };
 }
 
-function tickedAnswers(records: Records, answers: readonly Attempt[]): string[] {
-  const endsRight = ({ id }: Session) => attemptsIn(records, id).at(-1)?.correct;
-  const taught = records.Session.filter(
-    ({ attemptId, status }) => attemptId && status === 'finished'
+/** An answer's latest step-by-step round decides. */
+function isTicked(records: Records, { id }: Attempt): boolean {
+  const round = records.Session.findLast(
+    (one) => one.attemptId === id && one.status === 'finished'
   );
-  return answers
-    .map(({ id }) => id)
-    .filter((id) =>
-      taught
-        .filter(({ attemptId }) => attemptId === id)
-        .slice(-1)
-        .some(endsRight)
-    );
+  return round !== undefined && attemptsIn(records, round.id).at(-1)?.correct === true;
 }
 
 function workoutParts(records: Records, session: Session, answered: Attempt[], now: Moment) {
@@ -76,7 +69,7 @@ export function summarizeRound(
     skipped: attempts.length - answered.length,
     misses: answered.filter(isMiss),
     slow: rules.listsSlowAnswers ? slowAnswers(whole, recentEvidence(records)) : [],
-    ticked: tickedAnswers(records, answered),
+    ticked: answered.filter((attempt) => isTicked(records, attempt)),
     again: requestFor(subjectOf(session)),
     ...(rules.isWorkout && workoutParts(records, session, answered, now)),
     ...(rules.comparesPace && { paceThen: paceThen(records.WorkoutLog, whole, dayOf(now)) }),
