@@ -37,7 +37,7 @@ test('at 320 × 568 the next step starts on the first screen, below rises, news 
   await expect(learner.id('summary-news')).toHaveText('Milestone: All four at level 6');
   await expect(learner.text('Multiplication 5 → 6')).toBeInViewport({ ratio: 1 });
   await expect(learner.id('week-review')).toBeInViewport({ ratio: 1 });
-  await expect(learner.text('Another workout')).toBeInViewport({ ratio: 1 });
+  await expect(learner.text('Next step')).toBeInViewport({ ratio: 1 });
 });
 
 test('a workout finished just after midnight says that it counted for yesterday', async ({

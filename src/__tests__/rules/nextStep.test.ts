@@ -53,6 +53,11 @@ test('several rises offer another workout, which ticks the step and still offers
   expect(withStepSwapped(after, now)).toBe(after);
 });
 
+test('rises to the top level offer no further workout', () => {
+  const { records, now } = course({ days: 1, from: 5, answer: () => rightIn(1000) });
+  expect(nextStepOverview(records, now).request.kind).toBe('trick');
+});
+
 test('a different round does not tick it', () => {
   const { records, now } = course({ days: 1, answer: () => rightIn(9000) });
   const after = played(withNextStep(records, now), { kind: 'practice', op: 'add', level: 2 }, now);

@@ -1,5 +1,6 @@
 import { dayOf, daysEnding, shiftDay, type Day, type Moment } from '@/services/calendar/days';
 import { currentFocus, withFocusDeclined } from '@/services/focus/focus';
+import { TOP_LEVEL } from '@/services/levels/levelRule';
 import { sortedBy } from '@/services/numbers/groups';
 import { requestKey } from '@/services/planning/roundRequest';
 import type { NextStep, Records } from '@/services/records/records';
@@ -28,12 +29,11 @@ function bestOffer(records: Records, now: Moment): StepOffer | undefined {
     past.some((step) => step.date === day && isIt(step));
   const isWorkoutStep = ({ kind }: NextStep) => kind === 'daily';
 
-  const outcomes = todaysOutcomes(records, now);
-  const isClimbing = outcomes.filter(({ from, to }) => to > from).length >= SEVERAL_LEVELS;
+  const rising = todaysOutcomes(records, now).filter(({ from, to }) => to > from && to < TOP_LEVEL);
   const hadEnoughWorkouts =
     wasOn(today, isWorkoutStep) ||
     daysEnding(shiftDay(today, -1), MOST_DAYS_RUNNING).every((day) => wasOn(day, isWorkoutStep));
-  if (isClimbing && !hadEnoughWorkouts) return { kind: 'daily', op: 'mix' };
+  if (rising.length >= SEVERAL_LEVELS && !hadEnoughWorkouts) return { kind: 'daily', op: 'mix' };
 
   const focus = currentFocus(records);
   if (focus) return { kind: 'skill', op: 'mix', skill: focus.skill };

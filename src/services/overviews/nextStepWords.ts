@@ -64,9 +64,7 @@ export function nextStepWords(records: Records, step: NextStep): StepWords {
       };
     case 'catchUp': {
       const isBehind = lagsBehind(currentLevels(records.OperationLevel), op);
-      const why = isBehind
-        ? 'It is behind your other levels.'
-        : 'It was hard today. Start with help.';
+      const why = isBehind ? 'It is behind your other levels.' : 'Some help after today’s misses.';
       return { what, why, action: 'Catch up' };
     }
     default:
