@@ -5,7 +5,7 @@ import { Spread } from '@/components/shared/Spread';
 import { MathText, Text } from '@/components/shared/Text';
 import { levelExample } from '@/services/levels/levelTable';
 import { FIRST_LEVEL, type Climb } from '@/services/progress/journey';
-import { OPERATION_WORDS, spokenMath, writtenTask } from '@/services/tasks/taskWords';
+import { OPERATION_WORDS, writtenTask } from '@/services/tasks/taskWords';
 import { SPACE } from '@/theme';
 import { LevelLadder } from './LevelLadder';
 
@@ -19,7 +19,7 @@ export function ClimbRow({ op, level, highest, isUntimed }: Climb) {
   const peak = highest > level ? reached : undefined;
   const sentence = `${OPERATION_WORDS[op].name}. ${levels}${peak ? `, ${peak}` : ''}: ${then}${now}`;
   return (
-    <Group sentence={spokenMath(sentence.replaceAll(' →', ', now'))} style={styles.row}>
+    <Group sentence={sentence.replaceAll(' →', ', now')} style={styles.row}>
       <OperationBadge op={op} />
       <View style={styles.lines}>
         <Spread style={styles.tasks}>

@@ -11,15 +11,15 @@ interface Props {
   tone?: 'accent' | 'right' | Operation;
 }
 
+export const spokenBars = (bars: Props['bars']) =>
+  bars.map(({ label, text }) => `${label}: ${text}`).join('. ');
+
 /** Figures as bars on one scale that starts at zero. */
 export function ComparisonBars({ bars, tone = 'accent' }: Props) {
   const colors = usePalette();
   const longest = Math.max(...bars.map(({ value }) => value)) || 1;
   return (
-    <Group
-      sentence={bars.map(({ label, text }) => `${label}: ${text}`).join('. ')}
-      style={styles.bars}
-    >
+    <Group sentence={spokenBars(bars)} style={styles.bars}>
       {bars.map(({ label, value, text }, at) => {
         const isLast = at === bars.length - 1;
         const backgroundColor = colors[isLast ? tone : 'quietMark'];

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { TappableCard } from '@/components/shared/Card';
-import { ComparisonBars } from '@/components/shared/ComparisonBars';
+import { ComparisonBars, spokenBars } from '@/components/shared/ComparisonBars';
 import { Icon } from '@/components/shared/Icon';
 import { Text } from '@/components/shared/Text';
 import { focusDayWords, reasonBars } from '@/services/focus/focusWords';
@@ -11,7 +11,7 @@ export function FocusCard({ focus, onOpen }: { focus: Focus; onOpen(): void }) {
   const { name } = SKILL_WORDS[focus.skill];
   const day = focusDayWords(focus);
   const bars = reasonBars(focus);
-  const label = [day, name, ...bars.map((bar) => `${bar.label}: ${bar.text}`)].join('. ');
+  const label = `${day}. ${name}. ${spokenBars(bars)}`;
   return (
     <TappableCard testID="weak-skill" label={label} onPress={onOpen}>
       <View style={styles.head}>

@@ -8,7 +8,6 @@ import { verdictWords } from '@/services/levels/levelWords';
 import { timeAndGoal } from '@/services/overviews/summaryWords';
 import type { LevelResult } from '@/services/overviews/workoutSummary';
 import type { Operation } from '@/services/tasks/task';
-import { spokenMath } from '@/services/tasks/taskWords';
 import { RADIUS, themedStyles, usePalette } from '@/theme';
 import { Tile } from './Tile';
 
@@ -38,7 +37,7 @@ export function OperationTile({ result }: { result: LevelResult }) {
   const { name, ms, time, goalMs, goal } = timeAndGoal(result);
   const sentence =
     `${spokenHeadline}. ${right} of ${answers.length} right. ${isNewBest ? 'New best. ' : ''}` +
-    `${name} ${time}, ${goal}. ${spokenMath(outlook)}`;
+    `${name} ${time}, ${goal}. ${outlook}`;
   return (
     <Tile sentence={sentence}>
       <Spread style={styles.line}>

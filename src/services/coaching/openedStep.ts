@@ -1,3 +1,4 @@
+import { sortedBy } from '@/services/numbers/groups';
 import { isSum } from '@/services/tasks/task';
 import type { Working } from './methods/method';
 import { timesEachPiece } from './methods/products';
@@ -53,9 +54,8 @@ export function openHardestStep(working: Working): OpenedStep | undefined {
   const { methodId, steps } = working;
   if (steps.length === 1) return undefined;
   const hasRoom = steps.length === 2 && ['add-in-parts', 'sub-in-parts'].includes(methodId);
-  return steps
-    .filter((line) => stepEffort(line) > HARD || (hasRoom && isAwkward(line)))
-    .sort((x, y) => stepEffort(y) - stepEffort(x))
+  const hard = steps.filter((line) => stepEffort(line) > HARD || (hasRoom && isAwkward(line)));
+  return sortedBy(hard, (line) => -stepEffort(line))
     .map((line) => openStep(working, line, false))
     .find(({ caption }) => caption);
 }

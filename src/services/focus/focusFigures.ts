@@ -10,7 +10,7 @@ const ANSWERS_BEFORE = 12;
 /** The larger of a skill's two costs, as two figures of which the skill's is the worse. */
 export function reasonFor(cost: SkillCost): Pick<Focus, 'reason' | 'own' | 'others'> {
   const { own, others, inTime, inMisses, timesAsLong } = cost;
-  const ownMs = medianMs(own.map(({ attempt }) => attempt).filter(({ correct }) => correct));
+  const ownMs = tallyOf(own.map(({ attempt }) => attempt)).medianMs;
   return ownMs === null || inMisses >= inTime
     ? { reason: 'misses', own: missShare(own), others: missShare(others) }
     : { reason: 'time', own: Math.round(ownMs), others: Math.round(ownMs / timesAsLong) };

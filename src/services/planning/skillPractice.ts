@@ -1,5 +1,6 @@
 import { shiftedLevel } from '@/services/levels/levelRule';
 import { levelPool } from '@/services/levels/levelTable';
+import { sortedBy } from '@/services/numbers/groups';
 import type { SkillId } from '@/services/skills/skillIds';
 import { isTrivial, SKILLS, usesSkill } from '@/services/skills/skills';
 import { drawProblems } from '@/services/tasks/pool';
@@ -31,6 +32,5 @@ export function drawSkillPractice(skill: SkillId, levels: Levels, random: Random
       ? draw(op, ownLevel(op), TASKS.warmUp + TASKS.atOwnLevel)
       : [...draw(op, warmUpLevel(op), TASKS.warmUp), ...draw(op, ownLevel(op), TASKS.atOwnLevel)]
   );
-  const stage = ({ op, level }: Task) => Number(level === ownLevel(op));
-  return shuffled(tasks, random).sort((x, y) => stage(x) - stage(y));
+  return sortedBy(shuffled(tasks, random), ({ op, level }) => Number(level === ownLevel(op)));
 }

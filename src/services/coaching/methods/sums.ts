@@ -1,5 +1,5 @@
 import type { SumOperation } from '@/services/tasks/task';
-import { counted, inWords, PLACE_NAMES } from '../countWords';
+import { countedInWords, inWords, PLACE_NAMES } from '../countWords';
 import {
   crossesAwkwardly,
   crossingPlaces,
@@ -50,7 +50,7 @@ const countUp: Method = (a, b) => {
 const oneDigitChanges: SumMethod = (op, a, b) => {
   const unit = roundUnit(b);
   if (unit === 1 || a < unit || !isOnePlace(b) || crossingPlaces(op, a, b).length > 0) return false;
-  const what = `${VERBS[op]} ${counted(b / unit, nameOf(unit))}`;
+  const what = `${VERBS[op]} ${countedInWords(b / unit, nameOf(unit))}`;
   return oneLine(`${what}: only the ${nameOf(unit)}s digit of ${a} changes`, step(op, a, b));
 };
 
